@@ -1,0 +1,165 @@
+"""Settings shared by every environment. A variable without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import environ
+
+from config.settings.periodic_tasks import PERIODIC_TASKS
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+SECRET_KEY = env.str("SECRET_KEY")
+PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+PORTAL_URL = env.str("PORTAL_URL", default="")
+PRACTICE_PHONE = env.str("PRACTICE_PHONE")
+PRACTICE_EMAIL = env.str("PRACTICE_EMAIL")
+REFILL_DISPATCH_EMAIL = env.str("REFILL_DISPATCH_EMAIL")
+SAFETY_ALERT_EMAIL = env.str("SAFETY_ALERT_EMAIL")
+TURN_URLS = env.list("TURN_URLS")
+TURN_SECRET = env.str("TURN_SECRET")
+
+INSTALLED_APPS = [
+    "fernwell.core",
+    "fernwell.accounts",
+    "fernwell.audit",
+    "fernwell.notifications",
+    "fernwell.clinicians",
+    "fernwell.patients",
+    "fernwell.scheduling",
+    "fernwell.calls",
+    "fernwell.records",
+    "fernwell.prescriptions",
+    "fernwell.check_ins",
+    "fernwell.messaging",
+    "fernwell.dashboard",
+    "fernwell.account_data",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "fernwell.core.middleware.forbid_caching",
+    "fernwell.core.middleware.limit_body_size",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+
+ROOT_URLCONF = "config.urls"
+
+TEMPLATES = [
+    {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True},
+]
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+# A pool inherited by a forked Celery worker times out, so workers set the size to 0.
+if database_pool_size := env.int("DATABASE_POOL_SIZE", default=10):
+    DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+    DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+        "min_size": 1,
+        "max_size": database_pool_size,
+        "timeout": 10,
+    }
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_PREFIX = env.str("REDIS_PREFIX", default="fernwell")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}],
+            "prefix": f"{REDIS_PREFIX}:channels",
+        },
+    },
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_PREFIX}:celery:",
+    "socket_connect_timeout": 1,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# A periodic sweep picks up a job that could not be queued, so a request never waits for Redis.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": interval}
+    for task_name, interval in PERIODIC_TASKS.items()
+}
+
+AUTH_USER_MODEL = "accounts.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
+}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "fernwell.accounts.authentication.DeviceSessionAuthentication"
+    ],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_SCHEMA_CLASS": "fernwell.core.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "fernwell.core.exception_handler.handle_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+JSON_CAMEL_CASE = {
+    "RENDERER_CLASS": "drf_orjson_renderer.renderers.ORJSONRenderer",
+    "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True, "ignore_fields": ("answers",)},
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Fernwell API",
+    "VERSION": "0.1.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "CAMELIZE_NAMES": True,
+    # Without the default enum hook, enums stay inline and equal field names cannot collide.
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields"
+    ],
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+}
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Fernwell <{PRACTICE_EMAIL}>")
+
+MEDIA_ROOT = env.str("MEDIA_ROOT")
+STATIC_URL = "/static/"
+STATIC_ROOT = BASE_DIR / "collected-static"
+
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("es", "Español")]
+TIME_ZONE = "UTC"
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "fernwell.core.logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"level": "ERROR"}, "fernwell": {"level": "INFO"}},
+}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False

@@ -1,0 +1,39 @@
+from django.conf import settings
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from fernwell.core.models import BaseModel
+
+
+class User(BaseModel, AbstractBaseUser):
+    class Role(models.TextChoices):
+        PATIENT = "patient"
+        CLINICIAN = "clinician"
+        STAFF = "staff"
+
+    role = models.CharField(max_length=16, choices=Role)
+    email = models.EmailField(unique=True)
+    is_email_verified = models.BooleanField(default=False)
+    is_active = models.BooleanField(default=True)
+    language = models.CharField(max_length=8, choices=settings.LANGUAGES, default="en")
+    time_zone = models.CharField(max_length=64, default="America/New_York")
+
+    objects = BaseUserManager["User"]()
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="user_email_is_lowercase", condition=models.Q(email=Lower("email"))
+            ),
+        ]
+
+
+class DeviceSession(BaseModel):
+    """One sign-in on one device. Deleting the row revokes its tokens."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
+    last_used_at = models.DateTimeField(default=timezone.now)

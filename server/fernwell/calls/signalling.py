@@ -1,0 +1,3 @@
+import socketio
+
+signalling_server = socketio.AsyncServer(async_mode="asgi")

@@ -1,0 +1,23 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True
+
+
+class RateLimitWindow(models.Model):
+    """The attempts counted for one subject since its window opened."""
+
+    key = models.CharField(primary_key=True, max_length=128)
+    attempt_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return self.key

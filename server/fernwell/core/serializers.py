@@ -1,0 +1,29 @@
+from typing import Any
+
+from rest_framework import serializers
+
+
+class ErrorSerializer(serializers.Serializer):
+    code = serializers.CharField(help_text="Stable identifier that the app translates.")
+    detail = serializers.CharField(help_text="Explanation for developers.")
+    fields = serializers.DictField(  # type: ignore[assignment]
+        required=False, help_text="For invalid_input: the error codes of each invalid field."
+    )
+
+
+class HealthSerializer(serializers.Serializer):
+    database = serializers.BooleanField()
+    redis = serializers.BooleanField()
+
+
+class PracticeSerializer(serializers.Serializer):
+    phone = serializers.CharField()
+    email = serializers.EmailField()
+    portal_url = serializers.CharField(allow_null=True)
+
+
+def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
+    """Return the validated data, or raise ValidationError."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,76 @@
+import unicodedata
+from pathlib import Path
+from xml.sax.saxutils import escape
+
+from reportlab.lib.colors import HexColor
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.pdfbase import pdfmetrics
+from reportlab.pdfbase.ttfonts import TTFont
+from reportlab.platypus import Paragraph
+
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+REGULAR_FONT = TTFont("Manrope-Medium", str(FONT_DIRECTORY / "Manrope-Medium.ttf"))
+BOLD_FONT = TTFont("Manrope-Bold", str(FONT_DIRECTORY / "Manrope-Bold.ttf"))
+pdfmetrics.registerFont(REGULAR_FONT)
+pdfmetrics.registerFont(BOLD_FONT)
+
+PRIMARY_COLOR = HexColor("#006B2C")
+TEXT_COLOR = HexColor("#111827")
+SECONDARY_TEXT_COLOR = HexColor("#5B6472")
+RULE_COLOR = HexColor("#D5D8E2")
+
+BODY = ParagraphStyle(
+    "body",
+    fontName=REGULAR_FONT.fontName,
+    bulletFontName=REGULAR_FONT.fontName,
+    fontSize=11,
+    leading=17,
+    textColor=TEXT_COLOR,
+    spaceAfter=8,
+)
+BULLET = ParagraphStyle("bullet", BODY, leftIndent=16, bulletIndent=4, spaceAfter=4, bulletText="•")
+CAPTION = ParagraphStyle("caption", BODY, fontSize=10, textColor=SECONDARY_TEXT_COLOR)
+FOOTER = ParagraphStyle("footer", CAPTION, fontSize=8, leading=11)
+SUBHEADING = ParagraphStyle(
+    "subheading", BODY, fontName=BOLD_FONT.fontName, spaceBefore=10, spaceAfter=2
+)
+HEADING = ParagraphStyle(
+    "heading",
+    SUBHEADING,
+    fontSize=14,
+    leading=20,
+    textColor=PRIMARY_COLOR,
+    spaceBefore=16,
+    spaceAfter=6,
+)
+TITLE = ParagraphStyle("title", SUBHEADING, fontSize=24, leading=30, spaceAfter=6)
+
+# The font lacks the modifier letters U+02BB and U+02BC, which occur in Hawaiian names.
+MODIFIER_LETTER_SUBSTITUTES = {"\u02bb": "‘", "\u02bc": "’"}
+INVISIBLE_CATEGORIES = {"Cc", "Cf", "Mn"}
+
+
+def build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
+    """Return text as a paragraph. Markup in text is printed literally; line breaks are kept."""
+    # ReportLab does not position combining marks, so letters must be precomposed.
+    lines = unicodedata.normalize("NFC", text).splitlines()
+    drawable_lines = ("".join(map(get_drawable_text, line)) for line in lines)
+    return Paragraph("<br/>".join(map(escape, drawable_lines)), style)
+
+
+def get_drawable_text(character: str) -> str:
+    """Return character, or a substitute if the font has no glyph for it."""
+    if character.isspace():
+        return " "
+    if unicodedata.category(character) in INVISIBLE_CATEGORIES:
+        return ""
+    if has_glyph(character):
+        return character
+    base_letter = unicodedata.normalize("NFD", character)[0]
+    if character.isalpha() and has_glyph(base_letter):
+        return base_letter
+    return MODIFIER_LETTER_SUBSTITUTES.get(character, f"[U+{ord(character):04X}]")
+
+
+def has_glyph(character: str) -> bool:
+    return ord(character) in REGULAR_FONT.face.charToGlyph

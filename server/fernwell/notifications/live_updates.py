@@ -1,0 +1,84 @@
+"""Publishes events to open sockets. An event only prompts a fetch, so it may be dropped."""
+
+import asyncio
+import logging
+import time
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from channels.layers import get_channel_layer
+from django.db import transaction
+from redis import RedisError
+
+logger = logging.getLogger(__name__)
+
+PUBLISH_TIMEOUT_SECONDS = 5
+
+# One thread with one long-lived event loop publishes for the whole process, so a request never
+# waits for Redis, events keep their order, and the Redis connection is reused.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="live-updates")
+_runner = asyncio.Runner()
+
+
+class Topic(StrEnum):
+    """The app's cache tags."""
+
+    ACCOUNT = "Account"
+    PROFILE = "Profile"
+    INSURANCE = "Insurance"
+    MATCHES = "Matches"
+    SLOTS = "Slots"
+    APPOINTMENTS = "Appointments"
+    AVAILABILITY = "Availability"
+    PATIENTS = "Patients"
+    PLAN = "Plan"
+    NOTES = "Notes"
+    LABS = "Labs"
+    DOCUMENTS = "Documents"
+    MEDICATIONS = "Medications"
+    REFILLS = "Refills"
+    PHARMACIES = "Pharmacies"
+    CHECK_INS = "CheckIns"
+    DOSES = "Doses"
+    SAFETY_ALERTS = "SafetyAlerts"
+    MESSAGES = "Messages"
+    NOTIFICATIONS = "Notifications"
+
+
+def build_user_group(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def build_session_group(session_id: UUID) -> str:
+    return f"session.{session_id}"
+
+
+def publish_changes(*, user_ids: Iterable[UUID | None], topics: Iterable[Topic]) -> None:
+    """After commit, tell every socket of user_ids to refetch topics. None is skipped."""
+    groups = {build_user_group(user_id) for user_id in user_ids if user_id}
+    event = {"type": "send.changes", "topics": [str(topic) for topic in topics]}
+    transaction.on_commit(lambda: _queue_event(groups, event), robust=True)
+
+
+def publish_revocation(*, session_ids: Iterable[UUID], **_signal_arguments: Any) -> None:
+    """Close the sockets of session_ids. Receives the sessions_revoked signal."""
+    groups = {build_session_group(session_id) for session_id in session_ids}
+    _queue_event(groups, {"type": "close.revoked"})
+
+
+def _queue_event(groups: set[str], event: dict[str, Any]) -> None:
+    deadline = time.monotonic() + PUBLISH_TIMEOUT_SECONDS
+    _executor.submit(lambda: _runner.run(_send_event(groups, event, deadline)))
+
+
+async def _send_event(groups: set[str], event: dict[str, Any], deadline: float) -> None:
+    # The deadline includes the time spent queued, which bounds the queue during an outage.
+    try:
+        async with asyncio.timeout(deadline - time.monotonic()):
+            for group in groups:
+                await get_channel_layer().group_send(group, event)
+    except (RedisError, OSError) as error:
+        logger.warning("Dropped event type=%s: %s", event["type"], type(error).__name__)

@@ -31,9 +31,31 @@ class User(BaseModel, AbstractBaseUser):
             ),
         ]
 
+    @property
+    def has_password(self) -> bool:
+        return bool(self.password) and self.has_usable_password()
+
+    @property
+    def can_use_api(self) -> bool:
+        """Staff sign in to the console only, where a second factor is required."""
+        return self.is_active and self.role != User.Role.STAFF
+
 
 class DeviceSession(BaseModel):
     """One sign-in on one device. Deleting the row revokes its tokens."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
-    last_used_at = models.DateTimeField(default=timezone.now)
+    device_name = models.CharField(max_length=100, blank=True)
+    last_used_at = models.DateTimeField(default=timezone.now, db_index=True)
+    refresh_generation = models.PositiveIntegerField(
+        default=0, help_text="The highest generation of refresh token that has been used."
+    )
+
+
+class EmailCode(BaseModel):
+    """The newest one-time code that was sent to an address."""
+
+    email = models.EmailField(unique=True)
+    code_hash = models.CharField(max_length=64)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()

@@ -1,9 +1,19 @@
-from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import AccessToken
+from typing import NamedTuple
 
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
+
+from fernwell.accounts.errors import RefreshRefusedError
 from fernwell.accounts.models import DeviceSession
+from fernwell.accounts.selectors import find_usable_session
 
 SESSION_CLAIM = "sid"
+GENERATION_CLAIM = "gen"
+
+
+class RefreshClaims(NamedTuple):
+    session_id: str
+    generation: int
 
 
 def create_access_token(*, device_session: DeviceSession) -> str:
@@ -12,11 +22,25 @@ def create_access_token(*, device_session: DeviceSession) -> str:
     return str(token)
 
 
+def create_refresh_token(*, device_session: DeviceSession, generation: int) -> str:
+    token = RefreshToken()
+    token[SESSION_CLAIM] = str(device_session.id)
+    token[GENERATION_CLAIM] = generation
+    return str(token)
+
+
+def decode_refresh_token(*, refresh_token: str) -> RefreshClaims:
+    try:
+        token = RefreshToken(refresh_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise RefreshRefusedError("refresh_token is malformed or expired.") from error
+    return RefreshClaims(token[SESSION_CLAIM], token[GENERATION_CLAIM])
+
+
 def find_device_session(*, access_token: str) -> DeviceSession | None:
     """Return the session of access_token with its user, or None if invalid, expired or revoked."""
     try:
         token = AccessToken(access_token)  # type: ignore[arg-type]
     except TokenError:
         return None
-    sessions = DeviceSession.objects.select_related("user")
-    return sessions.filter(id=token[SESSION_CLAIM], user__is_active=True).first()
+    return find_usable_session(session_id=token[SESSION_CLAIM])

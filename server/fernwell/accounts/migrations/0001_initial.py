@@ -16,6 +16,28 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
+            name="EmailCode",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "created_at",
+                    models.DateTimeField(default=django.utils.timezone.now, editable=False),
+                ),
+                ("email", models.EmailField(max_length=254, unique=True)),
+                ("code_hash", models.CharField(max_length=64)),
+                ("failed_attempt_count", models.PositiveSmallIntegerField(default=0)),
+                ("expires_at", models.DateTimeField()),
+            ],
+            options={
+                "abstract": False,
+            },
+        ),
+        migrations.CreateModel(
             name="User",
             fields=[
                 (
@@ -79,7 +101,18 @@ class Migration(migrations.Migration):
                     "created_at",
                     models.DateTimeField(default=django.utils.timezone.now, editable=False),
                 ),
-                ("last_used_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("device_name", models.CharField(blank=True, max_length=100)),
+                (
+                    "last_used_at",
+                    models.DateTimeField(db_index=True, default=django.utils.timezone.now),
+                ),
+                (
+                    "refresh_generation",
+                    models.PositiveIntegerField(
+                        default=0,
+                        help_text="The highest generation of refresh token that has been used.",
+                    ),
+                ),
                 (
                     "user",
                     models.ForeignKey(

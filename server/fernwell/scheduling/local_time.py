@@ -1,0 +1,12 @@
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+
+def convert_to_utc(*, day: date, minute: int = 0, time_zone: str) -> datetime:
+    """Return the instant at which a clock in time_zone shows minute after midnight on day."""
+    local_midnight = datetime.combine(day, time.min, tzinfo=ZoneInfo(time_zone))
+    return (local_midnight + timedelta(minutes=minute)).astimezone(UTC)
+
+
+def get_local_date(*, instant: datetime, time_zone: str) -> date:
+    return instant.astimezone(ZoneInfo(time_zone)).date()

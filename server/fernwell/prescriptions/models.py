@@ -30,6 +30,7 @@ MAX_REFILL_COUNTS: dict[str, int] = {
 }
 # 21 CFR 1306.22 allows six months from issue, and six months are never shorter than this.
 SCHEDULE_III_IV_REFILL_PERIOD = timedelta(days=180)
+OVERDUE_REQUEST_AGE = timedelta(days=2)
 
 
 class Drug(BaseModel):
@@ -73,6 +74,9 @@ class Medication(BaseModel, Dosage):
     revision = models.PositiveIntegerField(
         default=1, help_text="Incremented by each change and renewal."
     )
+
+    # Prefetched by get_visible_medications.
+    latest_refill_requests: list["RefillRequest"]
 
     class Meta:
         constraints = [
@@ -205,3 +209,7 @@ class RefillRequest(BaseModel, Dosage):
     def is_pending(self) -> bool:
         """Whether it is in the clinician's queue: submitted, or needs_visit automatically."""
         return self.decided_at is None
+
+    @property
+    def is_overdue(self) -> bool:
+        return self.is_pending and timezone.now() >= self.created_at + OVERDUE_REQUEST_AGE

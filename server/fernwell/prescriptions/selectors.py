@@ -1,15 +1,38 @@
+import re
 from datetime import datetime, timedelta
 
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
-from fernwell.prescriptions.models import Medication, MedicationChange, RefillRequest
+from fernwell.prescriptions.models import (
+    OVERDUE_REQUEST_AGE,
+    DeaSchedule,
+    Drug,
+    Medication,
+    MedicationChange,
+    RefillRequest,
+)
+from fernwell.scheduling.models import Appointment
 
 # Far longer than an SMTP exchange, so an older attempt has ended without a recorded outcome.
 ATTEMPT_TIMEOUT = timedelta(minutes=5)
 STUCK_ORDER_AGE = timedelta(minutes=30)
+
+
+def split_words(text: str) -> list[str]:
+    return re.findall(r"[a-z]+", text.lower())
+
+
+def find_controlled_drug(*, typed_name: str) -> Drug | None:
+    """Find a controlled drug whose generic or brand name is one of the words of typed_name."""
+    typed_words = set(split_words(typed_name))
+    for drug in Drug.objects.exclude(dea_schedule=DeaSchedule.NONE):
+        first_words = split_words(drug.name)[:1] + split_words(drug.label_title)[:1]
+        if typed_words.intersection(first_words):
+            return drug
+    return None
 
 
 def build_access_filter(*, user: User) -> Q:
@@ -62,10 +85,50 @@ def find_unsent_refill_request(*, medication: Medication) -> RefillRequest | Non
     return medication.refill_requests.filter(is_unsent).first()
 
 
-def count_pending_refill_requests(*, clinician: Clinician) -> int:
+def get_pending_refill_requests(*, clinician: Clinician) -> QuerySet[RefillRequest]:
     return RefillRequest.objects.filter(
         decided_at=None, patient__profile__assigned_clinician=clinician
-    ).count()
+    )
+
+
+def count_pending_refill_requests(*, clinician: Clinician) -> int:
+    return get_pending_refill_requests(clinician=clinician).count()
+
+
+def get_refill_queue(*, clinician: Clinician) -> QuerySet[RefillRequest]:
+    """Pending requests, oldest first, annotated with last_visit_at and last_sent_at."""
+    visit_starts = (
+        Appointment.objects.filter(
+            patient=OuterRef("patient"), status__in=Appointment.STARTED_STATUSES
+        )
+        .order_by("-start")
+        .values("start")
+    )
+    sent_times = (
+        RefillRequest.objects.filter(medication=OuterRef("medication"), sent_at__isnull=False)
+        .order_by("-sent_at")
+        .values("sent_at")
+    )
+    return (
+        get_pending_refill_requests(clinician=clinician)
+        .select_related("medication", "patient__profile")
+        .annotate(last_visit_at=Subquery(visit_starts[:1]), last_sent_at=Subquery(sent_times[:1]))
+        .order_by("created_at")
+    )
+
+
+def get_decided_refill_requests(*, user: User) -> QuerySet[RefillRequest]:
+    return (
+        get_visible_refill_requests(user=user)
+        .exclude(decided_at=None)
+        .select_related("patient__profile")
+    )
+
+
+def get_overdue_refill_requests() -> QuerySet[RefillRequest]:
+    return RefillRequest.objects.filter(
+        decided_at=None, created_at__lte=timezone.now() - OVERDUE_REQUEST_AGE
+    ).order_by("created_at")
 
 
 def get_dispatchable_orders() -> QuerySet[RefillRequest]:

@@ -3,6 +3,7 @@ from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
+from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
 
@@ -39,6 +40,11 @@ class EmailAddressField(serializers.EmailField):
 class PasswordField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=128, trim_whitespace=False, **kwargs)
+
+
+class NewPasswordField(PasswordField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(validators=[validate_password], **kwargs)
 
 
 class CodeField(serializers.CharField):

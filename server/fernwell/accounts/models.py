@@ -6,6 +6,8 @@ from django.utils import timezone
 
 from fernwell.core.models import BaseModel
 
+DEFAULT_TIME_ZONE = "America/New_York"
+
 
 class User(BaseModel, AbstractBaseUser):
     class Role(models.TextChoices):
@@ -18,7 +20,7 @@ class User(BaseModel, AbstractBaseUser):
     is_email_verified = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
     language = models.CharField(max_length=8, choices=settings.LANGUAGES, default="en")
-    time_zone = models.CharField(max_length=64, default="America/New_York")
+    time_zone = models.CharField(max_length=64, default=DEFAULT_TIME_ZONE)
 
     objects = BaseUserManager["User"]()
 

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from typing import TypedDict
 
 from django.db import transaction
@@ -9,6 +10,15 @@ from fernwell.accounts.models import DeviceSession, User
 from fernwell.accounts.selectors import find_usable_session
 from fernwell.accounts.signals import sessions_revoked
 from fernwell.accounts.tokens import create_access_token, create_refresh_token, decode_refresh_token
+
+
+@dataclass(frozen=True)
+class Device:
+    """What a phone reports at sign-in. language and time_zone apply to a new account only."""
+
+    name: str
+    language: str
+    time_zone: str
 
 
 class TokenPair(TypedDict):

@@ -1,4 +1,8 @@
-from fernwell.core.errors import BusinessRuleError, ConflictError
+from fernwell.core.errors import BusinessRuleError, ConflictError, InvalidInputError
+
+
+class CancellationNoteRequiredError(InvalidInputError):
+    code = "cancellation_note_required"
 
 
 class SlotTakenError(ConflictError):

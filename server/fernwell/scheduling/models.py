@@ -209,6 +209,15 @@ class Appointment(BaseModel):
             return None
         return self.start + timing.NO_SHOW_DELAY
 
+    @property
+    def reminders(self) -> list[timing.Reminder]:
+        is_scheduled = self.status == self.Status.SCHEDULED
+        return timing.get_reminders(start=self.start) if is_scheduled else []
+
+    @property
+    def is_patient_assigned(self) -> bool:
+        return self.patient.profile.assigned_clinician_id == self.clinician_id
+
     def is_joinable(self, *, now: datetime) -> bool:
         is_upcoming = self.status in self.UPCOMING_STATUSES
         return is_upcoming and self.join_opens_at <= now <= self.join_closes_at

@@ -40,6 +40,24 @@ class NotificationKind(models.TextChoices):
     PATIENT_ASSIGNED = "patient_assigned"
 
 
+class TargetType(models.TextChoices):
+    """What a notification opens, as in the link fernwell://TYPE/ID."""
+
+    APPOINTMENT = "appointment"
+    EARLIER_OPENING = "earlier-opening"
+    REFILL = "refill"
+    MEDICATION = "medication"
+    LAB = "lab"
+    DOCUMENT = "document"
+    VISIT_SUMMARY = "visit-summary"
+    ALERT = "alert"
+    PLAN = "plan"
+    RECORDS = "records"
+    MESSAGES = "messages"
+    INSURANCE = "insurance"
+    PATIENT = "patient"
+
+
 VISIT_REMINDER_KINDS = (NotificationKind.VISIT_TOMORROW, NotificationKind.VISIT_SOON)
 
 # The NotificationPreferences field that mutes each kind. A kind not listed is always delivered.

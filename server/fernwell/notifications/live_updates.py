@@ -63,8 +63,8 @@ def publish_changes(*, user_ids: Iterable[UUID | None], topics: Iterable[Topic])
     transaction.on_commit(lambda: _queue_event(groups, event), robust=True)
 
 
-def publish_revocation(*, session_ids: Iterable[UUID], **_signal_arguments: Any) -> None:
-    """Close the sockets of session_ids. Receives the sessions_revoked signal."""
+def publish_revocation(*, session_ids: Iterable[UUID]) -> None:
+    """Close the sockets of session_ids, on every server instance."""
     groups = {build_session_group(session_id) for session_id in session_ids}
     _queue_event(groups, {"type": "close.revoked"})
 

@@ -2,13 +2,15 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from fernwell.accounts.models import User
+from fernwell.notifications.emails import send_due_email
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic, publish_changes
-from fernwell.notifications.models import Notification
-from fernwell.notifications.selectors import is_kind_enabled
+from fernwell.notifications.models import Notification, NotificationPreferences
+from fernwell.notifications.selectors import get_unread_notifications, is_kind_enabled
 
 EMAIL_DELAY = timedelta(minutes=5)
 
@@ -27,16 +29,20 @@ def notify_user(
     """
     if not user.is_active or not is_kind_enabled(user=user, kind=kind):
         return
+    is_urgent = kind == NotificationKind.SAFETY_ALERT
     notification = Notification(
         user=user,
         kind=kind,
         target_id=target_id,
         deduplication_key=deduplication_key,
         visit_start=visit_start,
-        email_due_at=timezone.now() + EMAIL_DELAY,
+        email_due_at=timezone.now() if is_urgent else timezone.now() + EMAIL_DELAY,
     )
     Notification.objects.bulk_create([notification], ignore_conflicts=True)
     publish_changes(user_ids=[user.id], topics=[Topic.NOTIFICATIONS])
+    if is_urgent:
+        # Sent by this process, so that it needs neither Redis nor a worker.
+        transaction.on_commit(lambda: send_due_email(notification=notification), robust=True)
 
 
 def send_visit_reminder(
@@ -59,3 +65,23 @@ def withdraw_notifications(*, target_id: UUID, kinds: Iterable[NotificationKind]
         # Clearing the key lets a visit that moves back to the same time be announced again.
         notifications.update(is_withdrawn=True, email_due_at=None, deduplication_key="")
         publish_changes(user_ids=user_ids, topics=[Topic.NOTIFICATIONS])
+
+
+def mark_notifications_read(
+    *,
+    user: User,
+    target_id: UUID | None = None,
+    kinds: Iterable[NotificationKind] = NotificationKind,
+) -> None:
+    """Mark user's notifications read, which cancels their emails. No target_id means all."""
+    notifications = get_unread_notifications(user=user).filter(kind__in=list(kinds))
+    if target_id is not None:
+        notifications = notifications.filter(target_id=target_id)
+    if notifications.update(read_at=timezone.now(), email_due_at=None):
+        publish_changes(user_ids=[user.id], topics=[Topic.NOTIFICATIONS])
+
+
+def update_preferences(*, user: User, changes: dict[str, bool]) -> NotificationPreferences:
+    preferences, _ = NotificationPreferences.objects.update_or_create(user=user, defaults=changes)
+    publish_changes(user_ids=[user.id], topics=[Topic.ACCOUNT])
+    return preferences

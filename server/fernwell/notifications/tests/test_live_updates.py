@@ -1,0 +1,50 @@
+import uuid
+from threading import Event
+from unittest.mock import AsyncMock, patch
+
+import pytest
+from redis import ConnectionError as RedisConnectionError
+
+from fernwell.notifications.live_updates import Topic, publish_changes
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+TIMEOUT_SECONDS = 10
+
+
+@pytest.fixture
+def channel_layer():
+    layer = AsyncMock()
+    with patch("fernwell.notifications.live_updates.get_channel_layer", return_value=layer):
+        yield layer
+
+
+def test_caller_does_not_wait_for_redis(channel_layer):
+    has_caller_returned, was_sent_afterwards = Event(), Event()
+
+    def block_until_caller_returns(group, event):
+        if has_caller_returned.wait(TIMEOUT_SECONDS):
+            was_sent_afterwards.set()
+
+    channel_layer.group_send.side_effect = block_until_caller_returns
+
+    publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.LABS])
+    has_caller_returned.set()
+
+    assert was_sent_afterwards.wait(TIMEOUT_SECONDS)
+
+
+def test_publishing_resumes_after_a_redis_error(channel_layer):
+    was_second_event_sent = Event()
+
+    def refuse_first_event(group, event):
+        if event["topics"] != ["Refills"]:
+            raise RedisConnectionError
+        was_second_event_sent.set()
+
+    channel_layer.group_send.side_effect = refuse_first_event
+
+    publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.LABS])
+    publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.REFILLS])
+
+    assert was_second_event_sent.wait(TIMEOUT_SECONDS)

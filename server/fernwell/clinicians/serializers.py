@@ -1,8 +1,7 @@
-from pathlib import PurePath
-
 from rest_framework import serializers
 
 from fernwell.clinicians.models import Clinician, Specialty, SpokenLanguage
+from fernwell.core.images import build_photo_url
 
 
 class PayerSerializer(serializers.Serializer):
@@ -19,10 +18,7 @@ class ClinicianSummarySerializer(serializers.Serializer):
     photo_url = serializers.SerializerMethodField(help_text="A path on this API.")
 
     def get_photo_url(self, clinician: Clinician) -> str | None:
-        if not clinician.photo.name:
-            return None
-        # The version changes with the photo, so that a cached copy is never stale.
-        return f"/clinicians/{clinician.id}/photo?version={PurePath(clinician.photo.name).stem}"
+        return build_photo_url(path=f"/clinicians/{clinician.id}/photo", photo=clinician.photo)
 
 
 class ClinicianProfileSerializer(ClinicianSummarySerializer):

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernwell.clinicians.views import ClinicianPhotoView, PayerListView
+
+urlpatterns = [
+    path("payers", PayerListView.as_view()),
+    path("clinicians/<uuid:clinician_id>/photo", ClinicianPhotoView.as_view()),
+]

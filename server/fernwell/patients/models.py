@@ -6,6 +6,9 @@ from fernwell.clinicians.states import US_STATES
 from fernwell.core.models import BaseModel
 from fernwell.patients.ages import calculate_age
 
+# Change this with the consent text in the app's catalogs.
+TELEHEALTH_CONSENT_VERSION = "2027-01"
+
 
 class Pharmacy(BaseModel):
     """Removal only sets `removed_at`, because past refill requests refer to the row."""
@@ -48,6 +51,10 @@ class PatientProfile(BaseModel):
     @property
     def age(self) -> int:
         return calculate_age(dob=self.dob, time_zone=self.user.time_zone)
+
+    @property
+    def has_current_consent(self) -> bool:
+        return self.consent_version == TELEHEALTH_CONSENT_VERSION
 
 
 class Assessment(BaseModel):

@@ -1,13 +1,98 @@
-from django.db.models import QuerySet
+from django.db.models import Exists, F, Func, OuterRef, Q, QuerySet, TextChoices, TextField, Value
+from django.db.models.functions import Lower
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
-from fernwell.patients.models import Pharmacy
+from fernwell.patients.models import Assessment, Insurance, PatientProfile, Pharmacy
+
+
+class OnboardingStep(TextChoices):
+    ASSESSMENT = "assessment"
+    DETAILS = "details"
+    INSURANCE = "insurance"
+    MATCHES = "matches"
+    COMPLETE = "complete"
+
+
+class CoverageMismatch(TextChoices):
+    STATE = "state"
+    PAYER = "payer"
+
+
+def get_onboarding_step(*, patient: User) -> OnboardingStep:
+    """Return the first step that patient has not finished."""
+    progress = User.objects.values(
+        "assessment__status", "profile", "insurance", "profile__assigned_clinician"
+    ).get(id=patient.id)
+    if progress["assessment__status"] != Assessment.Status.SUBMITTED:
+        return OnboardingStep.ASSESSMENT
+    if progress["profile"] is None:
+        return OnboardingStep.DETAILS
+    if progress["insurance"] is None:
+        return OnboardingStep.INSURANCE
+    if progress["profile__assigned_clinician"] is None:
+        return OnboardingStep.MATCHES
+    return OnboardingStep.COMPLETE
+
+
+def get_mismatched_profiles() -> QuerySet[PatientProfile]:
+    """Return the active patients whose state or payer does not fit their assigned clinician."""
+    patient_state = Func(OuterRef("state"), template="ARRAY[%(expressions)s]")
+    fitting_clinician = Clinician.objects.filter(
+        id=OuterRef("assigned_clinician"),
+        licensed_states__contains=patient_state,
+        payers=OuterRef("user__insurance__payer"),
+    )
+    return PatientProfile.objects.select_related("assigned_clinician").filter(
+        ~Exists(fitting_clinician), assigned_clinician__isnull=False, user__is_active=True
+    )
+
+
+def get_coverage_mismatch(*, patient: User) -> CoverageMismatch | None:
+    """Return what no longer fits the patient's assigned clinician. The state takes precedence."""
+    profile = get_mismatched_profiles().filter(user=patient).first()
+    if profile is None or profile.assigned_clinician is None:
+        return None
+    is_licensed = profile.state in profile.assigned_clinician.licensed_states
+    return CoverageMismatch.PAYER if is_licensed else CoverageMismatch.STATE
+
+
+def get_pending_insurance() -> QuerySet[Insurance]:
+    """Return the insurance that staff have yet to review, oldest first."""
+    return (
+        Insurance.objects.filter(verified=Insurance.Verification.PENDING, patient__is_active=True)
+        .select_related("payer", "patient__profile")
+        .order_by("updated_at")
+    )
 
 
 def get_assigned_patients(*, clinician: Clinician) -> QuerySet[User]:
     return User.objects.filter(profile__assigned_clinician=clinician).select_related("profile")
 
 
+def search_assigned_patients(*, clinician: Clinician, search: str) -> QuerySet[User]:
+    """Match every word of search in the legal name, ignoring case, accents and punctuation."""
+    word_filters = [
+        Q(search_name__contains=_normalize_text(Value(word))) for word in search.split()
+    ]
+    return (
+        get_assigned_patients(clinician=clinician)
+        .annotate(search_name=_normalize_text(F("profile__legal_name")))
+        .filter(*word_filters)
+    )
+
+
+def _normalize_text(text: F | Value) -> Func:
+    unaccented_text = Lower(Func(text, function="UNACCENT", output_field=TextField()))
+    arguments = (unaccented_text, Value("[[:punct:][:space:]]"), Value(""), Value("g"))
+    return Func(*arguments, function="REGEXP_REPLACE", output_field=TextField())
+
+
 def get_pharmacies(*, patient: User) -> QuerySet[Pharmacy]:
-    return Pharmacy.objects.filter(patient=patient, removed_at=None)
+    """Return the patient's current pharmacies with `is_preferred`, the preferred one first."""
+    is_preferred = Exists(PatientProfile.objects.filter(preferred_pharmacy=OuterRef("id")))
+    return (
+        Pharmacy.objects.filter(patient=patient, removed_at=None)
+        .annotate(is_preferred=is_preferred)
+        .order_by("-is_preferred", "created_at")
+    )

@@ -5,7 +5,13 @@ from django.utils import timezone
 
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.clinicians.tests.factories import DEFAULT_PAYER_NAME, PayerFactory
-from fernwell.patients.models import Assessment, Insurance, PatientProfile, Pharmacy
+from fernwell.patients.models import (
+    TELEHEALTH_CONSENT_VERSION,
+    Assessment,
+    Insurance,
+    PatientProfile,
+    Pharmacy,
+)
 
 
 def build_answers(**overrides):
@@ -33,7 +39,7 @@ class PatientProfileFactory(factory.django.DjangoModelFactory):
     dob = date(1994, 5, 17)
     state = "NY"
     phone = "+15185550142"
-    consent_version = "2027-01"
+    consent_version = TELEHEALTH_CONSENT_VERSION
     consented_at = factory.LazyFunction(timezone.now)
 
 

@@ -1,0 +1,69 @@
+import uuid
+from io import BytesIO
+from pathlib import PurePath
+
+from django.core.files.base import ContentFile, File
+from django.db import transaction
+from django.db.models.fields.files import FieldFile
+from django.http import FileResponse, Http404
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from fernwell.core.errors import InvalidPhotoError, PhotoTooLargeError, TooManyPixelsError
+from fernwell.core.size_limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
+
+register_heif_opener()
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
+JPEG_QUALITY = 85
+# What Pillow and libheif raise for a truncated or malformed file.
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+
+
+def convert_photo(*, upload: File, max_edge_pixels: int) -> ContentFile:
+    """Return upload as an upright JPEG without metadata, under a random name.
+
+    The format is read from the bytes, because iOS can label HEIC data as image/jpg.
+    """
+    if upload.size > MAX_PHOTO_BYTES:
+        raise PhotoTooLargeError(f"The photo exceeds the limit of {MAX_PHOTO_BYTES} bytes.")
+    try:
+        image = _decode_photo(upload, max_edge_pixels)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(f"The photo exceeds {MAX_PHOTO_PIXELS} pixels.") from error
+    except DECODING_ERRORS as error:
+        raise InvalidPhotoError("The file is not a JPEG, PNG, HEIC or WebP image.") from error
+
+    # A new canvas carries none of the source's metadata and replaces transparency with white.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return ContentFile(output.getvalue(), name=f"{uuid.uuid4().hex}.jpg")
+
+
+def _decode_photo(upload: File, max_edge_pixels: int) -> Image.Image:
+    with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
+        if image.width * image.height > MAX_PHOTO_PIXELS:
+            raise Image.DecompressionBombError
+        image.thumbnail((max_edge_pixels, max_edge_pixels))
+        return ImageOps.exif_transpose(image).convert("RGBA")
+
+
+def delete_photo_on_commit(photo: FieldFile) -> None:
+    storage, name = photo.storage, photo.name
+    if name:
+        transaction.on_commit(lambda: storage.delete(name), robust=True)
+
+
+def build_photo_url(*, path: str, photo: FieldFile) -> str | None:
+    """Return path with a query that changes with photo, or None if there is no photo."""
+    if not photo.name:
+        return None
+    return f"{path}?version={PurePath(photo.name).stem}"
+
+
+def build_photo_response(photo: FieldFile) -> FileResponse:
+    if not photo.name:
+        raise Http404
+    return FileResponse(photo.open("rb"), content_type="image/jpeg")

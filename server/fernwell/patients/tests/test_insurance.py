@@ -1,0 +1,129 @@
+import uuid
+
+import pytest
+
+from fernwell.accounts.tests.clients import create_client
+from fernwell.accounts.tests.factories import UserFactory
+from fernwell.audit.models import AuditEvent
+from fernwell.notifications.models import Notification
+from fernwell.patients.errors import RejectionReasonRequiredError
+from fernwell.patients.selectors import get_pending_insurance
+from fernwell.patients.services.insurance import reject_insurance, verify_insurance
+from fernwell.patients.tests.factories import PatientFactory
+from fernwell.patients.tests.requests import put_insurance
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def staff():
+    return UserFactory(role="staff")
+
+
+def get_notification_kinds(patient):
+    notifications = Notification.objects.filter(user=patient, is_withdrawn=False)
+    return [notification.kind for notification in notifications]
+
+
+@pytest.mark.parametrize("member_id", ["w284 119 730", "W284-119–730", "\u200bW284\u00a0119730\n"])
+def test_member_id_is_accepted_as_printed(member_id):
+    assert (
+        put_insurance(PatientFactory(insurance=None), memberId=member_id).json()["memberId"]
+        == "W284119730"
+    )
+
+
+@pytest.mark.parametrize("member_id", ["A-1", "A" * 31, "W284#119", "Ñ284119"])
+def test_invalid_member_id_is_refused(member_id):
+    response = put_insurance(PatientFactory(insurance=None), memberId=member_id)
+
+    assert response.json()["fields"] == {"memberId": ["invalid_member_id"]}
+
+
+@pytest.mark.parametrize("payer_id", [str(uuid.UUID(int=1)), "aetna", 7, {}])
+def test_unknown_payer_is_refused(payer_id):
+    assert list(
+        put_insurance(PatientFactory(insurance=None), payerId=payer_id).json()["fields"]
+    ) == ["payerId"]
+
+
+def test_insurance_needs_a_profile():
+    response = put_insurance(UserFactory())
+
+    assert (response.status_code, response.json()["code"]) == (422, "profile_required")
+
+
+def test_unlisted_insurer_is_saved_by_name():
+    insurance = put_insurance(
+        PatientFactory(insurance=None), payerId=None, unlistedPayerName="Acme Health"
+    ).json()
+
+    assert (insurance["payerId"], insurance["payerName"]) == (None, "Acme Health")
+
+
+def test_unlisted_insurer_needs_a_name():
+    response = put_insurance(PatientFactory(insurance=None), payerId=None)
+
+    assert response.json()["fields"] == {"unlistedPayerName": ["required"]}
+
+
+@pytest.mark.parametrize("status", ["verified", "rejected"])
+def test_edit_returns_insurance_to_pending(status):
+    patient = PatientFactory(insurance__verified=status, insurance__rejection_reason="Expired")
+
+    insurance = put_insurance(patient, groupNumber="77").json()
+
+    assert (insurance["verified"], insurance["rejectionReason"]) == ("pending", "")
+
+
+def test_saving_unchanged_details_keeps_the_verification():
+    patient = PatientFactory(insurance__verified="verified")
+
+    assert put_insurance(patient, groupNumber=None).json()["verified"] == "verified"
+
+
+def test_verification_notifies_the_patient_once(staff):
+    patient = PatientFactory()
+
+    verify_insurance(insurance=patient.insurance, actor=staff)
+    verify_insurance(insurance=patient.insurance, actor=staff)
+
+    assert get_notification_kinds(patient) == ["insurance_verified"]
+
+
+def test_verification_is_audited_as_staff(staff):
+    verify_insurance(insurance=PatientFactory().insurance, actor=staff)
+
+    assert AuditEvent.objects.get(action="insurance.verify").actor_id == staff.id
+
+
+def test_patient_is_told_the_reason_for_a_rejection(staff):
+    patient = PatientFactory()
+
+    reject_insurance(insurance=patient.insurance, actor=staff, reason="The plan ended in May.")
+
+    insurance = create_client(patient).get("/insurance").json()
+    assert insurance["rejectionReason"] == "The plan ended in May."
+    assert get_notification_kinds(patient) == ["insurance_rejected"]
+
+
+def test_new_details_withdraw_the_rejection_notification(staff):
+    patient = PatientFactory()
+    reject_insurance(insurance=patient.insurance, actor=staff, reason="The plan ended in May.")
+
+    put_insurance(patient, memberId="NEW123")
+
+    assert get_notification_kinds(patient) == []
+
+
+def test_rejection_needs_a_reason(staff):
+    with pytest.raises(RejectionReasonRequiredError):
+        reject_insurance(insurance=PatientFactory().insurance, actor=staff, reason=" ")
+
+
+def test_staff_queue_holds_pending_insurance_of_active_patients():
+    patient = PatientFactory()
+    PatientFactory(insurance__verified="verified")
+    PatientFactory(is_active=False)
+
+    assert list(get_pending_insurance()) == [patient.insurance]

@@ -1,0 +1,42 @@
+import pytest
+
+from fernwell.accounts.tests.clients import create_client
+from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.patients.tests.factories import PatientFactory
+
+pytestmark = pytest.mark.django_db
+
+
+def fetch_clinician(user, clinician):
+    return create_client(user).get(f"/clinicians/{clinician.id}")
+
+
+def test_patient_reads_an_in_network_clinician():
+    body = fetch_clinician(PatientFactory(), ClinicianFactory(bio="I listen first.")).json()
+
+    assert (body["bio"], body["isInNetwork"]) == ("I listen first.", True)
+
+
+def test_detail_states_the_booking_terms():
+    body = fetch_clinician(PatientFactory(), ClinicianFactory()).json()
+
+    assert (body["joinLeadMin"], body["changeNoticeMin"]) == (10, 24 * 60)
+
+
+def test_out_of_network_clinician_is_not_found():
+    assert fetch_clinician(PatientFactory(), ClinicianFactory(payers=[])).status_code == 404
+
+
+def test_assigned_clinician_stays_readable_with_an_unlisted_insurer():
+    clinician = ClinicianFactory()
+    patient = PatientFactory(
+        clinician=clinician, insurance__payer=None, insurance__unlisted_payer_name="Acme Health"
+    )
+
+    assert fetch_clinician(patient, clinician).json()["isInNetwork"] is False
+
+
+def test_clinician_cannot_read_the_detail():
+    clinician = ClinicianFactory()
+
+    assert fetch_clinician(clinician.user, clinician).status_code == 403

@@ -3,6 +3,7 @@ from django.urls import include, path
 from fernwell.scheduling.views import appointment_actions, appointments, availability, slots
 
 urlpatterns = [
+    path("", include("fernwell.scheduling.matching.urls")),
     path("clinicians/<uuid:clinician_id>/slots", slots.ClinicianSlotListView.as_view()),
     path("patients/<uuid:patient_id>/slots", slots.PatientSlotListView.as_view()),
     path("slots/<uuid:slot_id>/hold", slots.SlotHoldView.as_view()),

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -25,10 +25,12 @@ class PatientPagination(HistoryPagination):
     ordering = ("search_name", "id")
 
 
-@extend_schema(
-    operation_id="list_patients",
-    summary="List or search the clinician's assigned patients, by name",
-    parameters=[PatientSearchSerializer],
+@extend_schema_view(
+    get=extend_schema(
+        operation_id="list_patients",
+        summary="List or search the clinician's assigned patients, by name",
+        parameters=[PatientSearchSerializer],
+    )
 )
 class PatientListView(ListAPIView):
     request: AuthenticatedRequest

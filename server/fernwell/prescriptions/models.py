@@ -75,9 +75,6 @@ class Medication(BaseModel, Dosage):
         default=1, help_text="Incremented by each change and renewal."
     )
 
-    # Prefetched by get_visible_medications.
-    latest_refill_requests: list["RefillRequest"]
-
     class Meta:
         constraints = [
             models.UniqueConstraint(

@@ -10,6 +10,7 @@ from django.core.mail import EmailMessage
 from django.utils import timezone
 
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.patients.models import PatientProfile
 from fernwell.prescriptions.models import RefillRequest
 
 
@@ -31,48 +32,58 @@ def build_order_email(*, order: RefillRequest) -> EmailMessage:
 
 
 def render_order_pdf(*, order: RefillRequest) -> bytes:
-    if order.decided_by is None:
-        raise ValueError(f"refill_request_id={order.id} has no approving clinician.")
-    profile = order.patient.profile
-    prescriber = order.decided_by
-    approved_at = timezone.localtime(order.decided_at, ZoneInfo(prescriber.user.time_zone))
-    sections = {
-        "Medication": [
-            ("Drug", f"{order.medication.name} {order.dose}"),
-            ("Directions", order.sig),
-            ("Quantity", order.quantity),
-            ("Refills", "0. Each refill is sent as a separate order."),
-        ],
-        "Patient": [
-            ("Name", profile.legal_name),
-            ("Date of birth", format_date(profile.dob)),
-            ("Phone", format_phone(profile.phone)),
-            ("State", profile.get_state_display()),
-            ("Allergies", describe_allergies(profile.allergies)),
-        ],
-        "Pharmacy": [
-            ("Name", order.pharmacy_name),
-            ("Address", order.pharmacy_address),
-            ("Phone", format_phone(order.pharmacy_phone)),
-            ("NPI", order.pharmacy_npi),
-        ],
-        "Prescriber": [
-            ("Name", f"{prescriber.name}, {prescriber.credential}"),
-            ("NPI", prescriber.npi),
-            ("Phone", format_phone(settings.PRACTICE_PHONE)),
-            ("Approved", f"{format_date(approved_at)} at {approved_at:%H:%M %Z}"),
-        ],
-    }
-
     pdf = PdfBuilder(
         title="New prescription" if order.is_new_prescription else "Refill order",
         subtitle=f"Order ID {order.id}. Fill each order ID only once.",
         footer=f"Order ID {order.id}",
     )
-    for heading, fields in sections.items():
-        pdf.add_heading(heading)
-        pdf.add_fields(fields)
+    pdf.add_heading("Medication")
+    pdf.add_fields(list_medication_fields(order))
+    pdf.add_heading("Patient")
+    pdf.add_fields(list_patient_fields(order.patient.profile))
+    pdf.add_heading("Pharmacy and prescriber")
+    pdf.add_table(["To", "From"], [[describe_pharmacy(order), describe_prescriber(order)]])
     return pdf.render()
+
+
+def list_medication_fields(order: RefillRequest) -> list[tuple[str, str]]:
+    return [
+        ("Drug", f"{order.medication.name} {order.dose}"),
+        ("Directions", order.sig),
+        ("Quantity", order.quantity),
+        ("Refills", "None. Each refill is sent as a separate order."),
+    ]
+
+
+def list_patient_fields(profile: PatientProfile) -> list[tuple[str, str]]:
+    return [
+        ("Name", profile.legal_name),
+        ("Date of birth", format_date(profile.dob)),
+        ("Phone", format_phone(profile.phone)),
+        ("State", profile.get_state_display()),
+        ("Allergies", describe_allergies(profile.allergies)),
+    ]
+
+
+def describe_pharmacy(order: RefillRequest) -> str:
+    lines = [order.pharmacy_name, order.pharmacy_address, format_phone(order.pharmacy_phone)]
+    if order.pharmacy_npi:
+        lines.append(f"NPI {order.pharmacy_npi}")
+    return "\n".join(lines)
+
+
+def describe_prescriber(order: RefillRequest) -> str:
+    prescriber = order.decided_by
+    if prescriber is None:
+        raise ValueError(f"refill_request_id={order.id} has no approving clinician.")
+    approved_at = timezone.localtime(order.decided_at, ZoneInfo(prescriber.user.time_zone))
+    lines = [
+        f"{prescriber.name}, {prescriber.credential}",
+        format_phone(settings.PRACTICE_PHONE),
+        f"NPI {prescriber.npi}",
+        f"Approved {format_date(approved_at)} at {approved_at:%H:%M %Z}",
+    ]
+    return "\n".join(lines)
 
 
 def describe_allergies(allergies: str | None) -> str:

@@ -7,7 +7,6 @@ from fernwell.clinicians.serializers import ClinicianSummarySerializer
 from fernwell.prescriptions.models import (
     MAX_REFILL_COUNT,
     DeaSchedule,
-    Medication,
     MedicationChange,
 )
 from fernwell.prescriptions.serializers.refills import MAX_NOTE_LENGTH, RefillRequestSerializer
@@ -50,7 +49,7 @@ class MedicationSummarySerializer(serializers.Serializer):
 
 
 class MedicationSerializer(MedicationSummarySerializer):
-    """A medication with its history, newest entry first."""
+    """Serializes a row of get_visible_medications. `changes` is ordered newest first."""
 
     patient_id = serializers.UUIDField()
     quantity = serializers.CharField()
@@ -67,7 +66,7 @@ class MedicationSerializer(MedicationSummarySerializer):
     latest_refill = serializers.SerializerMethodField()
 
     @extend_schema_field(RefillRequestSerializer(allow_null=True))
-    def get_latest_refill(self, medication: Medication) -> dict[str, Any] | None:
+    def get_latest_refill(self, medication: Any) -> dict[str, Any] | None:
         if not medication.latest_refill_requests:
             return None
         return RefillRequestSerializer(medication.latest_refill_requests[0]).data

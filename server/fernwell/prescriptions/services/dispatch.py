@@ -9,7 +9,7 @@ import logging
 from contextlib import suppress
 from smtplib import SMTPRecipientsRefused, SMTPResponseException
 
-from django.core.mail import EmailMessage
+from django.core.mail import EmailMessage, get_connection
 from django.db import transaction
 from django.utils import timezone
 
@@ -26,7 +26,8 @@ logger = logging.getLogger(__name__)
 
 def email_order(*, order: RefillRequest) -> None:
     message = build_order_email(order=order)
-    connection = message.get_connection()
+    connection = get_connection()
+    message.connection = connection
     try:
         connection.open()
     except OSError as error:
@@ -70,7 +71,7 @@ def record_order_sent(*, order: RefillRequest, actor: User | None) -> None:
     order.denial_cause = ""
     order.save()
     record_event(
-        action="refill.sent",
+        action="refill.send",
         actor=actor,
         patient=order.patient,
         target_id=order.id,

@@ -36,7 +36,7 @@ def request_refill(*, medication: Medication, pharmacy: Pharmacy, note: str = ""
 
     patient = medication.patient
     record_event(
-        action="refill.requested", actor=patient, patient=patient, target_id=refill_request.id
+        action="refill.request", actor=patient, patient=patient, target_id=refill_request.id
     )
     if clinician := patient.profile.assigned_clinician:
         notify_user(
@@ -108,7 +108,7 @@ def decline_refill(
     refill_request.decided_by = clinician
     refill_request.save()
     record_event(
-        action=f"refill.{status}",
+        action="refill.deny" if status == RefillRequest.Status.DENIED else "refill.require_visit",
         actor=clinician.user,
         patient=refill_request.patient,
         target_id=refill_request.id,

@@ -26,7 +26,7 @@ def void_order(*, order: RefillRequest, actor: User) -> None:
     order.save(update_fields=["attempt_started_at"])
     if order.status == RefillRequest.Status.DENIED:
         # The medication was stopped or changed after the attempt, and the patient knows that.
-        record_event(action="refill.voided", actor=actor, patient=order.patient, target_id=order.id)
+        record_event(action="refill.void", actor=actor, patient=order.patient, target_id=order.id)
         return
     restore_refill(order)
     deny_with_cause(refill_request=order, cause=RefillRequest.DenialCause.ORDER_VOIDED, actor=actor)

@@ -13,6 +13,13 @@ from fernwell.prescriptions.services.dispatch import record_order_sent
 from fernwell.prescriptions.services.events import record_event
 from fernwell.prescriptions.tasks import dispatch_order
 
+AUDIT_ACTIONS = {
+    MedicationChange.Kind.STARTED: "medication.start",
+    MedicationChange.Kind.CHANGED: "medication.change",
+    MedicationChange.Kind.RENEWED: "medication.renew",
+    MedicationChange.Kind.STOPPED: "medication.stop",
+}
+
 
 def set_prescription(*, medication: Medication, clinician: Clinician, refills_left: int) -> None:
     """Set the fields of a newly issued prescription. The caller saves medication."""
@@ -40,7 +47,7 @@ def add_history_entry(
     )
     is_renewal = kind == MedicationChange.Kind.RENEWED
     record_event(
-        action=f"medication.{kind}",
+        action=AUDIT_ACTIONS[kind],
         actor=clinician.user,
         patient=medication.patient,
         target_id=medication.id,
@@ -94,7 +101,7 @@ def approve_order(*, order: RefillRequest, clinician: Clinician, is_sent_externa
     order.status = RefillRequest.Status.APPROVED
     order.save()
     record_event(
-        action="refill.approved",
+        action="refill.approve",
         actor=clinician.user,
         patient=order.patient,
         target_id=order.id,
@@ -116,7 +123,7 @@ def deny_with_cause(
     # For the other causes, the patient is notified of the medication change itself.
     is_voided = cause == RefillRequest.DenialCause.ORDER_VOIDED
     record_event(
-        action="refill.voided" if is_voided else "refill.denied",
+        action="refill.void" if is_voided else "refill.deny",
         actor=actor,
         patient=refill_request.patient,
         target_id=refill_request.id,

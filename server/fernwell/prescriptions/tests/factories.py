@@ -77,3 +77,9 @@ class RefillRequestFactory(DosageSnapshotFactory):
     pharmacy_address = factory.SelfAttribute("pharmacy.address")
     pharmacy_phone = factory.SelfAttribute("pharmacy.phone")
     pharmacy_npi = factory.SelfAttribute("pharmacy.npi")
+
+
+def add_preferred_pharmacy(patient, **values):
+    patient.profile.preferred_pharmacy = PharmacyFactory(patient=patient, **values)
+    patient.profile.save()
+    return patient.profile.preferred_pharmacy

@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
+from fernwell.clinicians.selectors import get_in_network_clinicians
 from fernwell.patients.models import Insurance, PatientProfile
 from fernwell.scheduling import errors
 from fernwell.scheduling.models import Appointment, Slot, VisitType
@@ -22,14 +23,8 @@ def require_bookable_clinician(*, profile: PatientProfile, clinician: Clinician)
         raise errors.OtherClinicianAssignedError(
             f"patient_id={profile.user_id} is not assigned to clinician_id={clinician.id}."
         )
-    accepts_patient = (
-        clinician.user.is_active
-        and clinician.accepting_new
-        and profile.state in clinician.licensed_states
-        and insurance.payer_id is not None
-        and clinician.payers.filter(id=insurance.payer_id).exists()
-    )
-    if not accepts_patient:
+    clinicians = get_in_network_clinicians(state=profile.state, payer_id=insurance.payer_id)
+    if not clinicians.filter(id=clinician.id, accepting_new=True).exists():
         raise errors.ClinicianUnavailableError(
             f"clinician_id={clinician.id} does not accept patient_id={profile.user_id}."
         )

@@ -1,6 +1,7 @@
 from fernwell.clinicians.models import Clinician
 from fernwell.notifications.live_updates import Topic, publish_changes
 from fernwell.patients.models import PatientProfile
+from fernwell.patients.services.changes import watch_coverage
 from fernwell.scheduling.models import Appointment
 
 
@@ -22,4 +23,5 @@ def clear_unused_assignment(*, profile: PatientProfile) -> None:
     """Clear the assigned clinician unless the patient has ever completed a visit."""
     appointments = Appointment.objects.filter(patient_id=profile.user_id)
     if not appointments.filter(status=Appointment.Status.COMPLETED).exists():
-        assign_clinician(profile=profile, clinician=None)
+        with watch_coverage(patient=profile.user):
+            assign_clinician(profile=profile, clinician=None)

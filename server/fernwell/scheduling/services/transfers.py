@@ -9,6 +9,7 @@ from fernwell.clinicians.models import Clinician
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.services import notify_user
 from fernwell.patients.selectors import get_assigned_patients
+from fernwell.patients.services.changes import watch_coverage
 from fernwell.scheduling import errors
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.services.assignment import assign_clinician
@@ -36,10 +37,11 @@ def transfer_patient(*, patient: User, clinician: Clinician, actor: User) -> Non
     if patient.appointments.filter(status=Appointment.Status.IN_PROGRESS).exists():
         raise errors.VisitInProgressError(f"patient_id={patient.id} has a visit in progress.")
 
-    cancel_scheduled_appointments(
-        patient=patient, actor=actor, reason=Appointment.CancellationReason.TRANSFER
-    )
-    assign_clinician(profile=profile, clinician=clinician)
+    with watch_coverage(patient=patient):
+        cancel_scheduled_appointments(
+            patient=patient, actor=actor, reason=Appointment.CancellationReason.TRANSFER
+        )
+        assign_clinician(profile=profile, clinician=clinician)
     record_audit_event(
         actor=actor, action="patient.transfer", patient_id=patient.id, target_id=clinician.id
     )

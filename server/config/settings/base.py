@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+import orjson
 
 from config.settings.periodic_tasks import PERIODIC_TASKS
 
@@ -74,7 +75,7 @@ REDIS_PREFIX = env.str("REDIS_PREFIX", default="fernwell")
 
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
             "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}],
             "prefix": f"{REDIS_PREFIX}:channels",
@@ -117,6 +118,9 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_SCHEMA_CLASS": "fernwell.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "fernwell.core.exception_handler.handle_exception",
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "fernwell.core.negotiation.AcceptIgnoringNegotiation",
+    # The errors of a list field are keyed by index.
+    "ORJSON_RENDERER_OPTIONS": (orjson.OPT_NON_STR_KEYS, orjson.OPT_UTC_Z),
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,

@@ -9,6 +9,7 @@ PERIODIC_TASKS = {
     "fernwell.scheduling.tasks.extend_slots": timedelta(hours=6),
     "fernwell.scheduling.tasks.close_overdue_appointments": timedelta(minutes=1),
     "fernwell.scheduling.tasks.send_due_reminders": timedelta(minutes=1),
+    "fernwell.calls.tasks.purge_expired_presences": timedelta(seconds=30),
     "fernwell.prescriptions.tasks.dispatch_pending_orders": timedelta(minutes=1),
     "fernwell.check_ins.tasks.escalate_safety_alerts": timedelta(minutes=1),
 }

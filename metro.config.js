@@ -1,0 +1,48 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const { servePreview } = require('./dev/preview/middleware');
+
+// The preview's renderer. Metro generates the second specifier itself, for image assets.
+const WEB_RENDERER_MODULES = {
+  'react-native': 'react-native-web',
+  'react-native/Libraries/Image/AssetRegistry':
+    'react-native-web/dist/modules/AssetRegistry',
+};
+
+function resolveRequest(context, moduleName, platform) {
+  if (platform !== 'web') {
+    return context.resolveRequest(context, moduleName, platform);
+  }
+  const webContext = {
+    ...context,
+    preferNativePlatform: false,
+    mainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+  };
+  return context.resolveRequest(
+    webContext,
+    WEB_RENDERER_MODULES[moduleName] ?? moduleName,
+    platform,
+  );
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines this address, and Metro's transform cache does not track the environment.
+  cacheVersion: process.env.FERNWELL_API_URL ?? 'development',
+  resolver: {
+    blockList: [
+      /[\\/]server[\\/]\.(venv|\w+_cache)[\\/]/,
+      /[\\/]test-results[\\/]/,
+    ],
+    platforms: [...defaultConfig.resolver.platforms, 'web'],
+    resolveRequest,
+  },
+  server: {
+    enhanceMiddleware: metroMiddleware => (request, response, next) =>
+      servePreview(request, response, () =>
+        metroMiddleware(request, response, next),
+      ),
+  },
+});

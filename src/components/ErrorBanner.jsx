@@ -1,0 +1,19 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Banner } from './Banner';
+
+/** Shows and announces `message`. Renders nothing without one. */
+export function ErrorBanner({ message }) {
+  useAnnouncement(message);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <Banner
+      role="alert"
+      tone="danger"
+      icon="alert-circle-outline"
+      message={message}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import { selectIsLocked } from '../store/lockSlice';
+import { createStyleHook } from '../theme/createStyleHook';
+import { radius, spacing } from '../theme/tokens';
+import { Headline } from './Headline';
+import { IconTile } from './IconTile';
+import { SlideIn } from './SlideIn';
+
+/** A modal bottom sheet. Its children are mounted only while it is shown. */
+export function Sheet({
+  isVisible,
+  onClose,
+  title,
+  message,
+  icon,
+  tone,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  // A native modal is drawn above every view, the lock screen included.
+  const isLocked = useSelector(selectIsLocked);
+
+  if (!isVisible || isLocked) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <SlideIn
+          offsetY={160}
+          onAccessibilityEscape={() => onClose()}
+          style={styles.sheet}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('actions.close')}
+            hitSlop={spacing.sm}
+            onPress={() => onClose()}
+            style={styles.handleArea}
+          >
+            <View style={styles.handle} />
+          </Pressable>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            ]}
+          >
+            {icon && <IconTile icon={icon} tone={tone} />}
+            <Headline title={title} subtitle={message} />
+            {children}
+          </ScrollView>
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handleArea: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
+  handle: {
+    width: 40,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.controlBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
+}));

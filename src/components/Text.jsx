@@ -1,0 +1,32 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+
+import { MAX_FONT_SCALE, typography } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+/** `variant` is a key of `typography`, and `color` the name of a color token. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** An inline action such as "Edit". Its touch target overlaps the rows around it. */
+export function TextLink({
+  label,
+  color = 'primary',
+  isDisabled = false,
+  onPress,
+  ...touchableProps
+}) {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.link}
+      {...touchableProps}
+    >
+      <Text variant="action" color={isDisabled ? 'textSecondary' : color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    marginVertical: -10,
+  },
+});

@@ -1,0 +1,54 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { GradientLayer } from '../GradientLayer';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** A compact choice, such as a time. `role` is "radio" or "checkbox". */
+export function ChoiceChip({
+  label,
+  role = 'radio',
+  isSelected,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...touchableProps}
+    >
+      {isSelected && <GradientLayer />}
+      <Text
+        variant="action"
+        color={isSelected ? 'onGradient' : 'text'}
+        align="center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chip: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: radius.input,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  selected: {
+    borderColor: colors.gradientEnd,
+    backgroundColor: colors.gradientEnd,
+  },
+}));

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../ConfirmSheet';
+
+/** Asks before the user leaves a screen whose `form` has unsaved changes. */
+export function DiscardGuard({ form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(
+    isDirty && !isSubmitting && !isSubmitSuccessful,
+    ({ data }) => setBlockedAction(data.action),
+  );
+
+  return (
+    <ConfirmSheet
+      isVisible={blockedAction !== null}
+      icon="pencil-off-outline"
+      tone="warning"
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      isDestructive
+      requiresConnection={false}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function usePendingRefillCount() {
+  return 0;
+}

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './locales/en';
+import { es } from './locales/es';
+
+export function getDeviceLanguage() {
+  return Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es')
+    ? 'es'
+    : 'en';
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en, es },
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would corrupt them.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,83 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { sessionRestored } from '../store/sessionSlice';
+
+const UPLOAD_TIMEOUT_MS = 180000;
+
+/** The server's live updates name the same topics. */
+export const CACHE_TAGS = [
+  'Account',
+  'Appointments',
+  'Availability',
+  'CheckIns',
+  'Documents',
+  'Doses',
+  'Insurance',
+  'Labs',
+  'Matches',
+  'Medications',
+  'Messages',
+  'Notes',
+  'Notifications',
+  'Patients',
+  'Pharmacies',
+  'Plan',
+  'Profile',
+  'Refills',
+  'SafetyAlerts',
+  'Slots',
+];
+
+/**
+ * Sends `{ url, method?, params?, body?, isPublic? }`. A failure becomes
+ * `{ status?, code, fields?, retryAfterSeconds? }`; a network failure has no status.
+ */
+async function sendRequest(
+  { body, ...request },
+  { extra, signal },
+  extraOptions,
+) {
+  const uploadOptions = body instanceof FormData && {
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+  try {
+    const response = await extra.httpClient.request({
+      ...request,
+      ...uploadOptions,
+      data: body,
+      signal,
+    });
+    return {
+      data: response.data === '' ? null : response.data,
+      meta: { isPersisted: extraOptions?.isPersisted },
+    };
+  } catch (error) {
+    return {
+      error: error.response
+        ? buildApiError(error.response)
+        : { code: 'network_error' },
+    };
+  }
+}
+
+function buildApiError({ status, data, headers }) {
+  return {
+    status,
+    code: data?.code ?? 'unknown',
+    fields: data?.fields,
+    retryAfterSeconds: Number(headers['retry-after']) || undefined,
+  };
+}
+
+export const api = createApi({
+  baseQuery: sendRequest,
+  tagTypes: CACHE_TAGS,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: action =>
+    sessionRestored.match(action)
+      ? { queries: action.payload.queries, mutations: {}, provided: {} }
+      : undefined,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,9 @@
+/** True when the server did not answer, or failed. */
+export function isOutageError(error) {
+  return error?.code === 'network_error' || error?.status >= 500;
+}
+
+/** True when the resource is gone or belongs to another user or role. */
+export function isNotAvailableError(error) {
+  return error?.status === 404 || error?.status === 403;
+}

@@ -1,0 +1,3 @@
+export function CameraPreview() {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Logo } from '../components/Logo';
+import { RecoveryScreen } from '../components/RecoveryScreen';
+import { selectSessionStatus } from '../store/sessionSlice';
+import { restoreSession } from '../store/sessionThunks';
+import { createStyleHook } from '../theme/createStyleHook';
+import { useTheme } from '../theme/useTheme';
+
+/** Continues the native launch screen until the stored session has been read. */
+export function SessionGate({ children }) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const dispatch = useDispatch();
+  const styles = useStyles();
+  const status = useSelector(selectSessionStatus);
+
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+
+  return (
+    <View style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {status === 'restoring' && (
+        <View style={styles.launch}>
+          <Logo size={96} />
+        </View>
+      )}
+      {status === 'restoreFailed' && (
+        <RecoveryScreen
+          title={t('launchFailed.title')}
+          message={t('launchFailed.message')}
+          actionLabel={t('actions.retry')}
+          onRecover={() => dispatch(restoreSession())}
+        />
+      )}
+      {(status === 'signedIn' || status === 'signedOut') && children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  root: { flex: 1, backgroundColor: colors.background },
+  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));

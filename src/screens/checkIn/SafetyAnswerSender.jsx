@@ -1,0 +1,3 @@
+export function SafetyAnswerSender() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RefillQueueScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RefillsScreen() {
+  return null;
+}

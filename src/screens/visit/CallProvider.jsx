@@ -1,0 +1,3 @@
+export function CallProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,79 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+} from '@reduxjs/toolkit';
+
+import { api } from '../api/api';
+import { createHttpClient } from '../api/httpClient';
+import { getDeviceLanguage, i18n } from '../i18n/i18n';
+import { createCredentialStore } from '../services/credentialStore';
+import { createEncryptedStorage } from '../services/encryptedStorage';
+import { clockOffsetMeasured, deviceSlice, getServerTime } from './deviceSlice';
+import { localValuesSlice } from './localValuesSlice';
+import { lockSlice } from './lockSlice';
+import { startNotificationListeners } from './notificationListeners';
+import { notificationsSlice } from './notificationsSlice';
+import { startOfflineCache } from './offlineCache';
+import {
+  selectUser,
+  sessionRestored,
+  sessionSlice,
+  signedOut,
+} from './sessionSlice';
+import { endSession } from './sessionThunks';
+
+const reducer = combineSlices(
+  api,
+  deviceSlice,
+  localValuesSlice,
+  lockSlice,
+  notificationsSlice,
+  sessionSlice,
+);
+
+/** Thunks and listeners receive `{ services, httpClient, credentialStore, encryptedStorage }`. */
+export function createStore(services) {
+  const credentialStore = createCredentialStore(services.secureStorage);
+  const encryptedStorage = createEncryptedStorage(services.secureStorage);
+  const httpClient = createHttpClient({
+    baseUrl: services.apiBaseUrl,
+    credentialStore,
+    getNow: () => getServerTime(store.getState()),
+    onServerTime: serverTime =>
+      store.dispatch(clockOffsetMeasured(serverTime - Date.now())),
+    onRefreshRefused: () => store.dispatch(endSession()),
+  });
+  const extra = { services, httpClient, credentialStore, encryptedStorage };
+
+  const listenerMiddleware = createListenerMiddleware({ extra });
+  startOfflineCache(listenerMiddleware, encryptedStorage);
+  listenerMiddleware.startListening({
+    predicate: (action, state, previousState) =>
+      selectUser(state)?.language !== selectUser(previousState)?.language,
+    effect: (action, { getState }) =>
+      i18n.changeLanguage(
+        selectUser(getState())?.language ?? getDeviceLanguage(),
+      ),
+  });
+  listenerMiddleware.startListening({
+    matcher: isAnyOf(sessionRestored, signedOut),
+    effect: () => services.files.deleteDownloads(),
+  });
+  startNotificationListeners(listenerMiddleware);
+
+  const store = configureStore({
+    reducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both development checks walk the whole query cache on every action.
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true, warnAfter: Infinity },
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware),
+  });
+  return store;
+}

@@ -1,0 +1,30 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'restoring', user: null },
+  reducers: {
+    /** payload: `{ user, queries, localValues }`, read from the phone at launch. */
+    sessionRestored: (state, { payload }) => ({
+      status: 'signedIn',
+      user: payload.user,
+    }),
+    sessionRestoreFailed: () => ({ status: 'restoreFailed', user: null }),
+    signedIn: (state, { payload: user }) => ({ status: 'signedIn', user }),
+    signedOut: () => ({ status: 'signedOut', user: null }),
+    userChanged: (state, { payload: user }) => ({ ...state, user }),
+  },
+  selectors: {
+    selectSessionStatus: session => session.status,
+    selectUser: session => session.user,
+  },
+});
+
+export const {
+  sessionRestored,
+  sessionRestoreFailed,
+  signedIn,
+  signedOut,
+  userChanged,
+} = sessionSlice.actions;
+export const { selectSessionStatus, selectUser } = sessionSlice.selectors;

@@ -1,0 +1,3 @@
+export function createFakeCalendar() {
+  return { saveEvent: jest.fn(async ({ id = 'event-1' }) => id) };
+}

@@ -31,7 +31,7 @@ export function createCall({
   const channel = createSignallingChannel({
     httpClient,
     openSocket: options =>
-      services.openSignallingSocket(services.apiBaseUrl, options),
+      services.signalling.openSocket(services.apiBaseUrl, options),
     prepareJoin: () => ({
       callId: access.callId,
       connectionId: session.prepareJoin(),
@@ -43,7 +43,7 @@ export function createCall({
         : session.handleEvent(event, payload),
   });
   const session = createPeerSession({
-    webRtc: services.webRtc,
+    webrtc: services.webrtc,
     iceServers: access.iceServers,
     isOfferer,
     store,

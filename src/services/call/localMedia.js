@@ -7,7 +7,7 @@ const VIDEO_CONSTRAINTS = { width: 960, height: 540, frameRate: 24 };
  * peer has to know. `setMicrophoneOn` and `setCameraOn` resolve to the state that was reached.
  */
 export function createLocalMedia({ services, store, onChange }) {
-  const { webRtc, callAudio, backgroundMicrophone } = services;
+  const { webrtc, callAudio } = services;
   let isCameraPaused = false;
   let isStopped = false;
 
@@ -22,22 +22,20 @@ export function createLocalMedia({ services, store, onChange }) {
   }
 
   const microphone = createCaptureDevice({
-    webRtc,
+    webrtc,
     kind: 'audio',
     onStreamChange: handleAudioStream,
   });
   const camera = createCaptureDevice({
-    webRtc,
+    webrtc,
     kind: 'video',
     onStreamChange: videoStream => updateMedia({ videoStream }),
   });
 
   function handleAudioStream(audioStream) {
     updateMedia({ audioStream });
-    if (audioStream) {
-      backgroundMicrophone.start();
-    } else {
-      backgroundMicrophone.stop();
+    if (audioStream && !isStopped) {
+      callAudio.keepMicrophoneAlive();
     }
   }
 

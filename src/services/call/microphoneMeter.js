@@ -9,10 +9,10 @@ const SAMPLE_INTERVAL_MS = 200;
  * react-native-webrtc has no Web Audio and records only while a connection sends. The level
  * therefore comes from the statistics of a connection from this phone to itself.
  */
-export function watchMicrophoneLevel({ webRtc, onLevel, onFailure }) {
+export function watchMicrophoneLevel({ webrtc, onLevel, onFailure }) {
   const createEndpoint = send =>
     createPeerConnection({
-      webRtc,
+      webrtc,
       iceServers: [],
       send,
       onStateChange: connectionState =>
@@ -27,7 +27,7 @@ export function watchMicrophoneLevel({ webRtc, onLevel, onFailure }) {
   );
   const receiver = createEndpoint(sender.receive);
   const microphone = createCaptureDevice({
-    webRtc,
+    webrtc,
     kind: 'audio',
     onStreamChange: sendStream,
   });

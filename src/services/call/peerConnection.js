@@ -7,13 +7,13 @@ const MEDIA_KINDS = ['audio', 'video'];
  * A negotiation error is reported to `onStateChange` as the state "failed".
  */
 export function createPeerConnection({
-  webRtc,
+  webrtc,
   iceServers,
   send,
   onStateChange,
   onTrack,
 }) {
-  const connection = webRtc.createPeerConnection({
+  const connection = webrtc.createPeerConnection({
     iceServers,
     bundlePolicy: 'max-bundle',
   });

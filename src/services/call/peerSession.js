@@ -13,7 +13,7 @@ const RECOVERY_DELAY_MS = 2000;
  * side calls `rejoin`, and messages for any other connectionId are ignored.
  */
 export function createPeerSession({
-  webRtc,
+  webrtc,
   iceServers,
   isOfferer,
   store,
@@ -73,7 +73,7 @@ export function createPeerSession({
     scheduleRecovery(NEGOTIATION_TIMEOUT_MS);
     connectionId = id;
     connection = createPeerConnection({
-      webRtc,
+      webrtc,
       iceServers,
       send: (event, payload) => send(event, { ...payload, connectionId: id }),
       onStateChange: handleConnectionState,

@@ -1,0 +1,174 @@
+import { AppState } from 'react-native';
+
+import { createFakeSignalling } from '../../../test/fakes/signalling';
+import { startTestCall } from '../../../test/startTestCall';
+
+const RELEASED_STREAM = { isReleased: true, track: { readyState: 'ended' } };
+
+beforeEach(() => jest.useFakeTimers());
+
+const flushEvents = () => jest.advanceTimersByTimeAsync(0);
+const getSentTrack = (phone, kind) =>
+  phone.webrtc.connections.at(-1).senders.find(sender => sender.kind === kind)
+    .track;
+
+async function connectBoth(patientOptions, clinicianOptions) {
+  const signalling = createFakeSignalling();
+  const clinician = startTestCall(signalling, {
+    isOfferer: true,
+    ...clinicianOptions,
+  });
+  await flushEvents();
+  const patient = startTestCall(signalling, {
+    isOfferer: false,
+    ...patientOptions,
+  });
+  await flushEvents();
+  return { patient, clinician };
+}
+
+async function setPatientAppState(appState) {
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+  listener(appState);
+  await flushEvents();
+}
+
+test('muting disables the sent track and tells the peer', async () => {
+  const { patient, clinician } = await connectBoth();
+
+  await patient.call.setMicrophoneOn(false);
+
+  expect(getSentTrack(patient, 'audio').enabled).toBe(false);
+  expect(clinician.call.getState().peerMedia.isMicrophoneOn).toBe(false);
+});
+
+test('turning the camera off releases it and tells the peer', async () => {
+  const { patient, clinician } = await connectBoth();
+  const { videoStream } = patient.call.getState();
+
+  await patient.call.setCameraOn(false);
+
+  expect(videoStream).toMatchObject(RELEASED_STREAM);
+  expect(clinician.call.getState().peerMedia.isCameraOn).toBe(false);
+});
+
+test('flipping sends the rear camera', async () => {
+  const { patient } = await connectBoth();
+
+  await patient.call.flipCamera();
+
+  const { constraints, track } = patient.webrtc.streams.at(-1);
+  expect(constraints.facingMode).toBe('environment');
+  expect(getSentTrack(patient, 'video')).toBe(track);
+});
+
+test('a denied camera joins with audio and a camera-off state', async () => {
+  const { clinician } = await connectBoth({ deniedKinds: ['video'] });
+
+  expect(clinician.call.getState()).toMatchObject({
+    status: 'connected',
+    peerMedia: { isMicrophoneOn: true, isCameraOn: false },
+  });
+});
+
+test('an offerer without devices still asks to receive both kinds', async () => {
+  const { clinician } = await connectBoth(
+    {},
+    { deniedKinds: ['audio', 'video'] },
+  );
+
+  expect(clinician.webrtc.connections[0].receiveOnlyKinds).toEqual([
+    'audio',
+    'video',
+  ]);
+});
+
+test('video turned on after an audio-only join reaches the peer on the same connection', async () => {
+  const { patient, clinician } = await connectBoth({ isCameraOn: false });
+
+  await patient.call.setCameraOn(true);
+  await flushEvents();
+
+  expect(clinician.call.getState().remoteVideoStream).not.toBeNull();
+  expect(clinician.webrtc.connections).toHaveLength(1);
+});
+
+test('leaving releases a camera that was turned on after an audio-only join', async () => {
+  const { patient } = await connectBoth({ isCameraOn: false });
+  await patient.call.setCameraOn(true);
+
+  patient.call.leave();
+  await flushEvents();
+
+  expect(patient.webrtc.streams).toMatchObject([
+    RELEASED_STREAM,
+    RELEASED_STREAM,
+  ]);
+});
+
+test('leaving releases streams that were still being acquired', async () => {
+  const { call, webrtc } = startTestCall(createFakeSignalling(), {
+    isOfferer: true,
+  });
+
+  call.leave();
+  await flushEvents();
+
+  expect(webrtc.streams).toMatchObject([RELEASED_STREAM, RELEASED_STREAM]);
+});
+
+test('leaving stops the audio session', async () => {
+  const { patient } = await connectBoth();
+
+  patient.call.leave();
+
+  expect(patient.callAudio.stop).toHaveBeenCalledTimes(1);
+});
+
+test('only a microphone that opened is kept alive in the background', async () => {
+  const { patient, clinician } = await connectBoth({ deniedKinds: ['audio'] });
+
+  expect(clinician.callAudio.keepMicrophoneAlive).toHaveBeenCalled();
+  expect(patient.callAudio.keepMicrophoneAlive).not.toHaveBeenCalled();
+});
+
+test('audio-only stops video in both directions', async () => {
+  const { patient, clinician } = await connectBoth();
+
+  await patient.call.enterAudioOnly();
+
+  expect([
+    getSentTrack(patient, 'video'),
+    getSentTrack(clinician, 'video'),
+  ]).toEqual([null, null]);
+});
+
+test('leaving audio-only resumes the peer’s video', async () => {
+  const { patient, clinician } = await connectBoth();
+  await patient.call.enterAudioOnly();
+
+  patient.call.leaveAudioOnly();
+  await flushEvents();
+
+  expect(getSentTrack(clinician, 'video')).not.toBeNull();
+});
+
+test('the peer sees a camera-off state while the app is in the background', async () => {
+  const { clinician } = await connectBoth();
+
+  await setPatientAppState('background');
+
+  expect(clinician.call.getState().peerMedia.isCameraOn).toBe(false);
+});
+
+test.each([true, false])(
+  'resuming the app restores isCameraOn=%s',
+  async isCameraOn => {
+    const { patient } = await connectBoth({ isCameraOn });
+
+    await setPatientAppState('background');
+    await setPatientAppState('active');
+
+    expect(patient.call.getState().isCameraOn).toBe(isCameraOn);
+  },
+);

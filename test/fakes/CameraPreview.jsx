@@ -1,0 +1,1 @@
+export { createFakeVideoView as createFakeCameraPreview } from './VideoView';

@@ -1,3 +1,5 @@
+import { useGetUnreadMessageCountQuery } from '../api/messagesApi';
+
 export function useUnreadMessageCount() {
-  return 0;
+  return useGetUnreadMessageCountQuery().data?.count ?? 0;
 }

@@ -27,6 +27,7 @@ class ReadReceiptSerializer(serializers.Serializer):
 
 
 class ThreadSerializer(serializers.Serializer):
+    id = serializers.UUIDField(source="patient_id")
     patient = PatientSummarySerializer()
     awaiting_reply_since = serializers.DateTimeField(allow_null=True)
 

@@ -1,0 +1,2 @@
+def seed_check_ins() -> None:
+    pass

@@ -1,0 +1,117 @@
+"""The demo clinician's past, current and future visits."""
+
+from datetime import datetime, timedelta
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from fernwell.scheduling.local_time import convert_to_utc, get_local_date
+from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Appointment, Slot, VisitType
+from fernwell.scheduling.selectors import get_next_visit_type, get_open_slots
+from fernwell.scheduling.services.booking import book_appointment
+from fernwell.scheduling.tasks import extend_slots
+from fernwell.scheduling.tests.factories import AppointmentFactory
+from seed.hours import seed_hours
+from seed.people import get_demo_clinician, get_demo_patient
+
+# By mailbox: the usual hour of the patient's visits, and how many days ago each one was.
+VISIT_HISTORY = {
+    "theo": (9, [58, 28]),
+    "maya": (10, [63, 42, 21]),
+    "sam": (11, []),
+    "jordan": (13, [49, 14]),
+    "siobhan": (14, [56, 35]),
+    "anh": (15, [38]),
+    "luis": (16, [60, 31]),
+}
+DAYS_UNTIL_FOLLOW_UP = {"jordan": 3, "anh": 6, "luis": 10, "siobhan": 13, "theo": 20, "maya": 27}
+GRID_INTERVAL = timedelta(minutes=30)
+
+
+def seed_visits() -> None:
+    seed_hours()
+    for mailbox, (hour, past_day_counts) in VISIT_HISTORY.items():
+        for day_count in past_day_counts:
+            create_visit(mailbox, get_local_instant(day_offset=-day_count, hour=hour))
+    for mailbox, day_count in DAYS_UNTIL_FOLLOW_UP.items():
+        patient = get_demo_patient(mailbox)
+        slot = get_open_slots(patient=patient, visit_type=VisitType.FOLLOW_UP).filter(
+            clinician=get_demo_clinician(), start__gte=get_local_instant(day_offset=day_count)
+        )[0]
+        book_appointment(slot=slot, patient=patient, actor=patient)
+    fill_today()
+
+
+def renew_joinable_visit() -> None:
+    """Give Maya a visit that starts within 10 minutes, and her clinician a full day around it."""
+    extend_slots()
+    now = timezone.now()
+    start = now.replace(second=0, microsecond=0) + timedelta(minutes=10 - now.minute % 5)
+    visits = get_demo_patient("maya").appointments
+    visits.filter(status=Appointment.Status.IN_PROGRESS).update(status=Appointment.Status.COMPLETED)
+    unused_visit = visits.filter(status=Appointment.Status.SCHEDULED, start__lte=start).first()
+
+    overlapping_slots = get_overlapping_slots(start, VisitType.FOLLOW_UP)
+    for appointment in Appointment.objects.filter(slot__in=overlapping_slots).exclude(
+        status=Appointment.Status.CANCELLED
+    ):
+        step = (
+            GRID_INTERVAL if appointment.status in Appointment.UPCOMING_STATUSES else -GRID_INTERVAL
+        )
+        move_visit(appointment, find_free_start(start + 2 * step, appointment.type, step))
+    if unused_visit:
+        move_visit(unused_visit, start)
+    else:
+        create_visit("maya", start)
+    fill_today()
+
+
+def fill_today() -> None:
+    """Give every patient but Maya one visit today."""
+    today = (get_local_instant(day_offset=0), get_local_instant(day_offset=1))
+    for mailbox, (hour, _) in VISIT_HISTORY.items():
+        has_visit = get_demo_patient(mailbox).appointments.filter(start__range=today).exists()
+        if mailbox != "maya" and not has_visit:
+            create_visit(mailbox, get_local_instant(day_offset=0, hour=hour))
+
+
+def create_visit(mailbox: str, earliest_start: datetime) -> None:
+    patient = get_demo_patient(mailbox)
+    visit_type = get_next_visit_type(patient=patient)
+    start = find_free_start(earliest_start, visit_type, GRID_INTERVAL)
+    get_overlapping_slots(start, visit_type).delete()
+    is_past = start < timezone.now()
+    AppointmentFactory(
+        patient=patient,
+        clinician=get_demo_clinician(),
+        type=visit_type,
+        start=start,
+        status=Appointment.Status.COMPLETED if is_past else Appointment.Status.SCHEDULED,
+        patient_joined_at=start if is_past else None,
+        created_at=start - timedelta(days=3),
+    )
+
+
+def move_visit(appointment: Appointment, start: datetime) -> None:
+    get_overlapping_slots(start, appointment.type).exclude(id=appointment.slot_id).delete()
+    appointment.start = start
+    appointment.patient_joined_at = None
+    appointment.save()
+    Slot.objects.filter(id=appointment.slot_id).update(start=start, end=appointment.end)
+
+
+def find_free_start(start: datetime, visit_type: str, step: timedelta) -> datetime:
+    while get_overlapping_slots(start, visit_type).filter(status=Slot.Status.BOOKED).exists():
+        start += step
+    return start
+
+
+def get_overlapping_slots(start: datetime, visit_type: str) -> QuerySet[Slot]:
+    end = start + timedelta(minutes=VISIT_DURATION_MINUTES[visit_type])
+    return get_demo_clinician().slots.filter(start__lt=end, end__gt=start)
+
+
+def get_local_instant(*, day_offset: int, hour: int = 0) -> datetime:
+    time_zone = get_demo_clinician().user.time_zone
+    day = get_local_date(instant=timezone.now(), time_zone=time_zone) + timedelta(days=day_offset)
+    return convert_to_utc(day=day, minute=hour * 60, time_zone=time_zone)

@@ -1,0 +1,3 @@
+export function DateTimePicker() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PortalView() {
+  return null;
+}

@@ -1,0 +1,48 @@
+const { PREVIEW_URL } = require('./environment');
+
+/** Cuts or restores the network. The app's own files stay available, so a reload is a cold start. */
+async function setAirplaneMode(page, isOn) {
+  const context = page.context();
+  if (isOn) {
+    await context.route(
+      `${PREVIEW_URL}/{app,logo.svg,dev/*,fonts/*}`,
+      async route =>
+        route.fulfill({ response: await route.fetch({ headers: {} }) }),
+    );
+  }
+  await context.setOffline(isOn);
+  await page.evaluate(isAirplaneMode => {
+    sessionStorage.setItem('isAirplaneMode', isAirplaneMode);
+    dispatchEvent(new Event(isAirplaneMode ? 'offline' : 'online'));
+  }, isOn);
+}
+
+/** Opens a route directly, where the way to it is not what the test is about. */
+async function navigateTo(page, name, params) {
+  await page.waitForFunction(() => window.preview.navigation.isReady());
+  await page.evaluate(
+    route => window.preview.navigation.navigate(route.name, route.params),
+    { name, params },
+  );
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Locates text on the current screen. Screens below it in the stack stay in the document. */
+function getVisibleText(page, text, options) {
+  return page.getByText(text, options).filter({ visible: true });
+}
+
+module.exports = {
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+};

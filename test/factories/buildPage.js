@@ -1,0 +1,3 @@
+export function buildPage(results = [], next = null) {
+  return { next, results };
+}

@@ -1,0 +1,88 @@
+/** @import { Insurance, Onboarding, PaginatedPatientSummaryList, Payer, Profile } from './schema' */
+import { api } from './api';
+import { PAGINATED, PERSISTED } from './endpointOptions';
+
+// The profile and the insurance answer 404 until they are first saved. The app reads that as null.
+const isSuccessOrNotFound = status => status === 200 || status === 404;
+const convertNotFoundToNull = body => (body.code === 'not_found' ? null : body);
+
+/** Uploads `file`, or removes the stored photo if `file` is null. */
+function buildCardRequest(url, file) {
+  if (file === null) {
+    return { url, method: 'DELETE' };
+  }
+  const body = new FormData();
+  body.append('file', file);
+  return { url, method: 'PUT', body };
+}
+
+export const patientsApi = api.injectEndpoints({
+  endpoints: build => ({
+    /** @returns {Onboarding} */
+    getOnboarding: build.query({
+      ...PERSISTED,
+      query: () => ({ url: '/onboarding' }),
+      providesTags: ['Profile', 'Insurance', 'Appointments'],
+    }),
+    /** @returns {Profile | null} */
+    getProfile: build.query({
+      ...PERSISTED,
+      query: () => ({ url: '/profile', validateStatus: isSuccessOrNotFound }),
+      transformResponse: convertNotFoundToNull,
+      providesTags: ['Profile'],
+    }),
+    /** @returns {Profile} */
+    saveProfile: build.mutation({
+      query: body => ({ url: '/profile', method: 'PUT', body }),
+      invalidatesTags: ['Profile', 'Matches'],
+    }),
+    /** @returns {Payer[]} */
+    getPayers: build.query({
+      ...PERSISTED,
+      query: () => ({ url: '/payers' }),
+    }),
+    /** @returns {Insurance | null} */
+    getInsurance: build.query({
+      ...PERSISTED,
+      query: () => ({ url: '/insurance', validateStatus: isSuccessOrNotFound }),
+      transformResponse: convertNotFoundToNull,
+      providesTags: ['Insurance'],
+    }),
+    /** @returns {Insurance} */
+    saveInsurance: build.mutation({
+      query: body => ({ url: '/insurance', method: 'PUT', body }),
+      invalidatesTags: ['Insurance', 'Matches'],
+    }),
+    /** @returns {Insurance} */
+    saveCardFront: build.mutation({
+      query: ({ file }) => buildCardRequest('/insurance/card-front', file),
+      invalidatesTags: ['Insurance'],
+    }),
+    /** @returns {Insurance} */
+    saveCardBack: build.mutation({
+      query: ({ file }) => buildCardRequest('/insurance/card-back', file),
+      invalidatesTags: ['Insurance'],
+    }),
+    /** @returns {PaginatedPatientSummaryList} */
+    getPatients: build.infiniteQuery({
+      ...PAGINATED,
+      query: ({ queryArg: search, pageParam }) => ({
+        url: '/patients',
+        params: { search, cursor: pageParam },
+      }),
+      providesTags: ['Patients'],
+    }),
+  }),
+});
+
+export const {
+  useGetInsuranceQuery,
+  useGetOnboardingQuery,
+  useGetPatientsInfiniteQuery,
+  useGetPayersQuery,
+  useGetProfileQuery,
+  useSaveCardBackMutation,
+  useSaveCardFrontMutation,
+  useSaveInsuranceMutation,
+  useSaveProfileMutation,
+} = patientsApi;

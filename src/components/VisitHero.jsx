@@ -1,0 +1,29 @@
+import { useTimeFormat } from '../hooks/useTimeFormat';
+import { DateTile } from './DateTile';
+import { Hero } from './Hero';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+/** The day and time of a visit that begins at `start`. `children` go below, such as a button. */
+export function VisitHero({ overline, start, subtitle, children }) {
+  const { formatRelativeWeekday, formatTime } = useTimeFormat();
+
+  return (
+    <Hero>
+      <Row>
+        <Stack fill gap="xs">
+          <Text variant="overline" color="onGradient">
+            {overline}
+          </Text>
+          <Text role="heading" variant="title" color="onGradient">
+            {`${formatRelativeWeekday(start)}, ${formatTime(start)}`}
+          </Text>
+          <Text color="onGradient">{subtitle}</Text>
+        </Stack>
+        <DateTile instant={start} />
+      </Row>
+      {children}
+    </Hero>
+  );
+}

@@ -2,9 +2,11 @@
 
 from datetime import datetime, timedelta
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
+from fernwell.accounts.models import User
+from fernwell.patients.selectors import get_assigned_patients
 from fernwell.scheduling.local_time import convert_to_utc, get_local_date
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Appointment, Slot, VisitType
 from fernwell.scheduling.selectors import get_next_visit_type, get_open_slots
@@ -13,6 +15,8 @@ from fernwell.scheduling.tasks import extend_slots
 from fernwell.scheduling.tests.factories import AppointmentFactory
 from seed.hours import seed_hours
 from seed.people import get_demo_clinician, get_demo_patient
+
+Status = Appointment.Status
 
 # By mailbox: the usual hour of the patient's visits, and how many days ago each one was.
 VISIT_HISTORY = {
@@ -32,7 +36,8 @@ def seed_visits() -> None:
     seed_hours()
     for mailbox, (hour, past_day_counts) in VISIT_HISTORY.items():
         for day_count in past_day_counts:
-            create_visit(mailbox, get_local_instant(day_offset=-day_count, hour=hour))
+            start = get_local_instant(day_offset=-day_count, hour=hour)
+            create_visit(get_demo_patient(mailbox), start)
     for mailbox, day_count in DAYS_UNTIL_FOLLOW_UP.items():
         patient = get_demo_patient(mailbox)
         slot = get_open_slots(patient=patient, visit_type=VisitType.FOLLOW_UP).filter(
@@ -45,38 +50,49 @@ def seed_visits() -> None:
 def renew_joinable_visit() -> None:
     """Give Maya a visit that starts within 10 minutes, and her clinician a full day around it."""
     extend_slots()
-    now = timezone.now()
-    start = now.replace(second=0, microsecond=0) + timedelta(minutes=10 - now.minute % 5)
-    visits = get_demo_patient("maya").appointments
-    visits.filter(status=Appointment.Status.IN_PROGRESS).update(status=Appointment.Status.COMPLETED)
-    unused_visit = visits.filter(status=Appointment.Status.SCHEDULED, start__lte=start).first()
-
-    overlapping_slots = get_overlapping_slots(start, VisitType.FOLLOW_UP)
-    for appointment in Appointment.objects.filter(slot__in=overlapping_slots).exclude(
-        status=Appointment.Status.CANCELLED
-    ):
-        step = (
-            GRID_INTERVAL if appointment.status in Appointment.UPCOMING_STATUSES else -GRID_INTERVAL
-        )
-        move_visit(appointment, find_free_start(start + 2 * step, appointment.type, step))
-    if unused_visit:
-        move_visit(unused_visit, start)
-    else:
-        create_visit("maya", start)
+    if maya := find_assigned_patient("maya"):
+        schedule_joinable_visit(maya)
+    # Visits that passed while the demo was not running count as held.
+    get_demo_clinician().appointments.filter(
+        status__in=Appointment.UPCOMING_STATUSES, slot__end__lte=timezone.now()
+    ).update(status=Status.COMPLETED)
     fill_today()
 
 
+def schedule_joinable_visit(patient: User) -> None:
+    now = timezone.now()
+    start = now.replace(second=0, microsecond=0) + timedelta(minutes=10 - now.minute % 5)
+    patient.appointments.filter(status=Status.IN_PROGRESS).update(status=Status.COMPLETED)
+    unused_visit = patient.appointments.filter(status=Status.SCHEDULED, start__lte=start).first()
+
+    slots = get_overlapping_slots(start, VisitType.FOLLOW_UP)
+    for visit in Appointment.objects.filter(slot__in=slots).exclude(status=Status.CANCELLED):
+        step = GRID_INTERVAL if visit.status == Status.SCHEDULED else -GRID_INTERVAL
+        move_visit(visit, find_free_start(start + 2 * step, visit.type, step))
+    if unused_visit:
+        move_visit(unused_visit, start)
+    else:
+        create_visit(patient, start)
+
+
 def fill_today() -> None:
-    """Give every patient but Maya one visit today."""
-    today = (get_local_instant(day_offset=0), get_local_instant(day_offset=1))
-    for mailbox, (hour, _) in VISIT_HISTORY.items():
-        has_visit = get_demo_patient(mailbox).appointments.filter(start__range=today).exists()
-        if mailbox != "maya" and not has_visit:
-            create_visit(mailbox, get_local_instant(day_offset=0, hour=hour))
+    """Give every patient but Maya one visit today, unless they await a later evaluation."""
+    is_today = Q(start__range=(get_local_instant(day_offset=0), get_local_instant(day_offset=1)))
+    is_awaited_evaluation = Q(type=VisitType.EVALUATION, status=Status.SCHEDULED)
+    for mailbox in sorted(VISIT_HISTORY.keys() - {"maya"}):
+        patient = find_assigned_patient(mailbox)
+        hour, _ = VISIT_HISTORY[mailbox]
+        if patient and not patient.appointments.filter(is_today | is_awaited_evaluation).exists():
+            create_visit(patient, get_local_instant(day_offset=0, hour=hour))
 
 
-def create_visit(mailbox: str, earliest_start: datetime) -> None:
-    patient = get_demo_patient(mailbox)
+def find_assigned_patient(mailbox: str) -> User | None:
+    """Return None for a patient whom a developer has since transferred or deleted."""
+    patients = get_assigned_patients(clinician=get_demo_clinician())
+    return patients.filter(email=f"{mailbox}@example.com").first()
+
+
+def create_visit(patient: User, earliest_start: datetime) -> None:
     visit_type = get_next_visit_type(patient=patient)
     start = find_free_start(earliest_start, visit_type, GRID_INTERVAL)
     get_overlapping_slots(start, visit_type).delete()
@@ -86,7 +102,7 @@ def create_visit(mailbox: str, earliest_start: datetime) -> None:
         clinician=get_demo_clinician(),
         type=visit_type,
         start=start,
-        status=Appointment.Status.COMPLETED if is_past else Appointment.Status.SCHEDULED,
+        status=Status.COMPLETED if is_past else Status.SCHEDULED,
         patient_joined_at=start if is_past else None,
         created_at=start - timedelta(days=3),
     )

@@ -1,3 +1,9 @@
+import { TextInput } from 'react-native';
+
+function FakeDateTimePicker({ value, label, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
 export function createFakeDateTimePicker() {
-  return () => null;
+  return FakeDateTimePicker;
 }

@@ -12,12 +12,14 @@ import { Skeleton, SkeletonRows } from './Skeleton';
 
 /**
  * The rows of a PAGINATED query, with its loading, error and `empty` states, paging and
- * pull to refresh. `header` scrolls above the rows. Use it in a Screen that is not scrollable.
+ * pull to refresh. `header` and `footer` scroll with the rows.
+ * Use it in a Screen that is not scrollable.
  */
 export function PagedList({
   query,
   renderRow,
   header,
+  footer,
   empty,
   skeleton,
   onRefresh = query.refetch,
@@ -70,7 +72,9 @@ export function PagedList({
           <Skeleton>
             <SkeletonRows count={1} />
           </Skeleton>
-        ) : null
+        ) : (
+          footer
+        )
       }
       onEndReached={fetchNextPage}
       // By default FlashList keeps the old first row in place, which hides a new one above it.

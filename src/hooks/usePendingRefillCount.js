@@ -1,3 +1,5 @@
+import { useGetPendingRefillsQuery } from '../api/refillsApi';
+
 export function usePendingRefillCount() {
-  return 0;
+  return useGetPendingRefillsQuery().data?.length ?? 0;
 }

@@ -4,6 +4,7 @@ from fernwell.prescriptions.views.medications import (
     ChangeMedicationView,
     FormularyView,
     MedicationChartView,
+    MedicationDetailView,
     MedicationListView,
     RenewMedicationView,
     StopMedicationView,
@@ -18,6 +19,7 @@ from fernwell.prescriptions.views.refills import (
 urlpatterns = [
     path("formulary", FormularyView.as_view()),
     path("medications", MedicationListView.as_view()),
+    path("medications/<uuid:medication_id>", MedicationDetailView.as_view()),
     path("medications/<uuid:medication_id>/change", ChangeMedicationView.as_view()),
     path("medications/<uuid:medication_id>/renew", RenewMedicationView.as_view()),
     path("medications/<uuid:medication_id>/stop", StopMedicationView.as_view()),

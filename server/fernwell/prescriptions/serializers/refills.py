@@ -39,12 +39,11 @@ class RefillRequestSerializer(serializers.Serializer):
     sent_at = serializers.DateTimeField(allow_null=True)
 
 
-class DecidedRefillSerializer(RefillRequestSerializer):
+class RefillDetailSerializer(RefillRequestSerializer):
     patient = PatientSummarySerializer()
 
 
-class PendingRefillSerializer(RefillRequestSerializer):
-    patient = PatientSummarySerializer()
+class PendingRefillSerializer(RefillDetailSerializer):
     allergies = serializers.CharField(
         source="patient.profile.allergies",
         allow_null=True,

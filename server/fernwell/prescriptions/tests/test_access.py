@@ -39,9 +39,10 @@ def test_clinician_cannot_request_refill():
     assert create_client(ClinicianFactory().user).post("/refills").status_code == 403
 
 
-def test_request_is_visible_only_to_its_patient():
+@pytest.mark.parametrize("route", ["/refills/{0.id}", "/medications/{0.medication_id}"])
+def test_detail_is_visible_only_to_its_patient(route):
     refill_request = RefillRequestFactory()
-    path = f"/refills/{refill_request.id}"
+    path = route.format(refill_request)
 
     assert create_client(refill_request.patient).get(path).status_code == 200
     assert create_client(PatientFactory()).get(path).status_code == 404

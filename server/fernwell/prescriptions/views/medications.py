@@ -65,6 +65,17 @@ class MedicationListView(APIView):
         return Response(MedicationSerializer(medications, many=True).data)
 
 
+class MedicationDetailView(APIView):
+    permission_classes = [IsPatient]
+
+    @extend_schema(
+        operation_id="get_medication", summary="Get a medication", responses=MedicationSerializer
+    )
+    def get(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
+        medication = get_object_or_404(get_visible_medications(user=request.user), id=medication_id)
+        return Response(MedicationSerializer(medication).data)
+
+
 class MedicationChartView(APIView):
     permission_classes = [IsClinician]
 

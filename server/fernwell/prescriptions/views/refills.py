@@ -21,10 +21,10 @@ from fernwell.prescriptions.selectors import (
     get_visible_refill_requests,
 )
 from fernwell.prescriptions.serializers.refills import (
-    DecidedRefillSerializer,
     NewRefillSerializer,
     PendingRefillSerializer,
     RefillDecisionSerializer,
+    RefillDetailSerializer,
     RefillRequestSerializer,
 )
 from fernwell.prescriptions.services.refills import decide_refill, request_refill
@@ -67,12 +67,12 @@ class RefillDetailView(APIView):
         return [IsClinician() if self.request.method == "PATCH" else IsAuthenticated()]
 
     @extend_schema(
-        operation_id="get_refill", summary="Get a refill request", responses=RefillRequestSerializer
+        operation_id="get_refill", summary="Get a refill request", responses=RefillDetailSerializer
     )
     def get(self, request: AuthenticatedRequest, refill_id: UUID) -> Response:
         refill_requests = get_visible_refill_requests(user=request.user)
         refill_request = get_object_or_404(refill_requests, id=refill_id)
-        return Response(RefillRequestSerializer(refill_request).data)
+        return Response(RefillDetailSerializer(refill_request).data)
 
     @extend_schema(
         operation_id="decide_refill",
@@ -113,7 +113,7 @@ class DecisionPagination(HistoryPagination):
 class DecidedRefillListView(ListAPIView):
     request: AuthenticatedRequest
     permission_classes = [IsClinician]
-    serializer_class = DecidedRefillSerializer
+    serializer_class = RefillDetailSerializer
     pagination_class = DecisionPagination
 
     def get_queryset(self) -> QuerySet[RefillRequest]:

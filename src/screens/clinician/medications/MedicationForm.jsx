@@ -1,0 +1,181 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  useChangeMedicationMutation,
+  useStartMedicationMutation,
+} from '../../../api/medicationsApi';
+import { Button } from '../../../components/Button';
+import { Headline } from '../../../components/Headline';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { FormError } from '../../../components/forms/FormError';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useToast } from '../../../hooks/useToast';
+import { sizes } from '../../../theme/tokens';
+import { DrugFields } from './DrugFields';
+import { buildOrderDefaults, OrderFields, serializeOrder } from './OrderFields';
+import { PatientFactsCard } from './PatientFactsCard';
+
+function buildDefaultValues({
+  name = '',
+  deaSchedule = '',
+  dose = '',
+  sig = '',
+  quantity = '',
+  refillsLeft = 0,
+  revision,
+} = {}) {
+  return {
+    name,
+    deaSchedule,
+    dose,
+    sig,
+    quantity,
+    revision,
+    note: '',
+    ...buildOrderDefaults(refillsLeft),
+  };
+}
+
+/** Changes `medication`, or starts a new one without it. */
+export function MedicationForm({
+  title,
+  patientId,
+  medication,
+  chart,
+  formulary,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [startMedication] = useStartMedicationMutation();
+  const [changeMedication] = useChangeMedicationMutation();
+  const form = useForm({ defaultValues: buildDefaultValues(medication) });
+
+  const values = useWatch({ control: form.control });
+  const deaSchedule = values.deaSchedule || 'none';
+  const limits = {
+    isControlled: deaSchedule !== 'none',
+    maxRefillCount: formulary.deaSchedules.find(({ id }) => id === deaSchedule)
+      .maxRefillCount,
+    pharmacyName: chart.preferredPharmacyName,
+  };
+  const order = serializeOrder(values, limits);
+  const willEmailOrder = order.sendToPharmacy && !limits.isControlled;
+
+  const [submit, isSubmitting] = useSubmit(form, async validValues => {
+    const body = { ...validValues, ...order };
+    const request = medication
+      ? changeMedication({ id: medication.id, ...body })
+      : startMedication({ patientId, ...body });
+    const { name } = await request.unwrap();
+    showToast(
+      t(medication ? 'medications:change.done' : 'medications:start.done', {
+        name,
+      }),
+    );
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={t(
+              willEmailOrder ? 'medications:form.saveAndSend' : 'actions.save',
+            )}
+            isLoading={isSubmitting}
+            requiresConnection
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <PatientFactsCard chart={chart} title={chart.patientName} />
+      {medication ? (
+        <Headline
+          title={medication.name}
+          subtitle={t('medications:change.current', {
+            dose: medication.dose,
+            sig: medication.sig,
+          })}
+        />
+      ) : (
+        <DrugFields form={form} formulary={formulary} />
+      )}
+      <DosageFields form={form} />
+      <OrderFields form={form} limits={limits} />
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('medications:form.note')}
+        maxLength={500}
+        multiline
+      />
+      <DiscardGuard form={form} />
+    </Screen>
+  );
+}
+
+function DosageFields({ form }) {
+  const { t } = useTranslation();
+  const requireUnit = text =>
+    /[a-z%]/i.test(text) || t('medications:form.unitRequired');
+
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <Stack fill>
+          <FormTextField
+            form={form}
+            name="dose"
+            label={t('medications:form.dose')}
+            hint={t('medications:form.doseHint')}
+            isRequired
+            maxLength={60}
+            validate={requireUnit}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('quantity')}
+          />
+        </Stack>
+        <Stack fill>
+          <FormTextField
+            form={form}
+            name="quantity"
+            label={t('medications:quantity')}
+            hint={t('medications:form.quantityHint')}
+            isRequired
+            maxLength={60}
+            autoCapitalize="none"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('sig')}
+          />
+        </Stack>
+      </Row>
+      <FormTextField
+        form={form}
+        name="sig"
+        label={t('medications:form.sig')}
+        isRequired
+        maxLength={300}
+        multiline
+        style={styles.directions}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  directions: { minHeight: sizes.button },
+});

@@ -4,6 +4,7 @@ const SHARED_COLORS = {
   onGradientBorder: 'rgba(255, 255, 255, 0.28)',
   onGradientShade: 'rgba(0, 0, 0, 0.18)',
   callScrim: 'rgba(13, 18, 16, 0.78)',
+  callSurface: '#202925',
   callControl: '#4B5563',
   onCallControlOff: '#111827',
   badge: '#D92D20',

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernwell.dashboard.home.views import HomeView
+
+urlpatterns = [path("home", HomeView.as_view())]

@@ -34,6 +34,7 @@
     * {
       scrollbar-width: none;
     }
+    textarea { field-sizing: content; }
   </style>
   <div id="root"></div>
   <script src="/dev/index.bundle?platform=web&dev=true"></script>

@@ -1,5 +1,4 @@
 import { signalling } from '../../src/services/call/signalling';
-import { createPushGateway } from '../../src/services/push/createPushGateway';
 import { calendar } from './calendar';
 import { callAudio } from './callAudio';
 import { CameraPreview } from './CameraPreview';
@@ -13,6 +12,7 @@ import { notifier } from './notifier';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { PortalView } from './PortalView';
+import { createPreviewPushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 import { VideoView } from './VideoView';
 import { webrtc } from './webrtc';
@@ -26,7 +26,7 @@ export const previewServices = {
   calendar,
   callAudio,
   CameraPreview,
-  createPushGateway,
+  createPushGateway: createPreviewPushGateway,
   DateTimePicker,
   deviceLock,
   documentPicker,

@@ -8,7 +8,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const CRISIS_NUMBER = '988';
+export const CRISIS_NUMBER = '988';
 const MIN_TEXT_WIDTH = 120;
 
 export function CrisisBanner() {

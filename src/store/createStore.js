@@ -15,6 +15,7 @@ import { localValuesSlice } from './localValuesSlice';
 import { lockSlice } from './lockSlice';
 import { startNotificationListeners } from './notificationListeners';
 import { notificationsSlice } from './notificationsSlice';
+import { subscribeToPushGateway } from './notificationThunks';
 import { startOfflineCache } from './offlineCache';
 import {
   selectUser,
@@ -33,7 +34,7 @@ const reducer = combineSlices(
   sessionSlice,
 );
 
-/** Thunks and listeners receive `{ services, httpClient, credentialStore, encryptedStorage }`. */
+/** Thunks and listeners receive `services`, and the clients built on it, as `extra`. */
 export function createStore(services) {
   const credentialStore = createCredentialStore(services.secureStorage);
   const encryptedStorage = createEncryptedStorage(services.secureStorage);
@@ -45,7 +46,18 @@ export function createStore(services) {
       store.dispatch(clockOffsetMeasured(serverTime - Date.now())),
     onRefreshRefused: () => store.dispatch(endSession()),
   });
-  const extra = { services, httpClient, credentialStore, encryptedStorage };
+  const pushGateway = services.createPushGateway({
+    apiBaseUrl: services.apiBaseUrl,
+    httpClient,
+    notifier: services.notifier,
+  });
+  const extra = {
+    services,
+    httpClient,
+    credentialStore,
+    encryptedStorage,
+    pushGateway,
+  };
 
   const listenerMiddleware = createListenerMiddleware({ extra });
   startOfflineCache(listenerMiddleware, encryptedStorage);
@@ -75,5 +87,6 @@ export function createStore(services) {
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
   });
+  store.dispatch(subscribeToPushGateway());
   return store;
 }

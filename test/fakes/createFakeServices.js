@@ -1,3 +1,4 @@
+import { createScriptedPushGateway } from '../../dev/scriptedPushGateway';
 import { createFakeCalendar } from './calendar';
 import { createFakeCallAudio } from './callAudio';
 import { createFakeCameraPreview } from './CameraPreview';
@@ -11,14 +12,14 @@ import { createFakeNotifier } from './notifier';
 import { createFakePdfView } from './PdfView';
 import { createFakePermissions } from './permissions';
 import { createFakePortalView } from './PortalView';
-import { createFakePushGateway } from './pushGateway';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSignalling } from './signalling';
 import { createFakeVideoView } from './VideoView';
 import { createFakeWebrtc } from './webrtc';
 
 export function createFakeServices() {
-  const pushGateway = createFakePushGateway();
+  const notifier = createFakeNotifier();
+  const pushGateway = createScriptedPushGateway({ notifier });
 
   return {
     apiBaseUrl: 'https://api.fernwell.example',
@@ -32,7 +33,7 @@ export function createFakeServices() {
     files: createFakeFiles(),
     imagePicker: createFakeImagePicker(),
     network: createFakeNetwork(),
-    notifier: createFakeNotifier(),
+    notifier,
     PdfView: createFakePdfView(),
     permissions: createFakePermissions(),
     PortalView: createFakePortalView(),

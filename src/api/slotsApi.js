@@ -48,3 +48,8 @@ export const {
   useGetSlotsQuery,
   useHoldSlotMutation,
 } = slotsApi;
+
+/** A slot that has left the clinician's hours is deleted, so it is not found. */
+export function isSlotTakenError(error) {
+  return error.code === 'slot_taken' || error.status === 404;
+}

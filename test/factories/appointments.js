@@ -51,3 +51,24 @@ export function buildAppointment({
     ...overrides,
   };
 }
+
+export function buildScheduleEntry(overrides) {
+  return buildAppointment({
+    isPatientWaiting: false,
+    patientState: null,
+    isNoteDue: false,
+    ...overrides,
+  });
+}
+
+export function buildScheduleSummary(overrides) {
+  return {
+    clinician: buildAppointment().clinician,
+    hasWeeklyHours: true,
+    todayVisitCount: 0,
+    pendingRefillCount: 0,
+    openAlertCount: 0,
+    overdueNotes: [],
+    ...overrides,
+  };
+}

@@ -1,4 +1,8 @@
-import { addMinutes, buildAppointment } from '../factories/appointments';
+import {
+  addMinutes,
+  buildAppointment,
+  buildScheduleSummary,
+} from '../factories/appointments';
 import { buildTimeOff, buildWeeklyHours } from '../factories/availability';
 import { buildPage } from '../factories/buildPage';
 
@@ -26,6 +30,8 @@ export const appointmentRoutes = {
   }),
   'PUT /appointments/{appointmentId}/earlier-opening': ({ body }) =>
     buildAppointment({ isEarlierOpeningAlertEnabled: body.isEnabled }),
+  'GET /schedule': [],
+  'GET /schedule/summary': buildScheduleSummary(),
   'GET /weekly-hours': buildWeeklyHours(),
   'PUT /weekly-hours': ({ body }) => buildWeeklyHours(body),
   'GET /time-off': [],

@@ -20,3 +20,19 @@ export function canPatientChange({ status, changeDeadline }, now) {
 export function canMarkNoShow({ noShowOpensAt }, now) {
   return noShowOpensAt !== null && now >= Date.parse(noShowOpensAt);
 }
+
+/** Returns the ways in which the clinician can close the visit at `now`. */
+export function getAvailableOutcomes(appointment, now) {
+  if (appointment.status === 'in_progress') {
+    return ['ended', 'heldByPhone'];
+  }
+  if (
+    appointment.status !== 'scheduled' ||
+    getJoinState(appointment, now) === 'early'
+  ) {
+    return [];
+  }
+  return canMarkNoShow(appointment, now)
+    ? ['heldByPhone', 'noShow']
+    : ['heldByPhone'];
+}

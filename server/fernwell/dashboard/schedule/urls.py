@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernwell.dashboard.schedule.views import ScheduleSummaryView, ScheduleView
+
+urlpatterns = [
+    path("schedule", ScheduleView.as_view()),
+    path("schedule/summary", ScheduleSummaryView.as_view()),
+]

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+
+export function useVisitFormat() {
+  const { t } = useTranslation();
+  const { formatDay, formatTimeWithZone } = useTimeFormat();
+
+  return {
+    /** Follow-up · 30 min */
+    formatVisitType: ({ type, durationMin }) =>
+      t('appointments:typeAndDuration', {
+        type: t(`visitTypes.${type}`),
+        minutes: durationMin,
+      }),
+    /** Tue, Feb 9 at 10:00 AM EST */
+    formatVisitTime: instant =>
+      t('appointments:dayAndTime', {
+        day: formatDay(instant),
+        time: formatTimeWithZone(instant),
+      }),
+  };
+}

@@ -1,0 +1,77 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { useInputStyles } from '../../../components/forms/useInputStyles';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useServices } from '../../../hooks/useServices';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { spacing } from '../../../theme/tokens';
+
+/**
+ * Fields in two columns that share one platform picker.
+ * `fields` is `[{ label, mode, value, onChange }]`, with `mode` and `value` as in DateTimePicker.
+ */
+export function DateTimeFields({ fields, hint, error }) {
+  const { i18n } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const { formatDay } = useTimeFormat();
+  const inputStyles = useInputStyles();
+  const [openLabel, setOpenLabel] = useState(null);
+  const openField = fields.find(field => field.label === openLabel);
+
+  const formatValue = ({ mode, value }) =>
+    mode === 'date'
+      ? formatDay(value)
+      : moment.utc(value, 'HH:mm').format('h:mm A');
+
+  return (
+    <FieldFrame hint={hint} error={error}>
+      <Row wrap gap="md" align="flex-end">
+        {fields.map(field => (
+          <View key={field.label} style={styles.cell}>
+            <FieldFrame label={field.label}>
+              <Touchable
+                aria-label={`${field.label}, ${formatValue(field)}`}
+                aria-expanded={field === openField}
+                onPress={() =>
+                  setOpenLabel(field === openField ? null : field.label)
+                }
+                style={[
+                  inputStyles.box,
+                  styles.box,
+                  field === openField && inputStyles.focused,
+                ]}
+              >
+                <Text variant="input">{formatValue(field)}</Text>
+                <Icon name="chevron-down" size={18} color="textSecondary" />
+              </Touchable>
+            </FieldFrame>
+          </View>
+        ))}
+      </Row>
+      {openField && (
+        <DateTimePicker
+          key={openField.label}
+          locale={i18n.language}
+          onClose={() => setOpenLabel(null)}
+          {...openField}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  box: {
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+});

@@ -2,6 +2,20 @@
 import { api } from './api';
 import { PERSISTED } from './endpointOptions';
 
+/** Caches a mutation's response at once, so that no screen shows older answers before a refetch. */
+async function cacheAssessment(answers, { dispatch, queryFulfilled }) {
+  const [{ value: response }] = await Promise.allSettled([queryFulfilled]);
+  if (response) {
+    dispatch(
+      assessmentApi.util.updateQueryData(
+        'getAssessment',
+        undefined,
+        () => response.data,
+      ),
+    );
+  }
+}
+
 export const assessmentApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {AssessmentQuestion[]} */
@@ -24,6 +38,7 @@ export const assessmentApi = api.injectEndpoints({
         method: 'PATCH',
         body: { answers },
       }),
+      onQueryStarted: cacheAssessment,
       invalidatesTags: assessment =>
         assessment?.status === 'submitted' ? ['Profile', 'Matches'] : [],
     }),
@@ -34,6 +49,7 @@ export const assessmentApi = api.injectEndpoints({
         method: 'POST',
         body: { answers },
       }),
+      onQueryStarted: cacheAssessment,
       invalidatesTags: ['Profile', 'Matches'],
     }),
   }),

@@ -1,1 +1,63 @@
-export const imagePicker = {};
+import { PermissionsAndroid, Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+
+// iOS re-encodes HEIC as JPEG only when it resizes or compresses the photo.
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  quality: 0.8,
+  maxWidth: 2000,
+  maxHeight: 2000,
+  assetRepresentationMode: 'compatible',
+};
+
+export const imagePicker = {
+  /**
+   * `source` is "camera" or "library". Resolves to `{ uri, file }`, where `file` is a FormData
+   * part, or to null if the user cancels. Rejects with an error that has a translated `code`.
+   */
+  async pickPhoto(source) {
+    const { didCancel, errorCode, assets } =
+      source === 'camera'
+        ? await takePhoto()
+        : await launchImageLibrary(PICKER_OPTIONS);
+    if (didCancel) {
+      return null;
+    }
+    const uri = assets?.[0]?.uri;
+    if (!uri) {
+      throw buildPickerError(source, errorCode);
+    }
+    return { uri, file: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
+  },
+
+  /** Deletes the picker's temporary copy. The system may have removed it already. */
+  async deletePhoto(uri) {
+    await Promise.allSettled([
+      ReactNativeBlobUtil.fs.unlink(decodeURI(uri.replace('file://', ''))),
+    ]);
+  },
+};
+
+async function takePhoto() {
+  // Android refuses the camera intent of an app that declares CAMERA without holding it.
+  if (Platform.OS === 'android') {
+    const status = await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.CAMERA,
+    );
+    if (status !== PermissionsAndroid.RESULTS.GRANTED) {
+      return { errorCode: 'permission' };
+    }
+  }
+  return launchCamera(PICKER_OPTIONS);
+}
+
+function buildPickerError(source, errorCode) {
+  const isCameraDenied = source === 'camera' && errorCode === 'permission';
+  return Object.assign(
+    new Error(`The ${source} returned no photo: errorCode=${errorCode}.`),
+    {
+      code: isCameraDenied ? 'card_camera_denied' : `card_${source}_failed`,
+    },
+  );
+}

@@ -33,6 +33,7 @@ class PatientSearchSerializer(serializers.Serializer):
 
 class OnboardingSerializer(serializers.Serializer):
     step = serializers.ChoiceField(OnboardingStep.choices)
+    assigned_clinician_id = serializers.UUIDField(allow_null=True)
     coverage_mismatch = serializers.ChoiceField(
         CoverageMismatch.choices,
         allow_null=True,

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -17,6 +17,7 @@ export function DayStrip({ days, selectedDay, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef(null);
+  const [initialDate] = useState(selectedDay.date);
 
   function scrollToDay({ nativeEvent }) {
     const x = Math.max(0, nativeEvent.layout.x - SELECTED_DAY_OFFSET);
@@ -38,7 +39,7 @@ export function DayStrip({ days, selectedDay, onSelect }) {
           key={day.date}
           day={day}
           isSelected={day === selectedDay}
-          onLayout={day === selectedDay ? scrollToDay : undefined}
+          onLayout={day.date === initialDate ? scrollToDay : undefined}
           onPress={() => onSelect(day.date)}
         />
       ))}

@@ -60,6 +60,7 @@ function OpenSlots({ picker }) {
   return (
     <>
       <DayStrip
+        key={picker.days[0].date}
         days={picker.days}
         selectedDay={picker.selectedDay}
         onSelect={picker.selectDate}

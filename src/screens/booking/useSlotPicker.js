@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useGetSlotsQuery } from '../../api/slotsApi';
-import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import {
   addDays,
@@ -10,10 +9,10 @@ import {
   groupSlotsByDay,
   PAGE_DAY_COUNT,
 } from './slotDays';
+import { useToday } from './useToday';
 
 const HORIZON_DAY_COUNT = 90;
 const LAST_PAGE_INDEX = Math.floor(HORIZON_DAY_COUNT / PAGE_DAY_COUNT);
-const CLOCK_INTERVAL_MS = 60000;
 
 /**
  * Returns the state for <SlotPicker>; a screen reads its `query` and `selectedSlot`.
@@ -27,7 +26,7 @@ export function useSlotPicker({
   initialStart,
 }) {
   const { timeZone } = useTimeFormat();
-  const today = getLocalDate(useNow(CLOCK_INTERVAL_MS), timeZone);
+  const today = useToday();
   const [selection, setSelection] = useState(() => ({
     date: initialStart ? getLocalDate(initialStart, timeZone) : today,
     start: initialStart,

@@ -9,31 +9,26 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 
-/** Explains rejected insurance or a coverage mismatch. Renders nothing without one. */
-export function CoverageNotice() {
+/**
+ * Explains rejected insurance, or else a `mismatch` ("state" or "payer") with the assigned
+ * clinician. Renders nothing without either.
+ */
+export function CoverageNotice({ rejectionReason, mismatch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: insurance } = useGetInsuranceQuery();
 
-  if (insurance?.verified !== 'rejected') {
-    return <MismatchNotice />;
+  if (rejectionReason) {
+    return (
+      <NoticeCard
+        title={t('onboarding:insurance.rejected.title')}
+        message={t('onboarding:insurance.rejected.message', {
+          reason: rejectionReason,
+        })}
+        actionLabel={t('onboarding:insurance.rejected.action')}
+        onAction={() => navigation.navigate('Insurance', { isEditing: true })}
+      />
+    );
   }
-  return (
-    <NoticeCard
-      title={t('onboarding:coverage.rejected.title')}
-      message={insurance.rejectionReason}
-      actionLabel={t('onboarding:coverage.rejected.action')}
-      onAction={() => navigation.navigate('Insurance', { isEditing: true })}
-    />
-  );
-}
-
-/** Says that the patient's state or payer no longer fits their assigned clinician. */
-export function MismatchNotice() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const mismatch = useGetOnboardingQuery().data?.coverageMismatch;
-
   if (!mismatch) {
     return null;
   }
@@ -47,6 +42,19 @@ export function MismatchNotice() {
           draft: t(`onboarding:coverage.${mismatch}.draft`),
         })
       }
+    />
+  );
+}
+
+/** A CoverageNotice that loads its own data. */
+export function ConnectedCoverageNotice() {
+  const { data: insurance } = useGetInsuranceQuery();
+  const { data: onboarding } = useGetOnboardingQuery();
+
+  return (
+    <CoverageNotice
+      rejectionReason={insurance?.rejectionReason}
+      mismatch={onboarding?.coverageMismatch}
     />
   );
 }

@@ -38,7 +38,11 @@ def test_step_is_the_first_unfinished_one(patient_values, expected_step):
 
 
 def test_assigned_patient_has_finished_onboarding(assigned_patient):
-    assert fetch_onboarding(assigned_patient) == {"step": "complete", "coverageMismatch": None}
+    assert fetch_onboarding(assigned_patient) == {
+        "step": "complete",
+        "assignedClinicianId": str(assigned_patient.profile.assigned_clinician_id),
+        "coverageMismatch": None,
+    }
 
 
 def test_move_outside_the_clinicians_licenses_is_a_state_mismatch(assigned_patient):

@@ -26,8 +26,10 @@ class OnboardingView(APIView):
         responses=OnboardingSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
+        profile = PatientProfile.objects.filter(user=request.user).first()
         onboarding = {
             "step": get_onboarding_step(patient=request.user),
+            "assigned_clinician_id": profile.assigned_clinician_id if profile else None,
             "coverage_mismatch": get_coverage_mismatch(patient=request.user),
         }
         return Response(OnboardingSerializer(onboarding).data)

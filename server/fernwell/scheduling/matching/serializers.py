@@ -1,5 +1,4 @@
 from dataclasses import asdict
-from datetime import timedelta
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -8,7 +7,7 @@ from rest_framework import serializers
 from fernwell.clinicians.models import Clinician
 from fernwell.clinicians.serializers import ClinicianProfileSerializer
 from fernwell.scheduling.matching.selectors import EmptyReason
-from fernwell.scheduling.timing import CHANGE_NOTICE, JOIN_LEAD_TIME
+from fernwell.scheduling.models import VisitType
 
 
 class MatchReasonsSerializer(serializers.Serializer):
@@ -37,15 +36,19 @@ class MatchListSerializer(serializers.Serializer):
     payer_name = serializers.CharField()
 
 
+class BookingTermsSerializer(serializers.Serializer):
+    visit_type = serializers.ChoiceField(VisitType.choices)
+    scheduled_evaluation_id = serializers.UUIDField(
+        allow_null=True, help_text="While it is set, the patient cannot book another visit."
+    )
+    join_lead_min = serializers.IntegerField(help_text="How early a visit can be joined.")
+    change_notice_min = serializers.IntegerField(help_text="The notice that a change needs.")
+
+
 class ClinicianDetailSerializer(ClinicianProfileSerializer):
     is_in_network = serializers.BooleanField()
-    join_lead_min = serializers.SerializerMethodField()
-    change_notice_min = serializers.SerializerMethodField()
+    booking_terms = serializers.SerializerMethodField()
 
-    def get_join_lead_min(self, clinician: Clinician) -> int:
-        """How long before its start a visit can be joined."""
-        return JOIN_LEAD_TIME // timedelta(minutes=1)
-
-    def get_change_notice_min(self, clinician: Clinician) -> int:
-        """How long before its start a visit can last be moved or cancelled."""
-        return CHANGE_NOTICE // timedelta(minutes=1)
+    @extend_schema_field(BookingTermsSerializer)
+    def get_booking_terms(self, clinician: Clinician) -> dict[str, Any]:
+        return asdict(self.context["booking_terms"])

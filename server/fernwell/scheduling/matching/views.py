@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsPatient
+from fernwell.scheduling.matching.booking_terms import get_booking_terms
 from fernwell.scheduling.matching.selectors import get_matches, get_visible_clinicians
 from fernwell.scheduling.matching.serializers import ClinicianDetailSerializer, MatchListSerializer
 
@@ -35,4 +36,5 @@ class ClinicianDetailView(APIView):
     )
     def get(self, request: AuthenticatedRequest, clinician_id: UUID) -> Response:
         clinician = get_object_or_404(get_visible_clinicians(patient=request.user), id=clinician_id)
-        return Response(ClinicianDetailSerializer(clinician).data)
+        context = {"booking_terms": get_booking_terms(patient=request.user)}
+        return Response(ClinicianDetailSerializer(clinician, context=context).data)

@@ -3,6 +3,7 @@ import pytest
 from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.patients.tests.factories import PatientFactory
+from fernwell.scheduling.tests.factories import AppointmentFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -20,7 +21,20 @@ def test_patient_reads_an_in_network_clinician():
 def test_detail_states_the_booking_terms():
     body = fetch_clinician(PatientFactory(), ClinicianFactory()).json()
 
-    assert (body["joinLeadMin"], body["changeNoticeMin"]) == (10, 24 * 60)
+    assert body["bookingTerms"] == {
+        "visitType": "evaluation",
+        "scheduledEvaluationId": None,
+        "joinLeadMin": 10,
+        "changeNoticeMin": 24 * 60,
+    }
+
+
+def test_booking_terms_name_a_scheduled_evaluation():
+    evaluation = AppointmentFactory(type="evaluation")
+
+    body = fetch_clinician(evaluation.patient, evaluation.clinician).json()
+
+    assert body["bookingTerms"]["scheduledEvaluationId"] == str(evaluation.id)
 
 
 def test_out_of_network_clinician_is_not_found():

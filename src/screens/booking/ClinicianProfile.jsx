@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetAssessmentQuery } from '../../api/assessmentApi';
+import { Avatar } from '../../components/Avatar';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radius } from '../../theme/tokens';
+import {
+  formatNameWithCredential,
+  formatProfessionAndLanguages,
+} from './clinicianText';
+import { NetworkPill } from './NetworkPill';
+
+const AVATAR_SIZE = 76;
+const BIO_PREVIEW_LENGTH = 125;
+
+export function ClinicianProfile({ clinician }) {
+  const { t } = useTranslation();
+  const concerns = useGetAssessmentQuery().data?.answers.concerns ?? [];
+
+  return (
+    <>
+      <Row gap="lg">
+        <Avatar
+          name={clinician.name}
+          photoUrl={clinician.photoUrl}
+          size={AVATAR_SIZE}
+        />
+        <Stack fill gap="xs" align="flex-start">
+          <Text role="heading" variant="title">
+            {formatNameWithCredential(clinician)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatProfessionAndLanguages(clinician)}
+          </Text>
+          <NetworkPill isInNetwork={clinician.isInNetwork} />
+        </Stack>
+      </Row>
+      <Bio text={clinician.bio} />
+      <Row wrap>
+        {clinician.specialties.map(specialty => (
+          <Pill
+            key={specialty}
+            label={t(`booking:specialties.${specialty}`)}
+            {...(concerns.includes(specialty) && {
+              icon: 'check',
+              tone: 'primary',
+            })}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function Bio({ text }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (text.length <= BIO_PREVIEW_LENGTH) {
+    return <Text color="textSecondary">{text}</Text>;
+  }
+  const preview = text
+    .slice(0, BIO_PREVIEW_LENGTH)
+    .replace(/[.,]?\s+\S*$/, '…');
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Text color="textSecondary">
+        {isExpanded ? text : preview}{' '}
+        <Text variant="label" color="primary">
+          {t(isExpanded ? 'booking:detail.less' : 'booking:detail.more')}
+        </Text>
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ClinicianProfileSkeleton() {
+  return (
+    <>
+      <Row gap="lg">
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          borderRadius={radius.pill}
+        />
+        <Stack fill gap="sm">
+          <SkeletonBlock width="80%" height={24} />
+          <SkeletonBlock width="60%" />
+        </Stack>
+      </Row>
+      <SkeletonBlock height={66} />
+      <SkeletonBlock width="70%" height={26} />
+      <SkeletonBlock width="30%" height={24} />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { radius } from '../../theme/tokens';
+import {
+  formatMatchReasons,
+  formatNameWithCredential,
+  formatProfessionAndLanguages,
+} from './clinicianText';
+import { NetworkPill } from './NetworkPill';
+import { getLocalDate, getPageIndex } from './slotDays';
+import { useToday } from './useToday';
+
+const AVATAR_SIZE = 52;
+
+export function MatchCard({ match, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={
+          <Avatar
+            name={match.name}
+            photoUrl={match.photoUrl}
+            size={AVATAR_SIZE}
+          />
+        }
+        title={formatNameWithCredential(match)}
+        subtitle={formatProfessionAndLanguages(match)}
+      />
+      <Row wrap>
+        <NetworkPill isInNetwork />
+        {match.specialties.map(specialty => (
+          <Pill key={specialty} label={t(`booking:specialties.${specialty}`)} />
+        ))}
+      </Row>
+      <Banner
+        tone="primary"
+        icon="heart-outline"
+        title={formatMatchReasons(match)}
+      />
+      <Divider />
+      <Row justify="space-between">
+        <NextOpening start={match.nextSlotStart} />
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Card>
+  );
+}
+
+function NextOpening({ start }) {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTimeWithZone, timeZone } = useTimeFormat();
+  const today = useToday();
+  // An evaluation can be booked only from the picker's first page.
+  const isBookable =
+    start !== null &&
+    getPageIndex({ date: getLocalDate(start, timeZone), today }) === 0;
+
+  return (
+    <IconText icon="calendar-clock-outline" iconColor="primary">
+      {t(
+        isBookable
+          ? 'booking:matches.nextOpening'
+          : 'booking:matches.noOpening',
+      )}
+      {isBookable && (
+        <Text variant="captionBold">{` ${formatRelativeDay(start)} · ${formatTimeWithZone(start)}`}</Text>
+      )}
+    </IconText>
+  );
+}
+
+export function MatchCardSkeleton() {
+  return (
+    <Card>
+      <Row gap="md">
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          borderRadius={radius.pill}
+        />
+        <Stack fill gap="sm">
+          <SkeletonBlock width="60%" />
+          <SkeletonBlock width="75%" height={10} />
+        </Stack>
+      </Row>
+      <SkeletonBlock width="70%" height={26} />
+      <SkeletonBlock height={42} />
+      <Divider />
+      <SkeletonBlock width="65%" />
+    </Card>
+  );
+}

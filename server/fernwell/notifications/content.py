@@ -46,10 +46,10 @@ CONTENT_BY_KIND = {
         TargetType.APPOINTMENT, _("We missed you"), _("Book a new time whenever you’re ready.")
     ),
     Kind.PATIENT_WAITING: Content(
-        TargetType.APPOINTMENT, _("Your patient is waiting"), _("Join when you’re ready.")
+        TargetType.VISIT, _("Your patient is waiting"), _("Join when you’re ready.")
     ),
     Kind.CLINICIAN_WAITING: Content(
-        TargetType.APPOINTMENT, _("Your visit is ready to start"), _("Join when you’re ready.")
+        TargetType.VISIT, _("Your visit is ready to start"), _("Join when you’re ready.")
     ),
     Kind.EARLIER_OPENING: Content(
         TargetType.EARLIER_OPENING,

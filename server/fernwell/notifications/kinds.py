@@ -25,7 +25,7 @@ class NotificationKind(models.TextChoices):
     LAB_RESULT_POSTED = "lab_result_posted"
     # A Document.
     DOCUMENT_POSTED = "document_posted"
-    # Whatever identifies the visit summary in the API.
+    # The Appointment of a signed note.
     VISIT_SUMMARY_POSTED = "visit_summary_posted"
     # A SafetyAlert.
     SAFETY_ALERT = "safety_alert"
@@ -44,6 +44,7 @@ class TargetType(models.TextChoices):
     """What a notification opens, as in the link fernwell://TYPE/ID."""
 
     APPOINTMENT = "appointment"
+    VISIT = "visit"
     EARLIER_OPENING = "earlier-opening"
     REFILL = "refill"
     MEDICATION = "medication"

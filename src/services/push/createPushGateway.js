@@ -1,1 +1,77 @@
-export function createPushGateway() {}
+import { createEventSocket } from './createEventSocket';
+import { createNotificationSync } from './createNotificationSync';
+import { createOpenEvents } from './createOpenEvents';
+
+/**
+ * Each event has one listener.
+ *
+ * @typedef {object} PushGateway
+ * @property {(accessToken: string) => void} register Starts live delivery for a session.
+ * @property {() => void} unregister Stops all delivery.
+ * @property {() => void} reconnect Replaces a socket that a suspension or network change may have broken.
+ * @property {() => Promise<void>} sync Delivers what was missed. It needs no socket.
+ * @property {(listener: (notification: object) => Promise<boolean>) => void} onMessage
+ *   The listener resolves to whether the user could see the notification.
+ * @property {(listener: (topics?: string[]) => void) => void} onChange
+ *   Without topics, anything may have changed.
+ * @property {(listener: (target: {type: string, id: string}) => void) => () => void} onOpen
+ */
+
+/** @returns {PushGateway} */
+export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
+  const listeners = {};
+  const createSync = () =>
+    createNotificationSync({
+      httpClient,
+      deliver: notification => listeners.message(notification),
+    });
+  let notificationSync = createSync();
+  let socket = null;
+
+  const sync = () => notificationSync.requestSync();
+
+  async function getToken(refusedToken) {
+    const token = await httpClient.getAccessToken();
+    return token === refusedToken ? httpClient.refreshAccessToken() : token;
+  }
+
+  function handleFrame({ type, topics }) {
+    if (type === 'ready') {
+      listeners.change();
+      sync();
+    } else if (type === 'changes') {
+      listeners.change(topics);
+      if (topics.includes('Notifications')) {
+        sync();
+      }
+    }
+  }
+
+  return {
+    register(accessToken) {
+      socket?.close();
+      socket = createEventSocket({
+        url: `${apiBaseUrl.replace(/^http/, 'ws')}/ws/events`,
+        initialToken: accessToken,
+        getToken,
+        onFrame: handleFrame,
+        onUnreachable: sync,
+      });
+    },
+    unregister() {
+      socket?.close();
+      socket = null;
+      notificationSync.stop();
+      notificationSync = createSync();
+    },
+    reconnect: () => socket?.reconnect(),
+    sync,
+    onMessage(listener) {
+      listeners.message = listener;
+    },
+    onChange(listener) {
+      listeners.change = listener;
+    },
+    onOpen: createOpenEvents(notifier),
+  };
+}

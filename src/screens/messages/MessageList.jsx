@@ -1,0 +1,105 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { radius, spacing } from '../../theme/tokens';
+import { MessageRow } from './MessageRow';
+import { UnsentMessageRow } from './UnsentMessageRow';
+
+// A new message scrolls into view unless the user is reading older ones.
+const SCROLL_ANCHORING = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: 120,
+};
+
+/** `messages` is newest first, as the inverted list draws it. `unsentMessages` is oldest first. */
+export function MessageList({
+  ref,
+  query,
+  messages,
+  unsentMessages,
+  patientName,
+  onEdit,
+}) {
+  const { formatRelativeDay, toLocal } = useTimeFormat();
+  const rows = [...[...unsentMessages].reverse(), ...messages];
+
+  function fetchOlderMessages() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderRow({ item: message, index }) {
+    if (index < unsentMessages.length) {
+      return (
+        <UnsentMessageRow message={message} onEdit={() => onEdit(message)} />
+      );
+    }
+    const olderMessage = rows[index + 1];
+    const isFirstOfDay =
+      !olderMessage ||
+      !toLocal(message.createdAt).isSame(olderMessage.createdAt, 'day');
+    return (
+      <Stack gap="md">
+        {isFirstOfDay && (
+          <Text
+            role="heading"
+            variant="caption"
+            color="textSecondary"
+            align="center"
+          >
+            {formatRelativeDay(message.createdAt)}
+          </Text>
+        )}
+        <MessageRow message={message} patientName={patientName} />
+      </Stack>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={ref}
+      inverted
+      tabIndex={0}
+      data={rows}
+      keyExtractor={message => message.id ?? message.idempotencyKey}
+      renderItem={renderRow}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <Skeleton>
+            <SkeletonBubbles />
+          </Skeleton>
+        ) : null
+      }
+      onEndReached={fetchOlderMessages}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function SkeletonBubbles() {
+  return (
+    <>
+      <Stack align="flex-end">
+        <SkeletonBlock width="70%" height={64} borderRadius={radius.card} />
+      </Stack>
+      <SkeletonBlock width="78%" height={86} borderRadius={radius.card} />
+      <Stack align="flex-end">
+        <SkeletonBlock width="48%" height={42} borderRadius={radius.card} />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { CRISIS_NUMBER } from '../../components/CrisisBanner';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { radius, sizes, spacing } from '../../theme/tokens';
+
+// The notice never scrolls away, so large text must leave room for the thread.
+const TEXT_PROPS = { color: 'warning', maxFontSizeMultiplier: 1.4 };
+
+export function ReplyTimeNotice() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Row style={styles.notice}>
+      <Icon name="clock-outline" color="warning" />
+      <Stack fill>
+        <Text variant="caption" {...TEXT_PROPS}>
+          {t('messages:replyTime')}
+        </Text>
+        <Row wrap>
+          <Text variant="caption" {...TEXT_PROPS}>
+            {t('messages:crisisQuestion')}
+          </Text>
+          <CrisisLink label={t('crisis.callLabel')} scheme="tel" />
+          <CrisisLink label={t('crisis.textLabel')} scheme="sms" />
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+function CrisisLink({ label, scheme }) {
+  const openUrl = useOpenUrl();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="link"
+      onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
+      style={styles.link}
+    >
+      <Text variant="captionBold" style={styles.linkText} {...TEXT_PROPS}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  notice: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.button,
+    backgroundColor: colors.warningContainer,
+  },
+  link: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
+  linkText: { textDecorationLine: 'underline' },
+}));

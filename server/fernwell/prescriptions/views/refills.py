@@ -107,8 +107,10 @@ class DecisionPagination(HistoryPagination):
     ordering = ("-decided_at", "-id")
 
 
-@extend_schema(
-    operation_id="list_decided_refills", summary="List decided requests, latest decision first"
+@extend_schema_view(
+    get=extend_schema(
+        operation_id="list_decided_refills", summary="List decided requests, latest decision first"
+    )
 )
 class DecidedRefillListView(ListAPIView):
     request: AuthenticatedRequest

@@ -1,3 +1,12 @@
+import { Text, View } from 'react-native';
+
+/** Shows `url` as text. Fire `load` or `error` on it to simulate the native view. */
 export function createFakePortalView() {
-  return () => null;
+  return function FakePortalView({ url, ...viewProps }) {
+    return (
+      <View {...viewProps}>
+        <Text>{url}</Text>
+      </View>
+    );
+  };
 }

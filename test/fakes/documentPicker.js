@@ -1,3 +1,11 @@
 export function createFakeDocumentPicker() {
-  return {};
+  return {
+    pickPdf: jest.fn(async () => ({
+      uri: 'file:///picked/ECG_report.pdf',
+      name: 'ECG_report.pdf',
+      size: 48000,
+      type: 'application/pdf',
+    })),
+    releaseFile: jest.fn(async () => {}),
+  };
 }

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  recordsApi,
+  useGetDocumentQuery,
+  useMarkDocumentReadMutation,
+} from '../../api/recordsApi';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useListFallback } from '../../hooks/useListFallback';
+import { buildFileName } from './buildFileName';
+import { PdfViewer } from './PdfViewer';
+import { RetractedCard } from './RetractedCard';
+import { TextSkeleton } from './TextSkeleton';
+
+export function DocumentScreen({ route }) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const documentQuery = useListFallback(
+    useGetDocumentQuery(id),
+    recordsApi.endpoints.getDocuments,
+    id,
+  );
+  const [markRead] = useMarkDocumentReadMutation();
+  const document = documentQuery.currentData;
+
+  if (document && !document.retractedAt) {
+    return (
+      <PdfViewer
+        title={document.title}
+        path={document.fileUrl}
+        fileName={buildFileName(document.title)}
+        onOpen={() => document.isUnread && markRead(id)}
+      />
+    );
+  }
+  return (
+    <Screen title={t('records:documents.title')} query={documentQuery}>
+      <QueryState
+        query={documentQuery}
+        skeleton={<TextSkeleton lineCount={12} />}
+      >
+        {record => (
+          <RetractedCard
+            title={t('records:documents.retracted')}
+            record={record}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

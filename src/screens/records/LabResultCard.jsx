@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Stack';
+import { LabFlagPill } from './LabFlagPill';
+import { LabResultRow } from './LabResultRow';
+import { RetractedCard } from './RetractedCard';
+import { UnreadPill } from './UnreadPill';
+
+export function LabResultCard({ labResult }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (labResult.retractedAt) {
+    return (
+      <RetractedCard title={t('records:labs.retracted')} record={labResult} />
+    );
+  }
+  return (
+    <Card
+      onPress={() => navigation.navigate('LabResult', { id: labResult.id })}
+    >
+      <LabResultRow
+        labResult={labResult}
+        trailing={
+          <Stack gap="xs" align="flex-end">
+            {labResult.isUnread && <UnreadPill />}
+            <LabFlagPill flag={labResult.flag} />
+          </Stack>
+        }
+      />
+    </Card>
+  );
+}

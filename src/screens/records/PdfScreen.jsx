@@ -1,0 +1,7 @@
+import { PdfViewer } from './PdfViewer';
+
+export function PdfScreen({ route }) {
+  const { title, path, fileName } = route.params;
+
+  return <PdfViewer title={title} path={path} fileName={fileName} />;
+}

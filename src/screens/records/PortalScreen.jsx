@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGetPracticeQuery } from '../../api/practiceApi';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useServices } from '../../hooks/useServices';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { spacing } from '../../theme/tokens';
+import { LoadFailure } from './LoadFailure';
+import { DetailSkeleton } from './TextSkeleton';
+import { useOpenLink } from './useOpenLink';
+
+export function PortalScreen({ navigation }) {
+  const { t } = useTranslation();
+  const practiceQuery = useGetPracticeQuery();
+  const portalUrl = practiceQuery.currentData?.portalUrl;
+
+  if (portalUrl) {
+    return <PortalBrowser url={portalUrl} />;
+  }
+  return (
+    <Screen title={t('records:portal.title')}>
+      <QueryState query={practiceQuery} skeleton={<DetailSkeleton />}>
+        {() => (
+          <EmptyState
+            icon="web-off"
+            title={t('records:portal.missingTitle')}
+            message={t('records:portal.missingMessage')}
+          >
+            <Button
+              label={t('actions.contactCareTeam')}
+              onPress={() => navigation.navigate('Messages')}
+            />
+          </EmptyState>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function PortalBrowser({ url }) {
+  const { t } = useTranslation();
+  const { PortalView } = useServices();
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  const [status, setStatus] = useState('loading');
+  // A web view also reports the load of an HTTP error page, after the error.
+  const finishLoading = () =>
+    setStatus(current => (current === 'loading' ? 'loaded' : current));
+
+  return (
+    <Screen
+      title={t('records:portal.title')}
+      isScrollable={status === 'failed'}
+      headerAction={
+        <IconButton
+          icon="open-in-new"
+          label={t('records:portal.openInBrowser')}
+          onPress={() => openLink(url)}
+        />
+      }
+    >
+      {status === 'failed' ? (
+        <LoadFailure
+          title={t('records:portal.failedTitle')}
+          message={t('records:portal.failedMessage')}
+          offlineTitle={t('records:portal.offlineTitle')}
+          offlineMessage={t('offline.notSaved')}
+          onRetry={() => setStatus('loading')}
+        />
+      ) : (
+        <PortalView
+          url={url}
+          onLoad={finishLoading}
+          onError={() => setStatus('failed')}
+          onPressLink={openLink}
+        />
+      )}
+      {status === 'loading' && (
+        <View style={styles.placeholder}>
+          <Skeleton>
+            <DetailSkeleton />
+          </Skeleton>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    padding: spacing.lg,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,14 @@
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+
+const SAFE_LINK_PATTERN = /^(https?|mailto|tel|sms):/i;
+
+/** Returns `openLink(url)` for a link inside a PDF or the portal. Other schemes are ignored. */
+export function useOpenLink() {
+  const openUrl = useOpenUrl();
+
+  return function openLink(url) {
+    if (SAFE_LINK_PATTERN.test(url)) {
+      openUrl(url);
+    }
+  };
+}

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fernwell.dashboard.chart.views import ChartView
+
+urlpatterns = [path("patients/<uuid:patient_id>/chart", ChartView.as_view())]

@@ -12,7 +12,7 @@ export function useSubmit(form, onValid) {
   );
 }
 
-function showApiError(form, error) {
+export function showApiError(form, error) {
   const fieldNames = Object.keys(error.fields ?? {}).filter(
     name => name in form.getValues(),
   );

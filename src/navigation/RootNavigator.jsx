@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { useGetAccountQuery } from '../api/accountApi';
 import { useUser } from '../hooks/useUser';
 import { SafetyAnswerSender } from '../screens/checkIn/SafetyAnswerSender';
 import { CallProvider } from '../screens/visit/CallProvider';
@@ -46,6 +47,9 @@ function SignedOutNavigator() {
 }
 
 function SignedInNavigator({ role }) {
+  // Applies account changes made on another device to the session's user.
+  useGetAccountQuery();
+
   return (
     <CallProvider>
       {role === 'patient' ? <PatientNavigator /> : <ClinicianNavigator />}

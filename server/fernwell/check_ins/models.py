@@ -9,6 +9,7 @@ from fernwell.core.models import BaseModel
 from fernwell.prescriptions.models import Medication
 
 MAX_ANSWER = 3
+MAX_ATTEMPT_ID_LENGTH = 64
 
 
 class CheckInKind(models.TextChoices):
@@ -63,7 +64,9 @@ class CheckIn(BaseModel):
     """A completed weekly check-in, PHQ-9 or GAD-7."""
 
     patient = models.ForeignKey(User, on_delete=models.PROTECT, related_name="check_ins")
-    attempt_id = models.UUIDField(help_text="The app's idempotency key for one pass of a form.")
+    attempt_id = models.CharField(
+        max_length=MAX_ATTEMPT_ID_LENGTH, help_text="The app's idempotency key for one form."
+    )
     kind = models.CharField(max_length=16, choices=CheckInKind)
     date = models.DateField(help_text="In the patient's time zone.")
     answers = ArrayField(models.PositiveSmallIntegerField())
@@ -82,7 +85,10 @@ class SafetyAlert(BaseModel):
     """A self-harm answer above zero. It belongs to the patient's current clinician."""
 
     patient = models.ForeignKey(User, on_delete=models.PROTECT, related_name="safety_alerts")
-    attempt_id = models.UUIDField(help_text="Equals CheckIn.attempt_id if the form was finished.")
+    attempt_id = models.CharField(
+        max_length=MAX_ATTEMPT_ID_LENGTH,
+        help_text="Equals CheckIn.attempt_id if the form was finished.",
+    )
     kind = models.CharField(max_length=16, choices=CheckInKind)
     answer = models.PositiveSmallIntegerField()
     answered_at = models.DateTimeField(help_text="Precedes created_at if the phone was offline.")

@@ -3,12 +3,13 @@ from datetime import date, timedelta
 
 from fernwell.accounts.models import User
 from fernwell.check_ins.dates import get_today
-from fernwell.check_ins.models import CheckIn, CheckInKind, MoodEntry
+from fernwell.check_ins.models import CheckIn, CheckInKind, MoodEntry, SafetyAlert
 from fernwell.check_ins.scoring import Band, Outcome, get_band, get_max_score, get_outcome
 from fernwell.check_ins.selectors.check_ins import get_check_ins
 from fernwell.check_ins.selectors.doses import Adherence, get_adherence
 from fernwell.check_ins.selectors.medication_markers import MedicationMarker, get_medication_markers
 
+MAX_ALERT_COUNT = 10
 MAX_SCORE_POINT_COUNT = 12
 MOOD_PERIOD = timedelta(days=30)
 
@@ -40,7 +41,8 @@ class Trends:
 class Progress:
     trends: Trends
     adherence: list[Adherence]
-    latest_weekly_check_in: CheckIn | None
+    latest_weekly_date: date | None
+    safety_alerts: list[SafetyAlert]
 
 
 def get_progress(*, patient: User) -> Progress:
@@ -48,7 +50,8 @@ def get_progress(*, patient: User) -> Progress:
     return Progress(
         trends=get_trends(patient=patient),
         adherence=get_adherence(patient=patient),
-        latest_weekly_check_in=weekly_check_ins.first(),
+        latest_weekly_date=weekly_check_ins.values_list("date", flat=True).first(),
+        safety_alerts=list(patient.safety_alerts.order_by("-created_at")[:MAX_ALERT_COUNT]),
     )
 
 

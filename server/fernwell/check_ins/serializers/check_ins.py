@@ -6,12 +6,20 @@ from rest_framework import serializers
 from fernwell.check_ins.models import (
     INSTRUMENT_CHOICES,
     MAX_ANSWER,
+    MAX_ATTEMPT_ID_LENGTH,
     CheckIn,
     CheckInKind,
     MoodEntry,
     Questionnaire,
 )
-from fernwell.check_ins.scoring import ITEM_COUNTS, SELF_HARM_INDEXES, WEEKLY_TOPICS, Band, get_band
+from fernwell.check_ins.scoring import (
+    ITEM_COUNTS,
+    SELF_HARM_INDEXES,
+    WEEKLY_TOPICS,
+    Band,
+    get_band,
+    get_max_score,
+)
 
 
 class MoodSerializer(serializers.Serializer):
@@ -28,7 +36,9 @@ class CheckInStatusSerializer(serializers.Serializer):
 
 class CheckInSerializer(serializers.Serializer):
     id = serializers.UUIDField(read_only=True)
-    attempt_id = serializers.UUIDField(write_only=True, help_text="Idempotency key.")
+    attempt_id = serializers.CharField(
+        max_length=MAX_ATTEMPT_ID_LENGTH, write_only=True, help_text="Idempotency key."
+    )
     kind = serializers.ChoiceField(CheckInKind.choices)
     answers = serializers.ListField(
         child=serializers.IntegerField(min_value=0, max_value=MAX_ANSWER),
@@ -38,7 +48,15 @@ class CheckInSerializer(serializers.Serializer):
     )
     date = serializers.DateField(read_only=True)
     score = serializers.IntegerField(read_only=True, allow_null=True)
+    max_score = serializers.SerializerMethodField()
     band = serializers.SerializerMethodField()
+    self_harm_index = serializers.SerializerMethodField()
+
+    def get_max_score(self, check_in: CheckIn) -> int | None:
+        return None if check_in.score is None else get_max_score(instrument=check_in.kind)
+
+    def get_self_harm_index(self, check_in: CheckIn) -> int | None:
+        return SELF_HARM_INDEXES.get(check_in.kind)
 
     @extend_schema_field(serializers.ChoiceField(Band.choices, allow_null=True))
     def get_band(self, check_in: CheckIn) -> Band | None:

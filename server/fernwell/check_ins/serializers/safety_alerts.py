@@ -3,13 +3,15 @@ from typing import Any
 from rest_framework import serializers
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.models import MAX_ANSWER, SafetyAlert
+from fernwell.check_ins.models import MAX_ANSWER, MAX_ATTEMPT_ID_LENGTH, SafetyAlert
 from fernwell.check_ins.scoring import SELF_HARM_INDEXES, get_self_harm_answer
 from fernwell.patients.serializers import PatientSummarySerializer
 
 
 class SelfHarmAnswerSerializer(serializers.Serializer):
-    attempt_id = serializers.UUIDField(help_text="The attemptId of the form being answered.")
+    attempt_id = serializers.CharField(
+        max_length=MAX_ATTEMPT_ID_LENGTH, help_text="The attemptId of the form being answered."
+    )
     kind = serializers.ChoiceField(list(SELF_HARM_INDEXES))
     answer = serializers.IntegerField(min_value=1, max_value=MAX_ANSWER)
     answered_at = serializers.DateTimeField()

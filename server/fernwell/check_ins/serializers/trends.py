@@ -2,7 +2,6 @@ from rest_framework import serializers
 
 from fernwell.check_ins.scoring import Band, Outcome
 from fernwell.check_ins.selectors.medication_markers import MarkerKind
-from fernwell.check_ins.serializers.check_ins import CheckInSerializer
 from fernwell.prescriptions.serializers.medications import MedicationSummarySerializer
 
 
@@ -39,7 +38,14 @@ class AdherenceSerializer(serializers.Serializer):
     scheduled_count = serializers.IntegerField()
 
 
+class PastSafetyAlertSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    answered_at = serializers.DateTimeField()
+    acknowledged_at = serializers.DateTimeField(allow_null=True)
+
+
 class ProgressSerializer(serializers.Serializer):
     trends = TrendsSerializer()
     adherence = AdherenceSerializer(many=True)
-    latest_weekly_check_in = CheckInSerializer(allow_null=True)
+    latest_weekly_date = serializers.DateField(allow_null=True)
+    safety_alerts = PastSafetyAlertSerializer(many=True)

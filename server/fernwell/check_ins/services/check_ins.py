@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from django.db import transaction
 from django.utils import timezone
 
@@ -29,7 +27,7 @@ def record_mood(*, patient: User, mood: int) -> MoodEntry:
 
 
 @transaction.atomic
-def submit_check_in(*, patient: User, attempt_id: UUID, kind: str, answers: list[int]) -> CheckIn:
+def submit_check_in(*, patient: User, attempt_id: str, kind: str, answers: list[int]) -> CheckIn:
     """Score and store a form. A repeat of attempt_id replaces the answers and adds no row."""
     if self_harm_answer := get_self_harm_answer(kind=kind, answers=answers):
         raise_safety_alert(

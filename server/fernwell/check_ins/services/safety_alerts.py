@@ -1,5 +1,4 @@
 from datetime import datetime
-from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
@@ -20,7 +19,7 @@ from fernwell.notifications.live_updates import Topic
 
 @transaction.atomic
 def raise_safety_alert(
-    *, patient: User, attempt_id: UUID, kind: str, answer: int, answered_at: datetime
+    *, patient: User, attempt_id: str, kind: str, answer: int, answered_at: datetime
 ) -> SafetyAlert:
     """Open an alert for attempt_id, unless one exists with the same answer or a higher one.
 

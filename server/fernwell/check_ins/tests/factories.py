@@ -63,7 +63,7 @@ class CheckInFactory(factory.django.DjangoModelFactory):
         total = 0
 
     patient = factory.SubFactory(PatientFactory)
-    attempt_id = factory.LazyFunction(uuid.uuid4)
+    attempt_id = factory.LazyFunction(lambda: uuid.uuid4().hex)
     kind = CheckInKind.PHQ9
     date = factory.LazyAttribute(lambda row: get_today(patient=row.patient))
     answers = factory.LazyAttribute(lambda row: build_answers(kind=row.kind, total=row.total))
@@ -75,7 +75,7 @@ class SafetyAlertFactory(factory.django.DjangoModelFactory):
         model = SafetyAlert
 
     patient = factory.SubFactory(PatientFactory)
-    attempt_id = factory.LazyFunction(uuid.uuid4)
+    attempt_id = factory.LazyFunction(lambda: uuid.uuid4().hex)
     kind = CheckInKind.PHQ9
     answer = 1
     answered_at = factory.LazyFunction(timezone.now)

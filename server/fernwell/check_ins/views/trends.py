@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -37,7 +37,7 @@ class PatientProgressView(APIView):
 
     @extend_schema(
         operation_id="get_patient_progress",
-        summary="Get a patient's trends, adherence and latest weekly check-in",
+        summary="Get a patient's trends, adherence and recent safety alerts",
         responses=ProgressSerializer,
     )
     def get(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
@@ -45,7 +45,9 @@ class PatientProgressView(APIView):
         return Response(ProgressSerializer(get_progress(patient=patient)).data)
 
 
-@extend_schema(operation_id="list_patient_check_ins", summary="List a patient's check-ins")
+@extend_schema_view(
+    get=extend_schema(operation_id="list_patient_check_ins", summary="List a patient's check-ins")
+)
 class PatientCheckInsView(ListAPIView):
     permission_classes = [IsClinician]
     pagination_class = HistoryPagination

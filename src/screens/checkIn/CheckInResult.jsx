@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useGetCheckInStatusQuery } from '../../api/checkInApi';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { SafetyNotice } from './SafetyNotice';
+
+export function CheckInResult({
+  checkIn: { kind, score, maxScore, band },
+  hasSafetyAnswer,
+  copyright,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: status } = useGetCheckInStatusQuery();
+  const nextKind = status?.due.find(dueKind => dueKind !== kind);
+  const message =
+    score === null
+      ? t('checkIn:result.saved')
+      : t('checkIn:result.scored', {
+          score,
+          maxScore,
+          band: t(`checkIn:bands.${band}`).toLowerCase(),
+        });
+
+  return (
+    <Screen
+      title={t(`checkIn:kinds.${kind}.title`)}
+      footer={
+        <>
+          {nextKind ? (
+            <Button
+              label={t('checkIn:result.next', {
+                title: t(`checkIn:kinds.${nextKind}.title`),
+              })}
+              onPress={() =>
+                navigation.replace('CheckInForm', { kind: nextKind })
+              }
+            />
+          ) : null}
+          <Button
+            label={t('actions.done')}
+            variant={nextKind ? 'text' : 'primary'}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      {hasSafetyAnswer && <SafetyNotice />}
+      <EmptyState
+        icon="check"
+        title={t('checkIn:result.title')}
+        message={message}
+      >
+        <Button
+          label={t('actions.contactCareTeam')}
+          icon="message-text-outline"
+          variant="outline"
+          onPress={() =>
+            navigation.replace('Messages', {
+              draft: t('checkIn:result.messageDraft'),
+            })
+          }
+        />
+      </EmptyState>
+      {copyright ? (
+        <Text variant="caption" color="textSecondary">
+          {copyright}
+        </Text>
+      ) : null}
+    </Screen>
+  );
+}

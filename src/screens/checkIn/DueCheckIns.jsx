@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { UnsentAnswerBanner } from './UnsentAnswerBanner';
+
+const ICONS = {
+  weekly: 'clipboard-check-outline',
+  phq9: 'weather-cloudy',
+  gad7: 'weather-windy',
+};
+
+/** A row for each kind in `due`, below the notice of an unsent self-harm answer. */
+export function DueCheckIns({ due }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <UnsentAnswerBanner />
+      {due.length > 0 && (
+        <ListCard>
+          {due.map(kind => (
+            <ListRow
+              key={kind}
+              icon={ICONS[kind]}
+              title={t(`checkIn:kinds.${kind}.title`)}
+              subtitle={t(`checkIn:kinds.${kind}.summary`)}
+              trailing={<Pill tone="info" label={t('checkIn:due')} />}
+              onPress={() => navigation.navigate('CheckInForm', { kind })}
+            />
+          ))}
+        </ListCard>
+      )}
+    </>
+  );
+}

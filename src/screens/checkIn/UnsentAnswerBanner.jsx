@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Banner } from '../../components/Banner';
+import { selectUnsentSafetyAnswers } from '../../store/safetyAnswerQueue';
+
+/** Renders nothing unless a self-harm answer is still queued. */
+export function UnsentAnswerBanner() {
+  const { t } = useTranslation();
+  const unsentAnswers = useSelector(selectUnsentSafetyAnswers);
+
+  if (unsentAnswers.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="send-clock-outline"
+      title={t('checkIn:safety.notSentTitle')}
+      message={t('checkIn:safety.notSentMessage')}
+    />
+  );
+}

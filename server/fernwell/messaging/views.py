@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import GenericAPIView, ListAPIView
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -35,7 +35,11 @@ class InboxPagination(HistoryPagination):
     ordering = ("-last_message_at", "-patient_id")
 
 
-@extend_schema(operation_id="list_threads", summary="List the clinician's threads, latest first")
+@extend_schema_view(
+    get=extend_schema(
+        operation_id="list_threads", summary="List the clinician's threads, latest first"
+    )
+)
 class InboxView(ListAPIView):
     request: AuthenticatedRequest
     permission_classes = [IsClinician]

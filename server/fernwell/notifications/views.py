@@ -1,5 +1,5 @@
 from django.db.models import QuerySet
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -26,7 +26,9 @@ from fernwell.notifications.serializers import (
 from fernwell.notifications.services import mark_notifications_read, update_preferences
 
 
-@extend_schema(operation_id="list_notifications", summary="List notifications, newest first")
+@extend_schema_view(
+    get=extend_schema(operation_id="list_notifications", summary="List notifications, newest first")
+)
 class NotificationListView(ListAPIView):
     request: AuthenticatedRequest
     serializer_class = NotificationSerializer

@@ -1,6 +1,9 @@
 const NOT_AVAILABLE = { name: 'NotAvailable' };
 
-const buildTabRoute = screen => ({ name: 'Tabs', params: { screen } });
+const buildTabRoute = (screen, params) => ({
+  name: 'Tabs',
+  params: { screen, params },
+});
 
 /**
  * Returns the `{ name, params }` of the screen that shows a notification's target to `user`.
@@ -27,7 +30,7 @@ function getPatientRoutes(id, user) {
     records: buildTabRoute('Records'),
   };
   return {
-    'check-in': buildTabRoute('CheckIn'),
+    'check-in': buildTabRoute('CheckIn', { isDoseReminder: true }),
     document: { name: 'Document', params: { id } },
     'earlier-opening': { name: 'Reschedule', params: { id } },
     lab: { name: 'LabResult', params: { id } },

@@ -1,4 +1,4 @@
-"""Who may enter a call, and the relay credentials that they receive."""
+"""When a call can be entered, and the relay credentials for it."""
 
 import base64
 import hmac
@@ -23,11 +23,15 @@ class IceServer(TypedDict):
     credential: str
 
 
-def require_joinable(*, appointment: Appointment) -> None:
-    """Raise the error that names why appointment's call cannot be entered now, if there is one."""
-    now = timezone.now()
+def require_upcoming(*, appointment: Appointment) -> None:
     if error_class := ERROR_BY_CLOSED_STATUS.get(appointment.status):
         raise error_class(f"The appointment has status={appointment.status}.")
+
+
+def require_joinable(*, appointment: Appointment) -> None:
+    """Raise the error that names why appointment's call cannot be entered now, if there is one."""
+    require_upcoming(appointment=appointment)
+    now = timezone.now()
     if now < appointment.join_opens_at:
         raise errors.JoinTooEarlyError(f"joinOpensAt={appointment.join_opens_at} is in the future.")
     if now > appointment.join_closes_at:

@@ -62,7 +62,7 @@ class VisitLocationView(APIView):
 
     @extend_schema(
         operation_id="confirm_visit_location",
-        summary="Confirm where the patient is, inside the join window",
+        summary="Confirm where the patient is during an upcoming visit",
         request=VisitLocationSerializer,
         responses=VisitLocationSerializer,
     )

@@ -60,3 +60,15 @@ function getStatus(state) {
   }
   return state.connectedAt ? 'reconnecting' : 'connecting';
 }
+
+/** Returns the peer's video stream while it is delivering frames, or else null. */
+export function getVisibleRemoteStream({
+  status,
+  peerMedia,
+  isAudioOnly,
+  remoteVideoStream,
+}) {
+  return status === 'connected' && peerMedia.isCameraOn && !isAudioOnly
+    ? remoteVideoStream
+    : null;
+}

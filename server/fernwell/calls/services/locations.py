@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from fernwell.audit.services import record_audit_event
-from fernwell.calls.access import require_joinable
+from fernwell.calls.access import require_upcoming
 from fernwell.calls.models import VisitLocation
 from fernwell.calls.services.presence import publish_room_change
 from fernwell.scheduling.models import Appointment
@@ -17,7 +17,7 @@ def confirm_location(
     emergency_contact_phone: str = "",
 ) -> VisitLocation:
     """Record where the patient is. A state outside the clinician's licenses is accepted."""
-    require_joinable(appointment=appointment)
+    require_upcoming(appointment=appointment)
     location, _ = VisitLocation.objects.update_or_create(
         appointment=appointment,
         defaults={

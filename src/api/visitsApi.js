@@ -1,0 +1,47 @@
+/** @import { CallAccess, VisitLocation, VisitRoom } from './schema' */
+import { api } from './api';
+
+/** Join sends the cached location, so it must be current before the refetch completes. */
+function cacheLocation({ id }, { dispatch, queryFulfilled }) {
+  queryFulfilled.then(
+    ({ data: location }) =>
+      dispatch(
+        api.util.updateQueryData('getVisitRoom', id, room => ({
+          ...room,
+          location,
+        })),
+      ),
+    // The caller of the mutation handles its failure.
+    () => {},
+  );
+}
+
+export const visitsApi = api.injectEndpoints({
+  endpoints: build => ({
+    /** @returns {VisitRoom} */
+    getVisitRoom: build.query({
+      query: id => ({ url: `/appointments/${id}/room` }),
+      providesTags: ['Appointments'],
+    }),
+    /** @returns {CallAccess} */
+    getCallAccess: build.query({
+      query: id => ({ url: `/appointments/${id}/call` }),
+    }),
+    /** @returns {VisitLocation} */
+    confirmVisitLocation: build.mutation({
+      query: ({ id, location }) => ({
+        url: `/appointments/${id}/location`,
+        method: 'PUT',
+        body: location,
+      }),
+      invalidatesTags: ['Appointments'],
+      onQueryStarted: cacheLocation,
+    }),
+  }),
+});
+
+export const {
+  useConfirmVisitLocationMutation,
+  useGetVisitRoomQuery,
+  useLazyGetCallAccessQuery,
+} = visitsApi;

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStartBooking } from '../../hooks/useStartBooking';
+import { CareTeamButton } from './CareTeamButton';
+import { useParticipants } from './useParticipants';
+
+const REASON_ICONS = {
+  visit_completed: 'check-circle-outline',
+  visit_cancelled: 'calendar-remove-outline',
+  visit_missed: 'account-clock-outline',
+  join_too_late: 'clock-outline',
+  joined_elsewhere: 'cellphone-link',
+  left: 'phone-hangup-outline',
+  other: 'video-off-outline',
+};
+const REJOINABLE_REASONS = ['left', 'joined_elsewhere', 'other'];
+
+/** Says why there is no call, and what to do next. */
+export function CallEnded({ appointment, reason, onRejoin }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role, peer } = useParticipants(appointment);
+  const knownReason = reason in REASON_ICONS ? reason : 'other';
+  const title = t(`visit:ended.${knownReason}.title`, { context: role });
+  useAnnouncement(title);
+
+  function renderNextSteps() {
+    if (REJOINABLE_REASONS.includes(knownReason)) {
+      return (
+        <Button
+          label={t('appointments:join.again')}
+          icon="video"
+          onPress={onRejoin}
+        />
+      );
+    }
+    if (role === 'clinician') {
+      return (
+        <ClinicianNextSteps
+          appointment={appointment}
+          isCompleted={reason === 'visit_completed'}
+        />
+      );
+    }
+    return reason === 'visit_completed' ? (
+      <BookFollowUpButton />
+    ) : (
+      <CareTeamButton appointment={appointment} topic="notHeld" />
+    );
+  }
+
+  return (
+    <Screen
+      isFooterPlain
+      footer={
+        <>
+          {renderNextSteps()}
+          <Button
+            label={t('actions.done')}
+            variant="text"
+            onPress={() => navigation.popTo('Tabs')}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon={REASON_ICONS[knownReason]}
+        title={title}
+        message={t(`visit:ended.${knownReason}.message`, {
+          context: role,
+          name: peer.shortName,
+        })}
+      />
+    </Screen>
+  );
+}
+
+function BookFollowUpButton() {
+  const { t } = useTranslation();
+  const startBooking = useStartBooking();
+
+  return (
+    <Button
+      label={t('visit:ended.bookFollowUp')}
+      icon="calendar-plus"
+      onPress={startBooking}
+    />
+  );
+}
+
+function ClinicianNextSteps({ appointment: { id, patientId }, isCompleted }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  if (!isCompleted) {
+    return (
+      <Button
+        label={t('visit:ended.viewVisit')}
+        onPress={() => navigate('AppointmentDetail', { id }, { pop: true })}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('visit:ended.writeNote')}
+        icon="note-edit-outline"
+        onPress={() => navigate('VisitNote', { patientId, appointmentId: id })}
+      />
+      <Button
+        label={t('visit:ended.bookFollowUp')}
+        variant="tonal"
+        onPress={() => navigate('BookFollowUp', { patientId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { getStateName } from '../../utils/usStates';
+import { useParticipants } from './useParticipants';
+
+/** Warns either participant when the patient is in a state outside the clinician's licenses. */
+export function LicenseNotice({
+  room: { appointment, location, licensedStates },
+}) {
+  const { t } = useTranslation();
+  const { role, peer } = useParticipants(appointment);
+
+  if (!location || licensedStates.includes(location.state)) {
+    return null;
+  }
+  const values = {
+    context: role,
+    name: peer.shortName,
+    state: getStateName(location.state),
+  };
+  return (
+    <Banner
+      tone="warning"
+      icon="map-marker-alert-outline"
+      title={t('visit:unlicensed.title', values)}
+      message={t('visit:unlicensed.message', values)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { PatientInfoSheet } from './PatientInfoSheet';
+
+export function ClinicianTools({ room }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [isInfoVisible, setIsInfoVisible] = useState(false);
+  const { id: appointmentId, patientId } = room.appointment;
+  const tools = [
+    {
+      name: 'patient',
+      icon: 'account-outline',
+      onPress: () => setIsInfoVisible(true),
+    },
+    {
+      name: 'chart',
+      icon: 'clipboard-text-outline',
+      onPress: () => navigate('Chart', { patientId }),
+    },
+    {
+      name: 'note',
+      icon: 'note-edit-outline',
+      onPress: () => navigate('VisitNote', { patientId, appointmentId }),
+    },
+  ];
+
+  return (
+    <>
+      <ButtonRow>
+        {tools.map(({ name, ...buttonProps }) => (
+          <Button
+            key={name}
+            label={t(`visit:tools.${name}`)}
+            variant="tonal"
+            isCompact
+            {...buttonProps}
+          />
+        ))}
+      </ButtonRow>
+      {isInfoVisible && (
+        <PatientInfoSheet room={room} onClose={() => setIsInfoVisible(false)} />
+      )}
+    </>
+  );
+}

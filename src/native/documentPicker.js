@@ -31,7 +31,7 @@ export const documentPicker = {
   },
 
   /** Deletes the copy that iOS imports. An Android content: URI is the user's original. */
-  async releaseFile({ uri }) {
+  async releaseFile(uri) {
     if (Platform.OS === 'ios') {
       const path = decodeURIComponent(uri.replace('file://', ''));
       await Promise.allSettled([blobUtil.fs.unlink(path)]);

@@ -8,7 +8,6 @@ import {
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useListFallback } from '../../hooks/useListFallback';
-import { buildFileName } from './buildFileName';
 import { PdfViewer } from './PdfViewer';
 import { RetractedCard } from './RetractedCard';
 import { TextSkeleton } from './TextSkeleton';
@@ -27,9 +26,9 @@ export function DocumentScreen({ route }) {
   if (document && !document.retractedAt) {
     return (
       <PdfViewer
+        key={id}
         title={document.title}
         path={document.fileUrl}
-        fileName={buildFileName(document.title)}
         onOpen={() => document.isUnread && markRead(id)}
       />
     );

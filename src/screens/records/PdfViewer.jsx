@@ -11,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { buildFileName } from './buildFileName';
 import { LoadFailure } from './LoadFailure';
 import { PdfPages } from './PdfPages';
 import { TextSkeleton } from './TextSkeleton';
@@ -29,7 +30,14 @@ export function PdfViewer(props) {
   );
 }
 
-function PdfAttempt({ title, path, fileName, onOpen, onRetry }) {
+function PdfAttempt({
+  title,
+  path,
+  fileName = buildFileName(title),
+  footer,
+  onOpen,
+  onRetry,
+}) {
   const { t } = useTranslation();
   const { files } = useServices();
   const showToast = useToast();
@@ -42,14 +50,14 @@ function PdfAttempt({ title, path, fileName, onOpen, onRetry }) {
 
   if (isNotAvailableError(error)) {
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={footer}>
         <ErrorState error={error} />
       </Screen>
     );
   }
   if (error || isUnreadable) {
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={footer}>
         <LoadFailure
           title={t('records:pdf.failed')}
           message={error ? getErrorMessage(error) : t('records:pdf.unreadable')}
@@ -62,7 +70,7 @@ function PdfAttempt({ title, path, fileName, onOpen, onRetry }) {
   }
   if (!uri) {
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={footer}>
         <ProgressBar progress={progress} label={t('records:pdf.downloading')} />
         <Skeleton>
           <TextSkeleton lineCount={12} />
@@ -73,6 +81,7 @@ function PdfAttempt({ title, path, fileName, onOpen, onRetry }) {
   return (
     <Screen
       title={title}
+      footer={footer}
       isScrollable={false}
       headerAction={
         <IconButton

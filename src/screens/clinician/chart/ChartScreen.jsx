@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { api } from '../../../api/api';
+import { isNotAvailableError } from '../../../api/apiErrors';
+import { useGetChartQuery } from '../../../api/chartApi';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { DetailSkeleton } from '../../records/TextSkeleton';
+import { MedicationsTab } from '../medications/MedicationsTab';
+import { ChartHeader } from './ChartHeader';
+import { AddNoteButton } from './notes/AddNoteButton';
+import { NotesTab } from './notes/NotesTab';
+import { AddRecordButton } from './records/AddRecordButton';
+import { RecordsTab } from './records/RecordsTab';
+import { SummaryTab } from './SummaryTab';
+
+const TABS = ['summary', 'notes', 'meds', 'records'];
+// What the tabs load besides the chart itself.
+const TAB_TAGS = ['CheckIns', 'Notes', 'Medications', 'Labs', 'Documents'];
+
+export function ChartScreen({ navigation, route }) {
+  const { patientId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const chartQuery = useGetChartQuery(patientId);
+  const [tab, setTab] = useState('summary');
+  const chart = isNotAvailableError(chartQuery.error)
+    ? undefined
+    : chartQuery.currentData;
+
+  function refreshChart() {
+    dispatch(api.util.invalidateTags(TAB_TAGS));
+    return chartQuery.refetch();
+  }
+
+  return (
+    <Screen
+      title={t('chart:title')}
+      query={chartQuery}
+      onRefresh={refreshChart}
+      headerAction={
+        chart && (
+          <IconButton
+            icon="message-text-outline"
+            label={t('chart:message')}
+            onPress={() => navigation.navigate('Messages', { patientId })}
+          />
+        )
+      }
+      footer={
+        chart && (
+          <ButtonRow>
+            <AddRecordButton
+              patient={chart.patient}
+              onSelect={() => setTab('records')}
+            />
+            <AddNoteButton chart={chart} />
+          </ButtonRow>
+        )
+      }
+    >
+      <QueryState query={chartQuery} skeleton={<DetailSkeleton />}>
+        {() => (
+          <>
+            <ChartHeader chart={chart} />
+            <SegmentedControl
+              options={TABS.map(value => ({
+                value,
+                label: t(`chart:tabs.${value}`),
+              }))}
+              value={tab}
+              onChange={setTab}
+            />
+            {tab === 'summary' && <SummaryTab chart={chart} />}
+            {tab === 'notes' && <NotesTab chart={chart} />}
+            {tab === 'meds' && <MedicationsTab patientId={patientId} />}
+            {tab === 'records' && <RecordsTab patientId={patientId} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

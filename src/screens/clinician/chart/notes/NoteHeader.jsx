@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../../components/Card';
+import { Pill } from '../../../../components/Pill';
+import { useFormatVisit } from '../../../records/useFormatVisit';
+import { PatientRow } from '../../patients/PatientRow';
+
+export function NoteHeader({ note: { patient, visit, signedAt } }) {
+  const { t } = useTranslation();
+  const formatVisit = useFormatVisit();
+
+  return (
+    <Card>
+      <PatientRow
+        patient={patient}
+        subtitle={formatVisit(visit)}
+        trailing={
+          signedAt ? (
+            <Pill
+              label={t('chart:notes.states.signed')}
+              icon="lock-outline"
+              tone="success"
+            />
+          ) : (
+            <Pill label={t('chart:notes.states.draft')} tone="info" />
+          )
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { isNotAvailableError } from '../../../../api/apiErrors';
+import { useGetNoteQuery } from '../../../../api/notesApi';
+import { QueryState } from '../../../../components/QueryState';
+import { Screen } from '../../../../components/Screen';
+import { DetailSkeleton } from '../../../records/TextSkeleton';
+import { NoteEditor } from './NoteEditor';
+import { SignedNoteView } from './SignedNoteView';
+
+export function VisitNoteScreen({ route }) {
+  const { t } = useTranslation();
+  const noteQuery = useGetNoteQuery(route.params.appointmentId);
+  const note = noteQuery.currentData;
+
+  if (!note || isNotAvailableError(noteQuery.error)) {
+    return (
+      <Screen title={t('chart:editor.title')}>
+        <QueryState query={noteQuery} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+  return note.signedAt ? (
+    <SignedNoteView note={note} query={noteQuery} />
+  ) : (
+    <NoteEditor note={note} />
+  );
+}

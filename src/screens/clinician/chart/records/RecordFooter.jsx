@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../../components/Banner';
+import { Button } from '../../../../components/Button';
+import { ReasonSheet } from '../../../../components/forms/ReasonSheet';
+import { IconText } from '../../../../components/IconText';
+import { useTimeFormat } from '../../../../hooks/useTimeFormat';
+import { useToast } from '../../../../hooks/useToast';
+
+/** Whether the patient has opened `record`, and Retract. `retractRecord` is a mutation trigger. */
+export function RecordFooter({ record, retractRecord }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { formatShortDate } = useTimeFormat();
+  const [isRetracting, setIsRetracting] = useState(false);
+
+  async function confirmRetraction({ reason }) {
+    await retractRecord({ id: record.id, reason }).unwrap();
+    showToast(t('chart:retraction.done'));
+    navigation.goBack();
+  }
+
+  if (record.retractedAt) {
+    return (
+      <Banner
+        tone="danger"
+        icon="undo-variant"
+        title={t('chart:retraction.retractedOn', {
+          date: formatShortDate(record.retractedAt),
+        })}
+        message={record.retractionReason}
+      />
+    );
+  }
+  return (
+    <>
+      <IconText
+        icon={record.isUnread ? 'eye-off-outline' : 'eye-check-outline'}
+      >
+        {t(record.isUnread ? 'chart:records.unread' : 'chart:records.read', {
+          date: formatShortDate(record.createdAt),
+        })}
+      </IconText>
+      <Button
+        label={t('chart:retraction.action')}
+        icon="undo-variant"
+        variant="danger"
+        requiresConnection
+        onPress={() => setIsRetracting(true)}
+      />
+      <ReasonSheet
+        isVisible={isRetracting}
+        icon="undo-variant"
+        tone="danger"
+        title={t('chart:retraction.title')}
+        message={t('chart:retraction.message')}
+        field={{
+          name: 'reason',
+          label: t('chart:retraction.reason'),
+          hint: t('chart:retraction.reasonHint'),
+          isRequired: true,
+          maxLength: 500,
+        }}
+        confirmLabel={t('chart:retraction.confirm')}
+        isDestructive
+        onConfirm={confirmRetraction}
+        onClose={() => setIsRetracting(false)}
+      />
+    </>
+  );
+}

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from django.utils import timezone
@@ -53,7 +53,7 @@ def seed_hydroxyzine() -> None:
         "25 mg",
         days_ago=63,
         sig="1 tablet at bedtime as needed",
-        stopped_at=timezone.now() - timedelta(days=10),
+        stopped_at=get_past_daytime(days_ago=10),
     )
     add_first_fill(hydroxyzine, days_ago=63)
     add_decided_request(
@@ -91,7 +91,7 @@ def seed_other_patients() -> None:
 def add_medication(
     patient_key: str, name: str, dose: str, *, days_ago: int, **fields: Any
 ) -> Medication:
-    started_at = timezone.now() - timedelta(days=days_ago)
+    started_at = get_past_daytime(days_ago=days_ago)
     medication = MedicationFactory(
         patient=get_demo_patient(patient_key),
         name=name,
@@ -105,7 +105,7 @@ def add_medication(
 
 
 def add_change(medication: Medication, *, days_ago: int, **fields: Any) -> None:
-    created_at = timezone.now() - timedelta(days=days_ago)
+    created_at = get_past_daytime(days_ago=days_ago)
     MedicationChangeFactory(medication=medication, created_at=created_at, **fields)
 
 
@@ -116,7 +116,7 @@ def add_first_fill(medication: Medication, **fields: Any) -> None:
 
 
 def add_decided_request(medication: Medication, *, days_ago: int, **fields: Any) -> None:
-    decided_at = timezone.now() - timedelta(days=days_ago)
+    decided_at = get_past_daytime(days_ago=days_ago)
     add_request(medication, created_at=decided_at, decided_at=decided_at, **fields)
 
 
@@ -127,3 +127,7 @@ def add_pending_request(medication: Medication, *, hours_ago: int, **fields: Any
 def add_request(medication: Medication, **fields: Any) -> None:
     pharmacy = medication.patient.profile.preferred_pharmacy
     RefillRequestFactory(medication=medication, pharmacy=pharmacy, **fields)
+
+
+def get_past_daytime(*, days_ago: int) -> datetime:
+    return timezone.now().replace(hour=17, minute=20) - timedelta(days=days_ago)

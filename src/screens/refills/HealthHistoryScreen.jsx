@@ -77,7 +77,11 @@ function HealthHistoryForm({ history }) {
         title={t('refills:healthHistory.headline')}
         subtitle={t('refills:healthHistory.subtitle')}
       />
-      <HistoryQuestion form={form} name="allergies" icon="allergy" />
+      <HistoryQuestion
+        form={form}
+        name="allergies"
+        icon="shield-alert-outline"
+      />
       <HistoryQuestion form={form} name="currentMedications" icon="pill" />
       <PreferredPharmacyCard />
       <DiscardGuard form={form} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,6 +10,7 @@ import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Headline } from '../../components/Headline';
 import { IconText } from '../../components/IconText';
+import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -62,6 +64,7 @@ export function MedicationInfoScreen({ route }) {
 
 function Prescription({ medication }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <>
@@ -87,6 +90,14 @@ function Prescription({ medication }) {
             {t('medications:neverRefilled')}
           </IconText>
         )}
+      </Card>
+      <Card>
+        <ListRow
+          icon="bell-outline"
+          title={t('medications:reminders.title')}
+          subtitle={t('medications:reminders.subtitle')}
+          onPress={() => navigation.navigate('DoseTimes')}
+        />
       </Card>
     </>
   );

@@ -29,7 +29,6 @@ export function MedicationRow({ medication, onPress }) {
       title={title}
       subtitle={medication.sig}
       trailing={<RefillsLeftPill count={medication.refillsLeft} />}
-      hasChevron={false}
       onPress={onPress}
     />
   );

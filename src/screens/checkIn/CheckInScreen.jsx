@@ -23,7 +23,9 @@ import { MoodCard } from './MoodCard';
 
 const CLOCK_INTERVAL_MS = 60000;
 
-export function CheckInScreen() {
+/** Opened from a dose reminder, it lists the doses first, so that no scrolling is needed. */
+export function CheckInScreen({ route }) {
+  const { isDoseReminder = false } = route.params ?? {};
   const { t } = useTranslation();
   const { toLocal } = useTimeFormat();
   const now = useNow(CLOCK_INTERVAL_MS);
@@ -38,6 +40,16 @@ export function CheckInScreen() {
       [statusQuery, trendsQuery, scheduleQuery].map(query => query.refetch()),
     );
 
+  const doses = (
+    <SectionQueryState
+      query={scheduleQuery}
+      skeleton={<SkeletonRows count={1} />}
+      errorTitle={t('checkIn:doses.loadFailed')}
+    >
+      {medications => <DosesCard medications={medications} now={now} />}
+    </SectionQueryState>
+  );
+
   return (
     <Screen
       isTab
@@ -45,18 +57,12 @@ export function CheckInScreen() {
       query={statusQuery}
       onRefresh={refetchQueries}
     >
+      {isDoseReminder && doses}
       <MoodCard
         date={today}
         mood={status?.date === today ? status.mood : null}
       />
       <DueCheckIns due={status?.due ?? []} />
-      <SectionQueryState
-        query={scheduleQuery}
-        skeleton={<SkeletonRows count={1} />}
-        errorTitle={t('checkIn:doses.loadFailed')}
-      >
-        {medications => <DosesCard medications={medications} now={now} />}
-      </SectionQueryState>
       <SectionQueryState
         query={trendsQuery}
         skeleton={<TrendCardSkeleton />}
@@ -64,6 +70,7 @@ export function CheckInScreen() {
       >
         {trends => <TrendCard trends={trends} />}
       </SectionQueryState>
+      {!isDoseReminder && doses}
       {!statusQuery.isLoading && !status?.due.includes('weekly') && (
         <OptionalWeeklyCheckIn nextDate={status?.nextWeeklyDate} />
       )}

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToast } from '../../hooks/useToast';
-import { DateTimeFields } from '../clinician/availability/DateTimeFields';
+import { DateTimeFields } from '../../components/forms/DateTimeFields';
 import { DAY_PERIODS } from './dayPeriods';
 
 /** Changes `doseTime`, or adds one to `medication` if it is null. */

@@ -1,0 +1,115 @@
+const { captureScreen } = require('../support/captureScreen');
+const { answerQuestions, selectAnswer } = require('../support/checkIns');
+const { test, expect } = require('../support/fixtures');
+const {
+  navigateTo,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/phone');
+
+const TAB_ROUTES = /\/(trends|dose-schedule|check-ins\/status)$/;
+const LONG_NAME =
+  'María de los Ángeles Featherstonehaugh-Cholmondeley Oyelaran';
+
+test('check-in tab', async ({ arrange, openApp }) => {
+  const { patient } = await arrange('demo.load_demo');
+  const page = await openApp(patient);
+  await openTab(page, 'Check in');
+  await expect(page.getByText('of 27 · Mild')).toBeVisible();
+  await captureScreen(page, 'check-in-tab');
+
+  await openTab(page, 'Mood');
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'check-in-tab-mood');
+
+  await pressButton(page, 'Edit dose reminders');
+  await captureScreen(page, 'check-in-dose-times');
+  await pressButton(page, 'Add a time for Sertraline');
+  await captureScreen(page, 'check-in-dose-time-sheet');
+});
+
+test('check-in tab states', async ({ arrange, openApp }) => {
+  const clinician = await arrange('people.create_clinician');
+  const page = await openApp(
+    await arrange('people.create_patient', { clinicianId: clinician.id }),
+  );
+  const pendingRoutes = [];
+  await page.route(TAB_ROUTES, route => pendingRoutes.push(route));
+  await openTab(page, 'Check in');
+  await captureScreen(page, 'check-in-tab-loading');
+
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await captureScreen(page, 'check-in-tab-error');
+
+  await page.unroute(TAB_ROUTES);
+  await page.reload();
+  await openTab(page, 'Check in');
+  await captureScreen(page, 'check-in-tab-empty');
+  await selectAnswer(page, 'Awful');
+  await captureScreen(page, 'check-in-tab-first-mood');
+});
+
+test('check-in form', async ({ arrange, openApp }) => {
+  const clinician = await arrange('people.create_clinician');
+  const page = await openApp(
+    await arrange('people.create_patient', { clinicianId: clinician.id }),
+  );
+  await page.getByRole('button', { name: /Weekly check-in/ }).click();
+  await answerQuestions(page, 5);
+  await selectAnswer(page, 'Small steps');
+  await captureScreen(page, 'check-in-form-question');
+
+  await pressButton(page, 'Continue');
+  await setAirplaneMode(page, true);
+  await selectAnswer(page, 'Once or twice');
+  await captureScreen(page, 'check-in-form-crisis-help');
+  await pressButton(page, 'Back to my check-in');
+  await captureScreen(page, 'check-in-form-offline');
+
+  await setAirplaneMode(page, false);
+  await pressButton(page, 'Finish');
+  await expect(page.getByText('Thanks for checking in')).toBeVisible();
+  await captureScreen(page, 'check-in-form-done');
+});
+
+test('check-ins in the chart', async ({ arrange, openApp }) => {
+  const { clinician } = await arrange('demo.load_demo');
+  const page = await openApp(clinician);
+  await expect(page.getByText('Safety alert: Jordan Beck')).toBeVisible();
+  await captureScreen(page, 'check-in-alert-banner');
+  await pressButton(page, 'Review the alert for Jordan Beck');
+  await expect(page.getByLabel('Your note')).toBeVisible();
+  await captureScreen(page, 'check-in-alert-open');
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Patients');
+  await page.getByRole('button', { name: /Maya Reyes/ }).click();
+  await expect(page.getByText('PHQ-9: 17 to 8')).toBeVisible();
+  await captureScreen(page, 'check-in-progress-card');
+  await page.getByRole('button', { name: /Check-ins/ }).click();
+  await expect(page.getByText('Real progress')).toBeVisible();
+  await captureScreen(page, 'check-in-history');
+});
+
+test('acknowledged safety alert', async ({ arrange, openApp }) => {
+  const clinician = await arrange('people.create_clinician');
+  const patient = await arrange('people.create_patient', {
+    name: LONG_NAME,
+    clinicianId: clinician.id,
+  });
+  const alert = await arrange('check_ins.create_safety_alert', {
+    patientId: patient.id,
+  });
+  const page = await openApp(clinician);
+  await navigateTo(page, 'SafetyAlert', alert);
+  await page
+    .getByLabel('Your note')
+    .fill('Reached by phone. No plan or intent. Safety plan reviewed.');
+  await pressButton(page, 'Acknowledge');
+  await expect(page.getByRole('tab', { name: 'Week' })).toBeVisible();
+
+  await navigateTo(page, 'SafetyAlert', alert);
+  await expect(page.getByText(/Acknowledged by/)).toBeVisible();
+  await captureScreen(page, 'check-in-alert-acknowledged');
+});

@@ -27,14 +27,17 @@ export function AppointmentDetailScreen({ navigation, route }) {
     query.currentData !== undefined && !isNotAvailableError(query.error);
 
   function renderFooter(appointment) {
-    const { id, patientId, status, isPatientAssigned } = appointment;
+    const { id, patientId, start, status, isPatientAssigned } = appointment;
     const hasStarted = status === 'in_progress' || status === 'completed';
     const bookLabel = hasStarted
       ? t('appointments:bookFollowUp')
       : t('appointments:bookVisit');
 
     if (status === 'scheduled') {
-      return <ChangeButtons appointment={appointment} />;
+      const isAhead = now < Date.parse(start);
+      return (
+        (isAhead || !isPatient) && <ChangeButtons appointment={appointment} />
+      );
     }
     if (isPatient) {
       return <BookButton label={bookLabel} />;

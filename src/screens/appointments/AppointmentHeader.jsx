@@ -13,17 +13,16 @@ import { useVisitFormat } from './useVisitFormat';
 
 /** When the visit is, with Join if it is upcoming, or the reason if it did not take place. */
 export function AppointmentHeader({ appointment }) {
-  const { formatDate, formatFromNow, formatTimeWithZone, formatZoneName } =
-    useTimeFormat();
+  const { formatDate, formatFromNow, formatTimeWithZone } = useTimeFormat();
   const { formatVisitType } = useVisitFormat();
   const { start, status } = appointment;
 
   if (isUpcoming(appointment)) {
     return (
       <VisitHero
-        overline={formatVisitType(appointment)}
+        overline={formatFromNow(start)}
         start={start}
-        subtitle={`${formatZoneName()} · ${formatFromNow(start)}`}
+        subtitle={formatVisitType(appointment)}
       >
         <JoinButton appointment={appointment} variant="onHero" />
       </VisitHero>

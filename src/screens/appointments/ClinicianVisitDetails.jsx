@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { getStateName } from '../../utils/usStates';
 import { getAvailableOutcomes, getJoinState } from './appointmentState';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 import { CalendarRow } from './CalendarRow';
@@ -29,7 +30,7 @@ export function ClinicianVisitDetails({ appointment, now }) {
           title={patient.name}
           subtitle={t('appointments:detail.patientSummary', {
             age: patient.age,
-            state: patient.state,
+            state: getStateName(patient.state),
           })}
           trailing={<AppointmentStatusPill appointment={appointment} />}
           onPress={isPatientAssigned ? openChart : undefined}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
@@ -15,10 +14,10 @@ import { EarlierOpeningSwitch } from './EarlierOpeningSwitch';
 import { useContactCareTeam } from './useContactCareTeam';
 import { useVisitFormat } from './useVisitFormat';
 import { VisitModeRow } from './VisitModeRow';
+import { VisitSummaryRow } from './VisitSummaryRow';
 
 export function PatientVisitDetails({ appointment, now }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatVisitTime } = useVisitFormat();
   const contactCareTeam = useContactCareTeam(appointment);
   const { clinician, changeDeadline, status } = appointment;
@@ -52,17 +51,7 @@ export function PatientVisitDetails({ appointment, now }) {
         />
         <VisitModeRow appointment={appointment} />
         {status === 'completed' && (
-          <ListRow
-            icon="file-document-outline"
-            title={t('appointments:detail.summaries')}
-            subtitle={t('appointments:detail.summariesHint')}
-            onPress={() =>
-              navigation.popTo('Tabs', {
-                screen: 'Records',
-                params: { tab: 'visits' },
-              })
-            }
-          />
+          <VisitSummaryRow appointment={appointment} />
         )}
       </ListCard>
       {!isJoinClosed && (

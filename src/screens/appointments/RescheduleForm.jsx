@@ -25,7 +25,7 @@ export function RescheduleForm({ appointment, offeredStart }) {
   const picker = useSlotPicker({
     ...(isPatient ? { clinicianId: clinician.id } : { patientId: patient.id }),
     canPage: true,
-    initialStart: offeredStart,
+    initialStart: offeredStart ?? start,
   });
 
   async function moveVisit(slot) {

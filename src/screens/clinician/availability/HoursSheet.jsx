@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
-import { DateTimeFields } from './DateTimeFields';
+import { DateTimeFields } from '../../../components/forms/DateTimeFields';
 import { useWeekdayName } from './useWeekdayName';
 import {
   buildDay,

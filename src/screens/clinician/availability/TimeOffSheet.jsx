@@ -13,7 +13,7 @@ import {
   getFieldErrorMessage,
 } from '../../../i18n/errorMessages';
 import { addDays, getLocalDate } from '../../booking/slotDays';
-import { DateTimeFields } from './DateTimeFields';
+import { DateTimeFields } from '../../../components/forms/DateTimeFields';
 
 export function TimeOffSheet({ onClose }) {
   const { t } = useTranslation();

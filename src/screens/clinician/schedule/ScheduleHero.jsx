@@ -6,17 +6,19 @@ import { Hero } from '../../../components/Hero';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { useGreeting } from '../../../hooks/useGreeting';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { radius, spacing } from '../../../theme/tokens';
-import { getTimeOfDay } from '../../../utils/getTimeOfDay';
 import { NotificationBell } from '../../notifications/NotificationBell';
+
+const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** The greeting and today's counts. `summary` is undefined until it has loaded. */
 export function ScheduleHero({ summary, now }) {
   const { t } = useTranslation();
-  const { timeZone } = useTimeFormat();
+  const greeting = useGreeting();
   const styles = useStyles();
+  const title = summary?.clinician.shortName ?? t('tabs.Schedule');
   const counts = {
     visits: summary?.todayVisitCount,
     refills: summary?.pendingRefillCount,
@@ -27,11 +29,15 @@ export function ScheduleHero({ summary, now }) {
     <Hero>
       <Row gap="xs">
         <Stack fill>
-          <Text color="onGradient">
-            {t(`schedule:greetings.${getTimeOfDay(now, timeZone)}`)}
-          </Text>
-          <Text role="heading" variant="title" color="onGradient">
-            {summary?.clinician.shortName ?? t('tabs.Schedule')}
+          <Text color="onGradient">{greeting}</Text>
+          <Text
+            role="heading"
+            variant={
+              title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+            }
+            color="onGradient"
+          >
+            {title}
           </Text>
         </Stack>
         <NotificationBell color="onGradient" />

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldFrame } from '../../../components/forms/FieldFrame';
-import { useInputStyles } from '../../../components/forms/useInputStyles';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useServices } from '../../../hooks/useServices';
-import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { spacing } from '../../../theme/tokens';
+import { FieldFrame } from './FieldFrame';
+import { useInputStyles } from './useInputStyles';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useServices } from '../../hooks/useServices';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { spacing } from '../../theme/tokens';
 
 /**
  * Fields in two columns that share one platform picker.

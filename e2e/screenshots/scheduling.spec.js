@@ -1,0 +1,188 @@
+const { captureScreen } = require('../support/captureScreen');
+const { API_URL } = require('../support/environment');
+const { test, expect } = require('../support/fixtures');
+const {
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/phone');
+
+const LONG_PATIENT_NAME =
+  'Maximiliana Guadalupe Featherstonehaugh-Villanueva de la Paz';
+const LONG_CLINICIAN_NAME =
+  'Bartholomew Alexander Montgomery Wolfeschlegel-Papadopoulos';
+
+async function waitForText(page, text) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+}
+
+async function createPeople(arrange, { patientName, clinicianName } = {}) {
+  const clinician = await arrange('people.create_clinician', {
+    name: clinicianName,
+  });
+  const patient = await arrange('people.create_patient', {
+    name: patientName,
+    clinicianId: clinician.id,
+  });
+  const createVisit = fields =>
+    arrange('scheduling.create_appointment', {
+      patientId: patient.id,
+      clinicianId: clinician.id,
+      ...fields,
+    });
+  return { clinician, patient, createVisit };
+}
+
+test('appointments of the demo patient', async ({ arrange, openApp }) => {
+  const { patient } = await arrange('demo.load_demo');
+  const page = await openApp(patient);
+  await openTab(page, 'Appointments');
+  await waitForText(page, 'Reschedule');
+  await captureScreen(page, 'appointments-list-upcoming');
+
+  await page.getByRole('button', { name: 'Details' }).last().click();
+  await captureScreen(page, 'appointments-detail-scheduled');
+  await pressButton(page, 'Cancel visit');
+  await captureScreen(page, 'appointments-detail-cancel');
+  await pressButton(page, 'Keep my visit');
+
+  await pressButton(page, 'Reschedule');
+  await page.getByRole('radio', { name: /[AP]M/ }).first().click();
+  await captureScreen(page, 'appointments-reschedule-picker');
+  await page.getByRole('button', { name: 'Continue with' }).click();
+  await captureScreen(page, 'appointments-reschedule-confirm');
+  await pressButton(page, 'Keep current time');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Past');
+  await captureScreen(page, 'appointments-list-past');
+  await page.getByRole('button', { name: 'Completed' }).first().click();
+  await captureScreen(page, 'appointments-detail-completed');
+});
+
+test('appointments in other states', async ({ arrange, openApp }) => {
+  const { patient, createVisit } = await createPeople(arrange, {
+    clinicianName: LONG_CLINICIAN_NAME,
+  });
+  const page = await openApp(patient);
+  await openTab(page, 'Appointments');
+  await waitForText(page, 'No upcoming visits');
+  await captureScreen(page, 'appointments-list-empty');
+
+  const cancelledVisit = await createVisit({
+    minutesAhead: 3000,
+    status: 'cancelled',
+    cancellationReason: 'clinician',
+    cancellationNote: 'I’m out sick that day. Please pick any time next week.',
+  });
+  await navigateTo(page, 'AppointmentDetail', { id: cancelledVisit.id });
+  await waitForText(page, 'out sick');
+  await captureScreen(page, 'appointments-detail-cancelled');
+
+  const closedVisit = await createVisit({ minutesAhead: -40 });
+  await navigateTo(page, 'AppointmentDetail', { id: closedVisit.id });
+  await waitForText(page, 'The time to join has passed');
+  await captureScreen(page, 'appointments-detail-join-closed');
+
+  const soonVisit = await createVisit({ minutesAhead: 1200 });
+  await navigateTo(page, 'AppointmentDetail', { id: soonVisit.id });
+  await waitForText(page, 'Add to calendar');
+  await pressButton(page, 'Cancel visit');
+  await captureScreen(page, 'appointments-detail-late-cancel');
+
+  await page.reload();
+  await openTab(page, 'Appointments');
+  await waitForText(page, 'Details');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'appointments-list-offline');
+});
+
+test('appointment loading and error', async ({ arrange, openApp }) => {
+  const { patient } = await createPeople(arrange);
+  const page = await openApp(patient);
+  const id = crypto.randomUUID();
+  const pendingRoute = new Promise(resolve =>
+    page.route(`${API_URL}/appointments/${id}`, resolve),
+  );
+  await openTab(page, 'Appointments');
+  await navigateTo(page, 'AppointmentDetail', { id });
+  await captureScreen(page, 'appointments-detail-loading');
+  await (await pendingRoute).abort();
+  await waitForText(page, 'Retry');
+  await captureScreen(page, 'appointments-detail-error');
+});
+
+test('schedule of the demo clinician', async ({ arrange, openApp }) => {
+  const { clinician } = await arrange('demo.load_demo');
+  const page = await openApp(clinician);
+  await waitForText(page, 'Sam Kowalski');
+  await captureScreen(page, 'schedule-day');
+  await openTab(page, 'Week');
+  await pressButton(page, 'Next week');
+  await waitForText(page, 'Follow-up');
+  await captureScreen(page, 'schedule-week');
+
+  await page.getByRole('button', { name: 'Availability' }).click();
+  await waitForText(page, 'Evaluations');
+  await captureScreen(page, 'availability-hours');
+  await page.getByRole('button', { name: 'Evaluations' }).first().click();
+  await captureScreen(page, 'availability-hours-edit');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Time off');
+  await pressButton(page, 'Add time off');
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await captureScreen(page, 'availability-time-off-add');
+});
+
+test('schedule in other states', async ({ arrange, openApp }) => {
+  const { clinician, createVisit } = await createPeople(arrange, {
+    patientName: LONG_PATIENT_NAME,
+    clinicianName: LONG_CLINICIAN_NAME,
+  });
+  const page = await openApp(clinician);
+  await waitForText(page, 'Set your weekly hours');
+  await captureScreen(page, 'schedule-empty');
+
+  await createVisit({ minutesAhead: -3000, status: 'completed' });
+  await createVisit({ minutesAhead: 24 * 60 });
+  const lateVisit = await createVisit({ minutesAhead: -16 });
+  await arrange('scheduling.set_daily_hours', {
+    clinicianId: clinician.id,
+    startHour: 9,
+    endHour: 14,
+    visitType: 'follow_up',
+  });
+  await page.reload();
+  await waitForText(page, 'Join visit');
+  await captureScreen(page, 'schedule-long-names');
+
+  await navigateTo(page, 'AppointmentDetail', { id: lateVisit.id });
+  await waitForText(page, 'Mark as no-show');
+  await captureScreen(page, 'schedule-visit-late');
+  await pressButton(page, 'Cancel visit');
+  await captureScreen(page, 'schedule-visit-cancel');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Record as held by phone');
+  await captureScreen(page, 'schedule-visit-held-by-phone');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Record' })
+    .click();
+  await waitForText(page, 'Visit note');
+  await captureScreen(page, 'schedule-visit-completed');
+  await pressButton(page, 'Book a follow-up');
+  await page.getByRole('radio', { name: /[AP]M/ }).first().click();
+  await captureScreen(page, 'schedule-book-follow-up');
+
+  await navigateTo(page, 'Availability');
+  await openTab(page, 'Time off');
+  await waitForText(page, 'No time off planned');
+  await captureScreen(page, 'availability-time-off-empty');
+  await pressButton(page, 'Add time off');
+  await pressButton(page, 'Save time off');
+  await waitForText(page, '1 visit is still booked');
+  await captureScreen(page, 'availability-time-off-overlap');
+});

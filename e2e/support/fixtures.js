@@ -19,12 +19,13 @@ const test = baseTest.extend({
   /**
    * `openApp(user, contextOptions)` opens the app on a new phone, signed in as `user.email`
    * if a user is given, and resolves to its page. A console error fails the test.
+   * The option `routes` maps URLs to handlers that intercept requests from the first one on.
    */
   openApp: async ({ browser, arrange }, use) => {
     const contexts = [];
     const consoleErrors = [];
 
-    await use(async (user, contextOptions) => {
+    await use(async (user, { routes = {}, ...contextOptions } = {}) => {
       const localStorage = [{ name: 'apiBaseUrl', value: API_URL }];
       if (user) {
         const session = await arrange('people.create_session', {
@@ -54,11 +55,17 @@ const test = baseTest.extend({
           consoleErrors.push(message.text());
         }
       });
+      for (const [url, handleRoute] of Object.entries(routes)) {
+        await page.route(url, handleRoute);
+      }
       await page.goto('/app');
       return page;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    for (const context of contexts) {
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(consoleErrors).toEqual([]);
   },
 });

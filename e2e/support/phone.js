@@ -4,6 +4,8 @@ const { PREVIEW_URL } = require('./environment');
 async function setAirplaneMode(page, isOn) {
   const context = page.context();
   if (isOn) {
+    // Chromium does not count a page that Playwright serves as being on loopback.
+    await context.grantPermissions(['local-network-access']);
     await context.route(
       `${PREVIEW_URL}/{app,logo.svg,dev/*,fonts/*}`,
       async route =>

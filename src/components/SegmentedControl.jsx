@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../theme/createStyleHook';
@@ -6,18 +7,28 @@ import { GradientLayer } from './GradientLayer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `options` is `[{ value, label }]`. */
+/** `options` is `[{ value, label, badgeCount? }]`. A count above 0 shows a dot. */
 export function SegmentedControl({ options, value, onChange }) {
+  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <View role="tablist" style={styles.control}>
       {options.map(option => {
         const isSelected = option.value === value;
+        const hasBadge = option.badgeCount > 0;
         return (
           <Touchable
             key={option.value}
             role="tab"
+            aria-label={
+              hasBadge
+                ? t('labelWithCount', {
+                    label: option.label,
+                    count: option.badgeCount,
+                  })
+                : option.label
+            }
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, { minWidth: `${90 / options.length}%` }]}
@@ -34,6 +45,9 @@ export function SegmentedControl({ options, value, onChange }) {
             >
               {option.label}
             </Text>
+            {hasBadge && (
+              <View style={[styles.dot, isSelected && styles.selectedDot]} />
+            )}
           </Touchable>
         );
       })}
@@ -53,10 +67,20 @@ const useStyles = createStyleHook(colors => ({
   },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
+  dot: {
+    width: 7,
+    height: 7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.info,
+  },
+  selectedDot: { backgroundColor: colors.onGradient },
   selection: {
     position: 'absolute',
     inset: 3,

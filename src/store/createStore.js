@@ -13,6 +13,7 @@ import { createEncryptedStorage } from '../services/encryptedStorage';
 import { clockOffsetMeasured, deviceSlice, getServerTime } from './deviceSlice';
 import { localValuesSlice } from './localValuesSlice';
 import { lockSlice } from './lockSlice';
+import { startNoteDraftSync } from './noteDrafts';
 import { startNotificationListeners } from './notificationListeners';
 import { notificationsSlice } from './notificationsSlice';
 import { subscribeToPushGateway } from './notificationThunks';
@@ -73,6 +74,7 @@ export function createStore(services) {
     matcher: isAnyOf(sessionRestored, signedOut),
     effect: () => services.files.deleteDownloads(),
   });
+  startNoteDraftSync(listenerMiddleware);
   startNotificationListeners(listenerMiddleware);
 
   const store = configureStore({

@@ -14,6 +14,10 @@ export function getDeviceTimeZone() {
   return moment.tz.guess(true);
 }
 
+export function getZoneCity(timeZone) {
+  return timeZone.split('/').pop().replace(/_/g, ' ');
+}
+
 /**
  * Returns formatters for `timeZone`, in the language of `t`. An `instant` is an
  * ISO 8601 string or epoch milliseconds. A date without a time ("1991-07-01")
@@ -43,6 +47,12 @@ export function createTimeFormat({ timeZone, t, clockOffsetMs = 0 }) {
     isToday: instant => toLocal(instant).isSame(getNow(), 'day'),
     /** 10:00 AM */
     formatTime: instant => format(instant, 'time:patterns.time'),
+    /** 8:00 AM, from the wall-clock value "08:00" */
+    formatClockTime: time =>
+      moment
+        .utc(time, 'HH:mm')
+        .locale(t('time:momentLocale'))
+        .format(t('time:patterns.time')),
     /** 10:00 AM EST */
     formatTimeWithZone: instant =>
       format(instant, 'time:patterns.timeWithZone'),
@@ -69,7 +79,7 @@ export function createTimeFormat({ timeZone, t, clockOffsetMs = 0 }) {
     /** Eastern Time */
     formatZoneName: () =>
       t([`time:zones.${toLocal(getNow()).zoneAbbr()}`, 'time:zones.other'], {
-        city: timeZone.split('/').pop().replace(/_/g, ' '),
+        city: getZoneCity(timeZone),
       }),
   };
 }

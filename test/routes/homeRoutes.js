@@ -1,1 +1,3 @@
-export const homeRoutes = {};
+import { buildHome } from '../factories/home';
+
+export const homeRoutes = { 'GET /home': () => buildHome() };

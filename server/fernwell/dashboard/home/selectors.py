@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from typing import Any
 
+from django.conf import settings
 from django.db.models import Count, Max
 
 from fernwell.accounts.models import User
@@ -36,6 +37,7 @@ class Home:
     lab_results: dict[str, Any]
     plan: Plan
     education: list[Document]
+    has_portal: bool
 
 
 def get_home(*, patient: User) -> Home:
@@ -57,6 +59,7 @@ def get_home(*, patient: User) -> Home:
         ),
         plan=get_plan(patient=patient),
         education=list(get_education_documents(patient=patient)[:MAX_EDUCATION_DOCUMENTS]),
+        has_portal=bool(settings.PORTAL_URL),
     )
 
 

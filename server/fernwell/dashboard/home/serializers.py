@@ -28,3 +28,4 @@ class HomeSerializer(serializers.Serializer):
     lab_results = LabResultOverviewSerializer()
     plan = PlanSerializer()
     education = DocumentSerializer(many=True)
+    has_portal = serializers.BooleanField()

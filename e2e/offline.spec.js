@@ -1,0 +1,66 @@
+const { test, expect } = require('./support/fixtures');
+const {
+  getVisibleText,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} = require('./support/phone');
+
+let page;
+
+// Only Home is opened before the cold start in airplane mode.
+test.beforeEach(async ({ arrange, openApp }) => {
+  page = await openApp(await arrange('home.create_active_patient'));
+  await expect(page.getByText('Your plan')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await setAirplaneMode(page, true);
+  await page.reload();
+});
+
+test('check 10: cached appointments are readable and Request refill is disabled', async () => {
+  await openTab(page, 'Appointments');
+  await expect(
+    page.getByRole('button', { name: 'Details', exact: true }),
+  ).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Dr. Amara Okafor', { exact: true }),
+  ).toBeVisible();
+
+  await openTab(page, 'Refills');
+  await expect(getVisibleText(page, 'You’re offline').last()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Request refill' }),
+  ).toBeDisabled();
+});
+
+test('detail screens that were never opened are readable offline', async () => {
+  await pressButton(page, 'See plan');
+  await expect(getVisibleText(page, 'Sleep through the night')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Records');
+  await page.getByRole('button', { name: 'Follow-up' }).click();
+  await expect(getVisibleText(page, 'Worry has eased.')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Labs');
+  await page.getByRole('button', { name: 'Vitamin D' }).click();
+  await expect(getVisibleText(page, 'Usual range')).toBeVisible();
+});
+
+test('write actions recover when the connection returns', async () => {
+  await openTab(page, 'Refills');
+
+  await setAirplaneMode(page, false);
+
+  await expect(
+    page.getByRole('button', { name: 'Request refill' }),
+  ).toBeEnabled();
+});
+
+test('the phone’s storage holds no health data as plain text', async () => {
+  const storage = await page.evaluate(() => JSON.stringify(localStorage));
+
+  expect(storage).toContain('getMedications');
+  expect(storage).not.toMatch(/Sertraline|Vitamin D|Okafor|Worry has eased/i);
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { VisitHero } from '../../components/VisitHero';
+import { useNow } from '../../hooks/useNow';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import {
+  CLOCK_INTERVAL_MS,
+  getJoinState,
+} from '../appointments/appointmentState';
+import { JoinButton } from '../appointments/JoinButton';
+
+export function NextVisit({ appointment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatFromNow } = useTimeFormat();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const { id, start, type, clinician } = appointment;
+
+  return (
+    <VisitHero
+      start={start}
+      overline={
+        now < Date.parse(start)
+          ? t('home:nextVisit.upcoming', { fromNow: formatFromNow(start) })
+          : t('home:nextVisit.now')
+      }
+      subtitle={t('home:nextVisit.subtitle', {
+        type: t(`visitTypes.${type}`),
+        clinician: clinician.displayName,
+      })}
+    >
+      <ButtonRow>
+        {getJoinState(appointment, now) !== 'open' && (
+          <Button
+            label={t('home:nextVisit.details')}
+            variant="onHero"
+            isCompact
+            onPress={() => navigation.navigate('AppointmentDetail', { id })}
+          />
+        )}
+        <JoinButton appointment={appointment} variant="onHero" isCompact />
+      </ButtonRow>
+    </VisitHero>
+  );
+}

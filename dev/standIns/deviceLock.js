@@ -1,1 +1,5 @@
-export const deviceLock = {};
+/** Recognizes the user at once, unless localStorage has "cancelDeviceLock". */
+export const deviceLock = {
+  isAvailable: async () => true,
+  authenticate: async () => localStorage.getItem('cancelDeviceLock') === null,
+};

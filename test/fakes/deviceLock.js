@@ -1,3 +1,7 @@
+/** A phone without a passcode, until a test makes `isAvailable` resolve to true. */
 export function createFakeDeviceLock() {
-  return {};
+  return {
+    isAvailable: jest.fn(async () => false),
+    authenticate: jest.fn(async () => true),
+  };
 }

@@ -1,3 +1,104 @@
-export function WelcomeScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { CrisisBanner } from '../../components/CrisisBanner';
+import { Icon } from '../../components/Icon';
+import { Logo } from '../../components/Logo';
+import { MeshBackground } from '../../components/MeshBackground';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+const MIN_HEIGHT_FOR_DISPLAY_TITLE = 700;
+
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+
+  const header = (
+    <Row justify="space-between" style={styles.header}>
+      <Row>
+        <Logo size={34} />
+        <Text variant="title" maxFontSizeMultiplier={1.4}>
+          {t('appName')}
+        </Text>
+      </Row>
+      <Pill tone="info" label={t('auth:welcome.beta')} />
+    </Row>
+  );
+  const footer = (
+    <>
+      <Button
+        label={t('auth:welcome.start')}
+        onPress={() => navigation.navigate('SignUp')}
+      />
+      <Button
+        label={t('auth:signIn.submit')}
+        variant="outline"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
+        {t('auth:welcome.betaNotice')}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      background={<MeshBackground />}
+      header={header}
+      footer={footer}
+      isFooterPlain
+    >
+      <WelcomeIllustration />
+      <Text
+        role="heading"
+        variant={height < MIN_HEIGHT_FOR_DISPLAY_TITLE ? 'title' : 'display'}
+        align="center"
+      >
+        {t('auth:welcome.title')}
+      </Text>
+      <Stack gap="sm" style={styles.benefits}>
+        <Benefit
+          icon="shield-check-outline"
+          text={t('auth:welcome.inNetwork')}
+        />
+        <Benefit
+          icon="calendar-check-outline"
+          text={t('auth:welcome.evaluation')}
+        />
+        <Benefit icon="video-outline" text={t('auth:welcome.continuity')} />
+      </Stack>
+      <CrisisBanner />
+    </Screen>
+  );
 }
+
+function Benefit({ icon, text }) {
+  return (
+    <Row gap="md">
+      <Icon name={icon} color="primary" />
+      <Text>{text}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingHorizontal: spacing.lg },
+  benefits: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginBottom: 'auto',
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,52 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useResetPasswordMutation } from '../../api/authApi';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/forms/FormError';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { useSubmit } from '../../hooks/useSubmit';
+import { startSession } from '../../store/sessionThunks';
+import { AuthScreen } from './AuthScreen';
+
+export function NewPasswordScreen({ route }) {
+  const { email, code, dob } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const form = useForm({ defaultValues: { password: '' } });
+  const [resetPassword] = useResetPasswordMutation();
+  const [submit, isSubmitting] = useSubmit(form, async ({ password }) => {
+    const session = await resetPassword({
+      email,
+      code,
+      dob,
+      password,
+    }).unwrap();
+    await dispatch(startSession(session));
+  });
+
+  return (
+    <AuthScreen
+      icon="lock-reset"
+      title={t('auth:newPassword.title')}
+      subtitle={t('auth:newPassword.subtitle')}
+    >
+      <PasswordField
+        form={form}
+        name="password"
+        label={t('auth:fields.newPassword')}
+        isNew
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={t('auth:newPassword.submit')}
+        isLoading={isSubmitting}
+        requiresConnection
+        onPress={submit}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { CrisisBanner } from '../../components/CrisisBanner';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { PracticeContacts } from '../../components/PracticeContacts';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+
+const CRISIS_LINES = [
+  { name: 'chat', icon: 'chat-outline', url: 'https://988lifeline.org' },
+  { name: 'spanish', icon: 'translate', url: 'tel:988' },
+  { name: 'veterans', icon: 'shield-star-outline', url: 'tel:988' },
+  { name: 'emergency', icon: 'ambulance', url: 'tel:911' },
+];
+
+export function HelpScreen() {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <Screen title={t('settings:help.title')}>
+      <SectionHeader title={t('settings:help.crisis')} />
+      <CrisisBanner />
+      <ListCard>
+        {CRISIS_LINES.map(({ name, icon, url }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone="info"
+            title={t(`settings:help.lines.${name}.title`)}
+            subtitle={t(`settings:help.lines.${name}.subtitle`)}
+            onPress={() => openUrl(url)}
+          />
+        ))}
+      </ListCard>
+      <SectionHeader title={t('settings:help.practice')} />
+      <PracticeContacts />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('auth:welcome.betaNotice')}
+      </Text>
+    </Screen>
+  );
+}

@@ -4,6 +4,8 @@ from typing import Any
 from zoneinfo import available_timezones
 
 from django.contrib.auth.password_validation import validate_password
+from django.core.exceptions import ValidationError
+from django.core.validators import validate_email
 from rest_framework import serializers
 
 
@@ -26,14 +28,20 @@ class TimeZoneField(serializers.CharField):
 class EmailAddressField(serializers.EmailField):
     """Returns the address trimmed and in lower case."""
 
+    default_error_messages = {"invalid_email": "Expected an unquoted ASCII email address."}
+
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=254, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
         address = super().to_internal_value(data)
-        # EmailValidator accepts Unicode domains and quoted local parts that the mailer rejects.
+        try:
+            validate_email(address)
+        except ValidationError:
+            self.fail("invalid_email")
+        # validate_email accepts Unicode domains and quoted local parts that the mailer can reject.
         if not address.isascii() or '"' in address:
-            self.fail("invalid")
+            self.fail("invalid_email")
         return address.lower()
 
 

@@ -50,7 +50,7 @@ def test_email_that_differs_only_by_case_is_taken():
 
 @pytest.mark.parametrize("email", ["maya", "maya@", "maya@exämple.com", '"ma\x01ya"@example.com'])
 def test_undeliverable_email_is_invalid(email):
-    assert sign_up(email=email).json()["fields"] == {"email": ["invalid"]}
+    assert sign_up(email=email).json()["fields"] == {"email": ["invalid_email"]}
 
 
 @pytest.mark.parametrize(

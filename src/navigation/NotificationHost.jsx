@@ -6,7 +6,7 @@ import { useUser } from '../hooks/useUser';
 import { PatientReminders } from '../screens/notifications/PatientReminders';
 import { PermissionSheet } from '../screens/notifications/PermissionSheet';
 import { useOpenTarget } from '../screens/notifications/useOpenTarget';
-import { selectIsLocked } from '../store/lockSlice';
+import { selectIsContentHidden } from '../store/lockSlice';
 import { selectPendingTarget, targetOpened } from '../store/notificationsSlice';
 import { startPushGateway } from '../store/notificationThunks';
 
@@ -20,17 +20,17 @@ export function NotificationHost() {
   const openTarget = useOpenTarget();
   const routeName = useCurrentRouteName();
   const pendingTarget = useSelector(selectPendingTarget);
-  const isLocked = useSelector(selectIsLocked);
+  const isContentHidden = useSelector(selectIsContentHidden);
 
   // This component remounts for each user.
   useEffect(() => dispatch(startPushGateway()), [dispatch]);
 
   useEffect(() => {
-    if (pendingTarget && user && routeName && !isLocked) {
+    if (pendingTarget && user && routeName && !isContentHidden) {
       dispatch(targetOpened());
       openTarget(pendingTarget);
     }
-  }, [dispatch, isLocked, openTarget, pendingTarget, routeName, user]);
+  }, [dispatch, isContentHidden, openTarget, pendingTarget, routeName, user]);
 
   if (!user) {
     return null;

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { appointmentsApi } from '../api/appointmentsApi';
 import { doseApi } from '../api/doseApi';
 import { flattenPages } from '../api/endpointOptions';
@@ -77,7 +79,9 @@ export const updateReminders =
       const value = reminders.visits
         .map(({ id }) => id)
         .filter(id => localIds.has(id));
-      dispatch(localValueChanged({ name: LOCAL_REMINDER_IDS, value }));
+      if (!shallowEqual(value, selectLocalReminderIds(state))) {
+        dispatch(localValueChanged({ name: LOCAL_REMINDER_IDS, value }));
+      }
     });
 
 /** Cancels the local reminder with `id`. Resolves to true if it has already been shown. */

@@ -44,9 +44,10 @@ def acknowledge_notifications(
     if cursor <= previous_cursor:
         return
     if is_displayed:
-        _get_notifications_after(device_session, previous_cursor).filter(
-            sequence__lte=cursor
-        ).exclude(kind=NotificationKind.SAFETY_ALERT).update(email_due_at=None)
+        pending = _get_notifications_after(device_session, previous_cursor)
+        displayed = pending.filter(sequence__lte=cursor)
+        # A safety alert is emailed even if a phone has shown it.
+        displayed.exclude(kind=NotificationKind.SAFETY_ALERT).update(email_due_at=None)
     DeliveryCursor.objects.update_or_create(
         device_session=device_session, defaults={"sequence": cursor}
     )

@@ -27,7 +27,9 @@ export function ThreadCard({ thread, onPress }) {
         <Stack fill gap="xs">
           <Row align="baseline">
             <Stack fill>
-              <Text variant="label">{patient.name}</Text>
+              <Text variant="label" numberOfLines={2}>
+                {patient.name}
+              </Text>
             </Stack>
             <Text variant="caption" color="textSecondary">
               {formatSentAt(lastMessage.createdAt)}

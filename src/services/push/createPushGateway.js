@@ -21,14 +21,25 @@ import { createOpenEvents } from './createOpenEvents';
 export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
   const listeners = {};
   const createSync = () =>
-    createNotificationSync({
-      httpClient,
-      deliver: notification => listeners.message(notification),
-    });
+    createNotificationSync({ httpClient, deliver: deliverNotification });
   let notificationSync = createSync();
   let socket = null;
+  let isPolling = false;
 
   const sync = () => notificationSync.requestSync();
+
+  function pollNotifications() {
+    isPolling = true;
+    sync();
+  }
+
+  function deliverNotification(notification) {
+    // Without a socket, a notification is the only sign that something changed.
+    if (isPolling) {
+      listeners.change();
+    }
+    return listeners.message(notification);
+  }
 
   async function getToken(refusedToken) {
     const token = await httpClient.getAccessToken();
@@ -37,6 +48,7 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
 
   function handleFrame({ type, topics }) {
     if (type === 'ready') {
+      isPolling = false;
       listeners.change();
       sync();
     } else if (type === 'changes') {
@@ -55,7 +67,7 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
         initialToken: accessToken,
         getToken,
         onFrame: handleFrame,
-        onUnreachable: sync,
+        onUnreachable: pollNotifications,
       });
     },
     unregister() {

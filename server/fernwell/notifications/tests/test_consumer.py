@@ -88,3 +88,15 @@ async def test_socket_closes_on_an_invalid_frame(socket, text):
     await socket.send_to(text_data=text)
 
     assert await receive_close_code(socket) == CloseCode.INVALID_FRAME
+
+
+async def test_revoked_socket_receives_no_further_change(socket, device_session):
+    await authenticate_socket(socket, device_session)
+    await database_sync_to_async(revoke_sessions)(user=device_session.user)
+    await receive_close_code(socket)
+
+    await database_sync_to_async(publish_changes)(
+        user_ids=[device_session.user_id], topics=[Topic.LABS]
+    )
+
+    assert await socket.receive_nothing(timeout=0.5)

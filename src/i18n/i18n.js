@@ -2,7 +2,6 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from './locales/en';
 import { es } from './locales/es';
@@ -15,7 +14,7 @@ export function getDeviceLanguage() {
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   resources: { en, es },
   lng: getDeviceLanguage(),
   fallbackLng: 'en',

@@ -32,6 +32,9 @@ export function NoteEditor({ note }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { text, saveStatus, editText } = useNoteDraft(note);
+  const [hasMergeNotice, setHasMergeNotice] = useLocalValue(
+    getMergeNoticeName(note.id),
+  );
   const [hasTriedSigning, setHasTriedSigning] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const name = getFirstName(note.patient.name);
@@ -39,10 +42,16 @@ export function NoteEditor({ note }) {
 
   function requestSignature() {
     Keyboard.dismiss();
+    setHasMergeNotice(undefined);
     setHasTriedSigning(true);
     setIsConfirming(
       !isBodyBlank && ![text.body, text.nextSteps].some(isNoteTextTooLong),
     );
+  }
+
+  function dismissMergeNotice() {
+    setIsConfirming(false);
+    setHasMergeNotice(undefined);
   }
 
   async function signNote() {
@@ -72,7 +81,17 @@ export function NoteEditor({ note }) {
       }
     >
       <NoteHeader note={note} />
-      <NoteNotices note={note} />
+      {hasMergeNotice && <MergeNotice onDismiss={dismissMergeNotice} />}
+      {!note.canSign && (
+        <Banner
+          icon="information-outline"
+          message={t(
+            note.visit.status === 'scheduled'
+              ? 'chart:editor.notStarted'
+              : 'chart:editor.notHeld',
+          )}
+        />
+      )}
       <NoteTextField
         label={t('chart:editor.body')}
         placeholder={t('chart:editor.bodyPlaceholder')}
@@ -93,7 +112,8 @@ export function NoteEditor({ note }) {
         onChangeText={nextSteps => editText({ nextSteps })}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
+        // Text that was merged behind the sheet must be seen before it is signed.
+        isVisible={isConfirming && !hasMergeNotice}
         icon="draw-pen"
         title={t('chart:editor.confirmTitle')}
         message={t('chart:editor.confirmMessage', { name })}
@@ -106,39 +126,23 @@ export function NoteEditor({ note }) {
   );
 }
 
-function NoteNotices({ note }) {
+function MergeNotice({ onDismiss }) {
   const { t } = useTranslation();
-  const [hasMergeNotice, setHasMergeNotice] = useLocalValue(
-    getMergeNoticeName(note.id),
-  );
-  const isUpcoming = note.visit.status === 'scheduled';
 
   return (
-    <>
-      {hasMergeNotice && (
-        <Banner
-          role="alert"
-          tone="warning"
-          icon="call-merge"
-          title={t('chart:editor.mergedTitle')}
-          message={t('chart:editor.mergedMessage')}
-          action={
-            <TextLink
-              label={t('actions.done')}
-              color="warning"
-              onPress={() => setHasMergeNotice(undefined)}
-            />
-          }
+    <Banner
+      role="alert"
+      tone="warning"
+      icon="call-merge"
+      title={t('chart:editor.mergedTitle')}
+      message={t('chart:editor.mergedMessage')}
+      action={
+        <TextLink
+          label={t('actions.done')}
+          color="warning"
+          onPress={onDismiss}
         />
-      )}
-      {!note.canSign && (
-        <Banner
-          icon="information-outline"
-          message={t(
-            isUpcoming ? 'chart:editor.notStarted' : 'chart:editor.notHeld',
-          )}
-        />
-      )}
-    </>
+      }
+    />
   );
 }

@@ -1,16 +1,17 @@
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { usePostLabResultMutation } from '../../../../api/chartApi';
+import { DateTimeFields } from '../../../../components/forms/DateTimeFields';
 import { FormChipField } from '../../../../components/forms/FormChipField';
 import { FormTextField } from '../../../../components/forms/FormTextField';
 import { Row } from '../../../../components/Row';
 import { Stack } from '../../../../components/Stack';
-import { useNow } from '../../../../hooks/useNow';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
+import { getServerTime } from '../../../../store/deviceSlice';
 import { getFirstName } from '../../../../utils/names';
-import { DateTimeFields } from '../../availability/DateTimeFields';
 import { ChartFormScreen } from '../ChartFormScreen';
 import { suggestFlag } from './suggestFlag';
 
@@ -21,6 +22,7 @@ const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false };
 export function PostLabResultScreen({ route }) {
   const { patient } = route.params;
   const { t } = useTranslation();
+  const store = useStore();
   const { toLocal } = useTimeFormat();
   const [postLabResult] = usePostLabResultMutation();
   const form = useForm({
@@ -30,7 +32,9 @@ export function PostLabResultScreen({ route }) {
       unit: '',
       range: '',
       flag: null,
-      collectedAt: toLocal(useNow()).format('YYYY-MM-DD'),
+      collectedAt: toLocal(getServerTime(store.getState())).format(
+        'YYYY-MM-DD',
+      ),
       comment: '',
     },
   });

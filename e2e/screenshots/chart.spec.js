@@ -1,0 +1,111 @@
+const { captureScreen } = require('../support/captureScreen');
+const { test } = require('../support/fixtures');
+const {
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/phone');
+
+const openCard = (page, name) =>
+  page.getByRole('button', { name }).first().click();
+
+async function captureWithText(page, text, name) {
+  await getVisibleText(page, text).first().waitFor();
+  await captureScreen(page, `chart-${name}`);
+}
+
+async function openDemoPatients({ arrange, openApp }) {
+  const { clinician } = await arrange('demo.load_demo');
+  const page = await openApp(clinician);
+  await openTab(page, 'Patients');
+  return page;
+}
+
+test('chart summary and notes', async ({ arrange, openApp }) => {
+  const page = await openDemoPatients({ arrange, openApp });
+  await captureWithText(page, '32 · New York', 'patients');
+  await openCard(page, /Maya Reyes.*New York/);
+  await captureWithText(page, 'Stay on sertraline', 'summary');
+  await getVisibleText(page, 'Last note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'chart-summary-scrolled');
+  await pressButton(page, 'Edit plan');
+  await captureWithText(page, 'Add a goal', 'plan');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit allergies');
+  await page.getByRole('radio', { name: 'Has allergies' }).click();
+  await captureScreen(page, 'chart-allergies');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+  await openTab(page, 'Notes');
+  await captureWithText(page, 'Mild nausea', 'notes');
+  await openCard(page, 'Mild nausea');
+  await captureWithText(page, 'Next steps', 'note-signed');
+  await pressButton(page, 'Add an addendum');
+  await captureScreen(page, 'chart-addendum');
+});
+
+test('chart records and their forms', async ({ arrange, openApp }) => {
+  const page = await openDemoPatients({ arrange, openApp });
+  await openCard(page, /Maya Reyes.*New York/);
+  await openTab(page, 'Records');
+  await captureWithText(page, 'TSH', 'records');
+  await openCard(page, 'TSH');
+  await captureWithText(page, 'Usual range', 'lab');
+  await pressButton(page, 'Retract');
+  await captureScreen(page, 'chart-retract');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await openCard(page, 'Getting back to sleep');
+  await captureWithText(page, 'Page 1 of 1', 'document');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Upload');
+  await captureScreen(page, 'chart-add-record');
+  await openCard(page, 'Post a lab result');
+  await captureScreen(page, 'chart-post-lab');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Upload');
+  await openCard(page, 'Upload a PDF');
+  await pressButton(page, 'Upload and share');
+  await captureScreen(page, 'chart-upload-invalid');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Upload');
+  await openCard(page, 'Share education');
+  await captureWithText(page, 'Settling a wave', 'education');
+});
+
+test('chart of a new patient with a long name', async ({
+  arrange,
+  openApp,
+}) => {
+  const clinician = await arrange('people.create_clinician');
+  const page = await openApp(clinician);
+  await openTab(page, 'Patients');
+  await captureWithText(page, 'No patients yet', 'patients-empty');
+
+  const patient = await arrange('people.create_patient', {
+    name: 'María de los Ángeles Featherstonehaugh-Wolfeschlegel Quiñones',
+    clinicianId: clinician.id,
+  });
+  await arrange('scheduling.create_appointment', {
+    patientId: patient.id,
+    clinicianId: clinician.id,
+    minutesAhead: -90,
+    status: 'completed',
+  });
+  await navigateTo(page, 'Chart', { patientId: patient.id });
+  await captureWithText(page, 'No plan summary yet', 'summary-empty');
+  await openTab(page, 'Records');
+  await captureWithText(page, 'No documents yet', 'records-empty');
+  await pressButton(page, 'Add visit note');
+  await captureWithText(page, 'Saves as you type', 'note-empty');
+  const noteField = page.getByRole('textbox', { name: 'Note', exact: true });
+  await noteField.fill('Worry has eased since the last visit. '.repeat(132));
+  await pressButton(page, 'Sign note');
+  await captureWithText(page, 'Draft saved', 'note-confirm');
+  await pressButton(page, 'Keep editing');
+  await setAirplaneMode(page, true);
+  await noteField.fill('Worry has eased. Still waking at night.');
+  await captureWithText(page, 'Saved on this phone', 'note-offline');
+});

@@ -1,0 +1,98 @@
+const { captureScreen } = require('../support/captureScreen');
+const { test } = require('../support/fixtures');
+const {
+  getVisibleText,
+  navigateTo,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/phone');
+
+const openCard = (page, name) =>
+  page.getByRole('button', { name }).first().click();
+
+async function captureWithText(page, text, name) {
+  await getVisibleText(page, text).first().waitFor();
+  await captureScreen(page, `records-${name}`);
+}
+
+test('records of the demo patient', async ({ arrange, openApp }) => {
+  const { patient } = await arrange('demo.load_demo');
+  const page = await openApp(patient);
+  await page.route('**/labs/*/read', route => route.abort());
+  await openTab(page, 'Records');
+  await captureWithText(page, 'Maya feels calmer', 'visits');
+  await openCard(page, 'Maya feels calmer');
+  await captureWithText(page, 'Next steps', 'summary');
+  await pressButton(page, 'Open PDF');
+  await captureWithText(page, 'Page 1 of 1', 'summary-pdf');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Labs');
+  await captureWithText(page, 'TSH', 'labs');
+  await openCard(page, 'Vitamin D');
+  await captureWithText(page, 'Earlier results', 'lab');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Documents');
+  await captureWithText(page, 'SSRI', 'documents');
+  await openCard(page, 'SSRI');
+  await captureWithText(page, 'Page 1 of 2', 'pdf');
+  await navigateTo(page, 'Plan');
+  await captureWithText(page, 'working toward', 'plan');
+  await navigateTo(page, 'Portal');
+  await captureWithText(page, 'Patient portal', 'portal');
+});
+
+test('records that are empty, loading or failing', async ({
+  arrange,
+  openApp,
+}) => {
+  const clinician = await arrange('people.create_clinician');
+  const patient = await arrange('people.create_patient', {
+    clinicianId: clinician.id,
+  });
+  const document = await arrange('records.create_document', {
+    patientId: patient.id,
+  });
+  const page = await openApp(patient);
+  await openTab(page, 'Records');
+  await captureWithText(page, 'No visit summaries yet', 'visits-empty');
+  await pressButton(page, 'Your plan');
+  await captureWithText(page, 'starts with you', 'plan-empty');
+
+  await page.route('**/portal', route => route.abort());
+  await navigateTo(page, 'Portal');
+  await captureWithText(page, 'We can’t reach the portal', 'portal-error');
+
+  const download = new Promise(resolve =>
+    page.route('**/documents/*/file', resolve, { times: 1 }),
+  );
+  await navigateTo(page, 'Document', { id: document.id });
+  const route = await download;
+  await captureScreen(page, 'records-pdf-loading');
+  await route.fulfill({ status: 500 });
+  await captureWithText(page, 'We couldn’t open this PDF', 'pdf-error');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'needs a connection', 'pdf-offline');
+});
+
+test('records that are long or retracted', async ({ arrange, openApp }) => {
+  const clinician = await arrange('people.create_clinician');
+  const { id: patientId, email } = await arrange('people.create_patient', {
+    clinicianId: clinician.id,
+  });
+  await arrange('records.create_lab_result', { patientId, isRetracted: true });
+  await arrange('records.create_lab_result', {
+    patientId,
+    test: 'Comprehensive pharmacogenomic panel, CYP2D6 and CYP2C19 type',
+    value: 'Intermediate metabolizer',
+    unit: '',
+    range: 'Normal metabolizer',
+  });
+  const page = await openApp({ email });
+  await openTab(page, 'Records');
+  await openTab(page, 'Labs');
+  await captureWithText(page, 'A result was withdrawn', 'labs-retracted');
+  await openCard(page, 'Comprehensive');
+  await captureWithText(page, 'Usual range', 'lab-text');
+});

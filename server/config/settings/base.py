@@ -164,6 +164,11 @@ LOGGING: dict[str, Any] = {
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"level": "ERROR"}, "fernwell": {"level": "INFO"}},
+    "loggers": {
+        "django": {"level": "ERROR"},
+        "fernwell": {"level": "INFO"},
+        # pypdf quotes the bytes of a malformed upload.
+        "pypdf": {"level": "CRITICAL"},
+    },
 }
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False

@@ -49,6 +49,8 @@ async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // React Native's autofill hints, such as birthdate-full, are not HTML's.
+    .disableRules(['autocomplete-valid'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

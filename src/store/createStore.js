@@ -79,6 +79,9 @@ export function createStore(services) {
 
   const store = configureStore({
     reducer,
+    // The default delays each response by an animation frame.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 /** The day and time of a visit that begins at `start`. `children` go below, such as a button. */
 export function VisitHero({ overline, start, subtitle, children }) {
-  const { formatRelativeWeekday, formatTime } = useTimeFormat();
+  const { formatRelativeWeekday, formatTime, toLocal } = useTimeFormat();
 
   return (
     <Hero>
@@ -17,7 +17,10 @@ export function VisitHero({ overline, start, subtitle, children }) {
             {overline}
           </Text>
           <Text role="heading" variant="title" color="onGradient">
-            {`${formatRelativeWeekday(start)}, ${formatTime(start)}`}
+            {`${formatRelativeWeekday(start)}, ${formatTime(start)}\u00a0`}
+            <Text variant="captionBold" color="onGradient">
+              {toLocal(start).zoneAbbr()}
+            </Text>
           </Text>
           <Text color="onGradient">{subtitle}</Text>
         </Stack>

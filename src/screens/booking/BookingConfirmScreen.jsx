@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetClinicianQuery } from '../../api/matchesApi';
 import {
+  isSlotTakenError,
   useBookAppointmentMutation,
   useHoldSlotMutation,
 } from '../../api/slotsApi';
@@ -16,9 +17,6 @@ import { ConnectedCoverageNotice } from '../onboarding/CoverageNotice';
 import { openAboveTabs } from '../onboarding/openAboveTabs';
 import { BookingSummary } from './BookingSummary';
 
-// A slot is deleted, and so not found, when its clinician changes their hours.
-const SLOT_TAKEN_CODES = ['slot_taken', 'not_found'];
-
 export function BookingConfirmScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clinicianId, slot } = route.params;
@@ -28,7 +26,7 @@ export function BookingConfirmScreen({ navigation, route }) {
   const [errorMessage, setErrorMessage] = useState(null);
 
   function showBookingError(error) {
-    if (SLOT_TAKEN_CODES.includes(error.code)) {
+    if (isSlotTakenError(error)) {
       navigation.popTo('ClinicianDetail', {
         clinicianId,
         takenSlotId: slot.id,

@@ -17,11 +17,13 @@ import {
 import { NetworkPill } from './NetworkPill';
 
 const AVATAR_SIZE = 76;
+const MAX_TITLE_LENGTH = 24;
 const BIO_PREVIEW_LENGTH = 125;
 
 export function ClinicianProfile({ clinician }) {
   const { t } = useTranslation();
   const concerns = useGetAssessmentQuery().data?.answers.concerns ?? [];
+  const isLongName = clinician.name.length > MAX_TITLE_LENGTH;
 
   return (
     <>
@@ -32,7 +34,7 @@ export function ClinicianProfile({ clinician }) {
           size={AVATAR_SIZE}
         />
         <Stack fill gap="xs" align="flex-start">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isLongName ? 'heading' : 'title'}>
             {formatNameWithCredential(clinician)}
           </Text>
           <Text variant="caption" color="textSecondary">

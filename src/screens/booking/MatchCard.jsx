@@ -41,7 +41,7 @@ export function MatchCard({ match, onPress }) {
         title={formatNameWithCredential(match)}
         subtitle={formatProfessionAndLanguages(match)}
       />
-      <Row wrap>
+      <Row wrap gap="xs">
         <NetworkPill isInNetwork />
         {match.specialties.map(specialty => (
           <Pill key={specialty} label={t(`booking:specialties.${specialty}`)} />

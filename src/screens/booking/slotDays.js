@@ -1,10 +1,10 @@
 import moment from 'moment-timezone';
 
+import { getTimeOfDay } from '../../utils/getTimeOfDay';
+
 export const PAGE_DAY_COUNT = 14;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const AFTERNOON_START_HOUR = 12;
-const EVENING_START_HOUR = 17;
 const FIRST_WEEKEND_ISO_DAY = 6;
 const TIMES_OF_DAY = ['morning', 'afternoon', 'evening'];
 
@@ -47,12 +47,4 @@ export function groupSlotsByTimeOfDay({ day, answers, timeZone }) {
     ),
     isPreferred: Boolean(isPreferredDay && answers.times?.includes(timeOfDay)),
   })).filter(group => group.slots.length > 0);
-}
-
-function getTimeOfDay(instant, timeZone) {
-  const hour = moment.tz(instant, timeZone).hour();
-  if (hour < AFTERNOON_START_HOUR) {
-    return 'morning';
-  }
-  return hour < EVENING_START_HOUR ? 'afternoon' : 'evening';
 }

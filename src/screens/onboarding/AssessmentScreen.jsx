@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import {
   useGetAssessmentQuery,
@@ -25,6 +25,8 @@ import { StepCount } from './StepCount';
 import { useAssessmentDraft } from './useAssessmentDraft';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+// Above this scale a pinned crisis banner would leave no room for the answers.
+const LARGE_FONT_SCALE = 1.3;
 
 export function AssessmentScreen() {
   const { t } = useTranslation();
@@ -55,6 +57,7 @@ function AssessmentSteps({ questions, savedAnswers }) {
   const scrollRef = useRef(null);
   const draft = useAssessmentDraft({ questions, savedAnswers });
   const { question, stepIndex, isLastStep } = draft;
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 
   const [submit, isSubmitting] = useAction(async () => {
     await draft.submitAnswers();
@@ -84,13 +87,16 @@ function AssessmentSteps({ questions, savedAnswers }) {
         />
       }
       footer={
-        <Button
-          label={t('actions.continue')}
-          isDisabled={draft.selectedIds.length === 0}
-          isLoading={isSubmitting}
-          requiresConnection={isLastStep}
-          onPress={isLastStep ? submit : draft.showNextStep}
-        />
+        <>
+          {!isLargeText && <CrisisBanner />}
+          <Button
+            label={t('actions.continue')}
+            isDisabled={draft.selectedIds.length === 0}
+            isLoading={isSubmitting}
+            requiresConnection={isLastStep}
+            onPress={isLastStep ? submit : draft.showNextStep}
+          />
+        </>
       }
     >
       <Headline
@@ -102,13 +108,7 @@ function AssessmentSteps({ questions, savedAnswers }) {
         selectedIds={draft.selectedIds}
         onChange={draft.selectOptions}
       />
-      <View style={styles.crisisBanner}>
-        <CrisisBanner />
-      </View>
+      {isLargeText && <CrisisBanner />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  crisisBanner: { marginTop: 'auto' },
-});

@@ -99,13 +99,13 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.xs,
     minHeight: 110,
     padding: spacing.md,
+    borderWidth: 1,
     borderRadius: radius.button,
     overflow: 'hidden',
   },
   emptyTile: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
@@ -114,6 +114,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: spacing.lg,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.infoContainer,
   },
   removeButton: {

@@ -6,7 +6,19 @@ ties going to the earlier slot, ordering by score equals ordering by points and 
 which lets the database skip the slots of every clinician who has too few points to be listed.
 """
 
-from django.db.models import Case, Expression, F, OuterRef, Q, QuerySet, Subquery, Value, When
+from django.db.models import (
+    Case,
+    Expression,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    Value,
+    When,
+    Window,
+)
+from django.db.models.functions import Rank
 
 from fernwell.clinicians.models import Clinician
 from fernwell.patients.questions import Answers
@@ -22,15 +34,15 @@ def rank_clinicians(
     *, clinicians: QuerySet[Clinician], answers: Answers, open_slots: QuerySet[Slot]
 ) -> list[Clinician]:
     """Return the best clinicians for answers, each with `next_slot_start` from open_slots."""
-    candidates = clinicians.annotate(points=_build_points_expression(answers))
-    top_points = candidates.order_by("-points").values_list("points", flat=True)[:MAX_MATCH_COUNT]
-    if not top_points:
-        return []
-
+    points = _build_points_expression(answers)
+    # Equal points share a rank, so every clinician tied for the last position is a candidate.
+    candidates = clinicians.annotate(rank=Window(Rank(), order_by=points.desc())).filter(
+        rank__lte=MAX_MATCH_COUNT
+    )
     own_slots = open_slots.filter(clinician=OuterRef("id")).order_by("start")
     ranked_clinicians = (
-        candidates.filter(points__gte=min(top_points))
-        .annotate(next_slot_start=Subquery(own_slots.values("start")[:1]))
+        Clinician.objects.filter(id__in=candidates.values("id"))
+        .annotate(points=points, next_slot_start=Subquery(own_slots.values("start")[:1]))
         .order_by("-points", F("next_slot_start").asc(nulls_last=True), "id")
     )
     return list(ranked_clinicians[:MAX_MATCH_COUNT])

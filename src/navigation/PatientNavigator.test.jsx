@@ -1,0 +1,39 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildOnboarding } from '../../test/factories/onboarding';
+import { inMemoryServer } from '../../test/inMemoryServer';
+import { renderApp } from '../../test/renderApp';
+
+test.each([
+  ['assessment', 'About you'],
+  ['details', 'First, a few details'],
+  ['insurance', 'Add your insurance'],
+  ['matches', '1 clinician fits you'],
+])('a patient at the %s step resumes there', async (step, expectedHeading) => {
+  inMemoryServer.setResponse('GET /onboarding', buildOnboarding({ step }));
+
+  await renderApp();
+
+  expect(await screen.findAllByText(expectedHeading)).toHaveLength(1);
+});
+
+test('Back from a resumed step reaches the tabs', async () => {
+  inMemoryServer.setResponse(
+    'GET /onboarding',
+    buildOnboarding({ step: 'insurance' }),
+  );
+  await renderApp();
+  await screen.findByText('Add your insurance');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('the tabs open when the step cannot be loaded', async () => {
+  inMemoryServer.failNextRequest('GET /onboarding');
+
+  await renderApp();
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});

@@ -86,6 +86,7 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_PREFIX}:celery:",
+    "max_retries": 0,
     "socket_connect_timeout": 1,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

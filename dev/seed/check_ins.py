@@ -17,7 +17,7 @@ from fernwell.check_ins.tests.factories import (
 from seed.people import get_demo_patient
 
 # One group a week and one digit a day, ending yesterday. A dash is a day without an entry.
-MAYA_MOODS = "2212-22 2122322 23-2233 3223333 3323-33 3334433 34443-4 4434444 5444554"
+MAYA_MOODS = "2212-22 2122222 23-2233 3222333 3322-33 3333443 33444-4 4433444 4445544"
 MAYA_WEEKLY_ANSWERS = [
     [2, 3, 2, 2, 1, 2, 0],
     [2, 2, 2, 2, 0, 2, 0],

@@ -10,8 +10,8 @@ from fernwell.check_ins.tests.factories import (
 from fernwell.prescriptions.tests.factories import MedicationFactory
 
 
-def create_questionnaire(*, instrument):
-    QuestionnaireFactory(instrument=instrument)
+def create_questionnaire(**fields):
+    QuestionnaireFactory(**fields)
 
 
 def delete_questionnaires():

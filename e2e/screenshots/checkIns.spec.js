@@ -12,6 +12,8 @@ const TAB_ROUTES = /\/(trends|dose-schedule|check-ins\/status)$/;
 const LONG_NAME =
   'María de los Ángeles Featherstonehaugh-Cholmondeley Oyelaran';
 
+test.afterEach(({ arrange }) => arrange('check_ins.delete_questionnaires'));
+
 test('check-in tab', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
   const page = await openApp(patient);
@@ -39,7 +41,9 @@ test('check-in tab states', async ({ arrange, openApp }) => {
   await openTab(page, 'Check in');
   await captureScreen(page, 'check-in-tab-loading');
 
+  await page.route(TAB_ROUTES, route => route.abort());
   await Promise.all(pendingRoutes.map(route => route.abort()));
+  await expect(page.getByText('We couldn’t load the trends')).toBeVisible();
   await captureScreen(page, 'check-in-tab-error');
 
   await page.unroute(TAB_ROUTES);
@@ -81,14 +85,18 @@ test('check-ins in the chart', async ({ arrange, openApp }) => {
   await pressButton(page, 'Review the alert for Jordan Beck');
   await expect(page.getByLabel('Your note')).toBeVisible();
   await captureScreen(page, 'check-in-alert-open');
+  await pressButton(page, 'Chart');
+  await expect(page.getByText('PHQ-9: 13 to 16')).toBeVisible();
+  await captureScreen(page, 'check-in-progress-card-one-marker');
 
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Patients');
   await page.getByRole('button', { name: /Maya Reyes/ }).click();
   await expect(page.getByText('PHQ-9: 17 to 8')).toBeVisible();
   await captureScreen(page, 'check-in-progress-card');
   await page.getByRole('button', { name: /Check-ins/ }).click();
-  await expect(page.getByText('Real progress')).toBeVisible();
+  await page.getByText('Real progress').scrollIntoViewIfNeeded();
   await captureScreen(page, 'check-in-history');
 });
 
@@ -112,4 +120,33 @@ test('acknowledged safety alert', async ({ arrange, openApp }) => {
   await navigateTo(page, 'SafetyAlert', alert);
   await expect(page.getByText(/Acknowledged by/)).toBeVisible();
   await captureScreen(page, 'check-in-alert-acknowledged');
+});
+
+test('questionnaire in Spanish', async ({ arrange, openApp }) => {
+  const item = {
+    text: 'Una pregunta de muestra, tan larga como la más larga. '.repeat(3),
+    options: ['Nunca', 'A veces', 'A menudo', 'Siempre'],
+  };
+  await arrange('check_ins.create_questionnaire', {
+    instrument: 'gad7',
+    items: Array(7).fill(item),
+  });
+  const clinician = await arrange('people.create_clinician');
+  const page = await openApp(
+    await arrange('people.create_patient', {
+      clinicianId: clinician.id,
+      language: 'es',
+    }),
+  );
+  await openTab(page, 'Cómo voy');
+  await navigateTo(page, 'CheckInForm', { kind: 'gad7' });
+  await answerQuestions(page, 6, 'Continuar');
+  await selectAnswer(page, 'A menudo');
+  await captureScreen(page, 'check-in-questionnaire-spanish');
+
+  await pressButton(page, 'Terminar');
+  await expect(page.getByText(/Tu puntaje/)).toBeVisible();
+  await captureScreen(page, 'check-in-questionnaire-done-spanish');
+  await pressButton(page, 'Listo');
+  await captureScreen(page, 'check-in-tab-spanish');
 });

@@ -1,10 +1,14 @@
 const { pressButton } = require('./phone');
 
 /** Selects the first answer of the next `questionCount` questions. */
-async function answerQuestions(page, questionCount) {
+async function answerQuestions(
+  page,
+  questionCount,
+  continueLabel = 'Continue',
+) {
   for (let index = 0; index < questionCount; index += 1) {
     await page.getByRole('radio').first().click();
-    await pressButton(page, 'Continue');
+    await pressButton(page, continueLabel);
   }
 }
 

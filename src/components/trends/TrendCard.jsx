@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Card } from '../Card';
-import { ListRow } from '../ListRow';
+import { Illustration } from '../Illustration';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { SectionHeader } from '../SectionHeader';
 import { SegmentedControl } from '../SegmentedControl';
 import { SkeletonBlock } from '../Skeleton';
+import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { CHART_HEIGHT } from './chartLayout';
 import { TrendChart } from './TrendChart';
@@ -25,11 +26,15 @@ export function TrendCard({ trends }) {
   if (!series) {
     return (
       <Card>
-        <ListRow
-          icon="chart-line"
-          title={t('checkIn:trends.emptyTitle')}
-          subtitle={t('checkIn:trends.emptyMessage')}
-        />
+        <Illustration icon="chart-line" />
+        <Stack gap="xs">
+          <Text role="heading" variant="heading" align="center">
+            {t('checkIn:trends.emptyTitle')}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('checkIn:trends.emptyMessage')}
+          </Text>
+        </Stack>
       </Card>
     );
   }

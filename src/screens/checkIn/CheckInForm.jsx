@@ -28,6 +28,7 @@ export function CheckInForm({
   const { draft, selectAnswer, showQuestion, deleteDraft } =
     useCheckInDraft(kind);
   const { attemptId, index, answers, hasSafetyAnswer } = draft;
+  const question = questions[index];
   const isLastQuestion = index === questions.length - 1;
 
   const [submit, isSubmitting] = useAction(async () => {
@@ -38,9 +39,14 @@ export function CheckInForm({
   });
 
   function answerQuestion(answer) {
-    const isSafetyAnswer = questions[index].isAboutSelfHarm && answer > 0;
+    const isSafetyAnswer = question.isAboutSelfHarm && answer > 0;
     selectAnswer(answer, { isSafetyAnswer });
     setIsHelpVisible(isSafetyAnswer);
+  }
+
+  function closeHelp() {
+    setIsHelpVisible(false);
+    scrollRef.current.scrollToEnd();
   }
 
   function openQuestion(nextIndex) {
@@ -98,19 +104,22 @@ export function CheckInForm({
       }
     >
       <Question
-        question={questions[index]}
+        question={question}
         answer={answers[index]}
         onSelect={answerQuestion}
       />
       {hasSafetyAnswer ? (
         <SafetyNotice />
       ) : (
-        <IconText icon="information-outline">{footnote}</IconText>
+        <IconText icon="information-outline">
+          {question.isAboutSelfHarm
+            ? t('checkIn:safety.sentOnSelection', {
+                answer: question.options[0],
+              })
+            : footnote}
+        </IconText>
       )}
-      <CrisisHelpSheet
-        isVisible={isHelpVisible}
-        onClose={() => setIsHelpVisible(false)}
-      />
+      <CrisisHelpSheet isVisible={isHelpVisible} onClose={closeHelp} />
     </Screen>
   );
 }

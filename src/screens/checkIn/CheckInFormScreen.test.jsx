@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -6,6 +6,7 @@ import {
   buildQuestionnaire,
 } from '../../../test/factories/checkIns';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CheckInFormScreen } from './CheckInFormScreen';
 import { SafetyAnswerSender } from './SafetyAnswerSender';
@@ -25,12 +26,8 @@ function renderForm(kind, options) {
   return renderScreen(FormWithSender, { params: { kind }, ...options });
 }
 
-async function selectAnswer(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+function selectAnswer(name) {
+  return pressControl('radio', name);
 }
 
 beforeEach(() =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetCheckInStatusQuery } from '../../api/checkInApi';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SafetyNotice } from './SafetyNotice';
@@ -17,6 +18,7 @@ export function CheckInResult({
   const navigation = useNavigation();
   const { data: status } = useGetCheckInStatusQuery();
   const nextKind = status?.due.find(dueKind => dueKind !== kind);
+  const title = t('checkIn:result.title');
   const message =
     score === null
       ? t('checkIn:result.saved')
@@ -25,6 +27,18 @@ export function CheckInResult({
           maxScore,
           band: t(`checkIn:bands.${band}`).toLowerCase(),
         });
+  const contactButton = (
+    <Button
+      label={t('actions.contactCareTeam')}
+      icon="message-text-outline"
+      variant="outline"
+      onPress={() =>
+        navigation.replace('Messages', {
+          draft: t('checkIn:result.messageDraft'),
+        })
+      }
+    />
+  );
 
   return (
     <Screen
@@ -49,23 +63,17 @@ export function CheckInResult({
         </>
       }
     >
-      {hasSafetyAnswer && <SafetyNotice />}
-      <EmptyState
-        icon="check"
-        title={t('checkIn:result.title')}
-        message={message}
-      >
-        <Button
-          label={t('actions.contactCareTeam')}
-          icon="message-text-outline"
-          variant="outline"
-          onPress={() =>
-            navigation.replace('Messages', {
-              draft: t('checkIn:result.messageDraft'),
-            })
-          }
-        />
-      </EmptyState>
+      {hasSafetyAnswer ? (
+        <>
+          <Headline title={title} subtitle={message} />
+          <SafetyNotice />
+          {contactButton}
+        </>
+      ) : (
+        <EmptyState icon="check" title={title} message={message}>
+          {contactButton}
+        </EmptyState>
+      )}
       {copyright ? (
         <Text variant="caption" color="textSecondary">
           {copyright}

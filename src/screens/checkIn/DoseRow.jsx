@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatMedicationTitle } from '../refills/labels';
 import { getDayPeriod } from './dayPeriods';
 
 /** One tap logs `dose`, and another undoes it. */
@@ -38,7 +39,7 @@ export function DoseRow({ dose, now }) {
       disabled={isOffline}
       icon={icon}
       tone={tone}
-      title={`${medication.name} ${medication.dose}`}
+      title={formatMedicationTitle(medication)}
       subtitle={
         isToday(date)
           ? describeStatus()

@@ -23,7 +23,7 @@ export function DoseTimeSheet({ medication, doseTime, onClose }) {
   const { requestPermission } = useNotificationPermission();
   const [addDoseTime] = useAddDoseTimeMutation();
   const [changeDoseTime] = useChangeDoseTimeMutation();
-  const [time, setTime] = useState(doseTime?.time ?? DAY_PERIODS[0].time);
+  const [time, setTime] = useState(doseTime?.time ?? suggestTime(medication));
 
   async function saveDoseTime() {
     if (doseTime) {
@@ -71,6 +71,13 @@ export function DoseTimeSheet({ medication, doseTime, onClose }) {
       />
     </ConfirmSheet>
   );
+}
+
+function suggestTime({ doseTimes }) {
+  const usedTimes = doseTimes.map(({ time }) => time);
+  const period =
+    DAY_PERIODS.find(({ time }) => !usedTimes.includes(time)) ?? DAY_PERIODS[0];
+  return period.time;
 }
 
 const styles = StyleSheet.create({

@@ -12,18 +12,21 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToast } from '../../hooks/useToast';
+import { formatMedicationTitle } from '../refills/labels';
 import { getDayPeriod } from './dayPeriods';
 import { DoseTimeSheet } from './DoseTimeSheet';
 
 export function DoseTimesCard({ medication }) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
-  const { name, dose, sig, doseTimes } = medication;
+  const { name, sig, doseTimes } = medication;
 
   return (
     <Card>
       <Stack>
-        <Text role="heading" variant="heading">{`${name} ${dose}`}</Text>
+        <Text role="heading" variant="heading">
+          {formatMedicationTitle(medication)}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {sig}
         </Text>
@@ -72,28 +75,28 @@ function DoseTimeRow({ medication, doseTime }) {
 
   return (
     <>
-      <ListRow
-        icon={icon}
-        tone={tone}
-        title={time}
-        subtitle={t('checkIn:doseTimes.everyDay')}
-        trailing={
-          <Row gap="xs">
-            <IconButton
-              icon="pencil-outline"
-              color="textSecondary"
-              label={t('checkIn:doseTimes.changeLabel', { time })}
-              onPress={() => setSheetName('change')}
-            />
-            <IconButton
-              icon="trash-can-outline"
-              color="textSecondary"
-              label={t('checkIn:doseTimes.removeLabel', { time })}
-              onPress={() => setSheetName('remove')}
-            />
-          </Row>
-        }
-      />
+      <Row gap="xs">
+        <Stack fill>
+          <ListRow
+            icon={icon}
+            tone={tone}
+            title={time}
+            subtitle={t('checkIn:doseTimes.everyDay')}
+          />
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          color="textSecondary"
+          label={t('checkIn:doseTimes.changeLabel', { time })}
+          onPress={() => setSheetName('change')}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="textSecondary"
+          label={t('checkIn:doseTimes.removeLabel', { time })}
+          onPress={() => setSheetName('remove')}
+        />
+      </Row>
       {sheetName === 'change' && (
         <DoseTimeSheet
           medication={medication}

@@ -7,6 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { listCurrentDoses } from '../../services/doses';
+import { formatMedicationTitle } from '../refills/labels';
 import { DoseRow } from './DoseRow';
 
 export function DosesCard({ medications, now }) {
@@ -44,12 +45,12 @@ export function DosesCard({ medications, now }) {
           now={now}
         />
       ))}
-      {unscheduledMedications.map(({ id, name, dose }) => (
+      {unscheduledMedications.map(medication => (
         <ListRow
-          key={id}
+          key={medication.id}
           icon="bell-plus-outline"
           tone="neutral"
-          title={`${name} ${dose}`}
+          title={formatMedicationTitle(medication)}
           subtitle={t('checkIn:doses.setReminder')}
           onPress={openDoseTimes}
         />

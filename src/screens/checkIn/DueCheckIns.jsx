@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { UnsentAnswerBanner } from './UnsentAnswerBanner';
 
 const ICONS = {
@@ -27,8 +26,8 @@ export function DueCheckIns({ due }) {
               key={kind}
               icon={ICONS[kind]}
               title={t(`checkIn:kinds.${kind}.title`)}
-              subtitle={t(`checkIn:kinds.${kind}.summary`)}
-              trailing={<Pill tone="info" label={t('checkIn:due')} />}
+              tone="info"
+              subtitle={t(`checkIn:kinds.${kind}.due`)}
               onPress={() => navigation.navigate('CheckInForm', { kind })}
             />
           ))}

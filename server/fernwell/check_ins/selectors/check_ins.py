@@ -1,5 +1,5 @@
+import datetime
 from dataclasses import dataclass
-from datetime import date, timedelta
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Exists, Q, QuerySet, Subquery
@@ -10,15 +10,15 @@ from fernwell.check_ins.models import CheckIn, CheckInKind, MoodEntry, Questionn
 from fernwell.scheduling.local_time import convert_to_utc
 from fernwell.scheduling.models import Appointment
 
-CHECK_IN_INTERVAL = timedelta(days=7)
+CHECK_IN_INTERVAL = datetime.timedelta(days=7)
 
 
 @dataclass(frozen=True)
 class CheckInStatus:
-    date: date
+    date: datetime.date
     mood: int | None
     due: list[CheckInKind]
-    next_weekly_date: date
+    next_weekly_date: datetime.date
 
 
 def get_check_in_status(*, patient: User) -> CheckInStatus:

@@ -6,10 +6,10 @@ from django.db import transaction
 from django.template.loader import render_to_string
 from django.utils import timezone
 
+from fernwell.audit.services import record_audit_event
 from fernwell.check_ins.models import SafetyAlert
-from fernwell.check_ins.selectors.care_team import find_assigned_clinician
 from fernwell.check_ins.selectors.safety_alerts import get_alerts_to_escalate
-from fernwell.check_ins.services.changes import report_change
+from fernwell.clinicians.models import Clinician
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic, publish_changes
 from fernwell.notifications.services import notify_user
@@ -52,10 +52,11 @@ def escalate_safety_alert(*, alert_id: UUID) -> None:
     )
     alert.escalated_at = timezone.now()
     alert.save(update_fields=["escalated_at"])
-    report_change(
-        actor=None,
-        action="safety_alert.escalate",
-        patient_id=alert.patient_id,
-        target_id=alert.id,
-        topic=Topic.SAFETY_ALERTS,
+    record_audit_event(
+        actor=None, action="safety_alert.escalate", patient_id=alert.patient_id, target_id=alert.id
     )
+
+
+def find_assigned_clinician(*, patient_id: UUID) -> Clinician | None:
+    clinicians = Clinician.objects.select_related("user")
+    return clinicians.filter(patient_profiles__user_id=patient_id).first()

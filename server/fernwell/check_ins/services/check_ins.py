@@ -5,9 +5,9 @@ from fernwell.accounts.models import User
 from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import CheckIn, MoodEntry
 from fernwell.check_ins.scoring import compute_score, get_self_harm_answer
-from fernwell.check_ins.services.changes import report_change
 from fernwell.check_ins.services.safety_alerts import raise_safety_alert
 from fernwell.notifications.live_updates import Topic
+from fernwell.patients.services.changes import record_patient_change
 
 
 @transaction.atomic
@@ -16,12 +16,12 @@ def record_mood(*, patient: User, mood: int) -> MoodEntry:
     entry, _ = MoodEntry.objects.update_or_create(
         patient=patient, date=get_today(patient=patient), defaults={"mood": mood}
     )
-    report_change(
+    record_patient_change(
         actor=patient,
         action="mood.record",
-        patient_id=patient.id,
+        patient=patient,
         target_id=entry.id,
-        topic=Topic.CHECK_INS,
+        topics=[Topic.CHECK_INS],
     )
     return entry
 
@@ -45,11 +45,11 @@ def submit_check_in(*, patient: User, attempt_id: str, kind: str, answers: list[
         defaults=values,
         create_defaults={**values, "date": get_today(patient=patient)},
     )
-    report_change(
+    record_patient_change(
         actor=patient,
         action="check_in.submit",
-        patient_id=patient.id,
+        patient=patient,
         target_id=check_in.id,
-        topic=Topic.CHECK_INS,
+        topics=[Topic.CHECK_INS],
     )
     return check_in

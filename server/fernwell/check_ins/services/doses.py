@@ -11,9 +11,10 @@ from fernwell.check_ins.errors import (
 )
 from fernwell.check_ins.models import DoseLog, DoseTime
 from fernwell.check_ins.selectors.doses import get_first_loggable_date
-from fernwell.check_ins.services.changes import report_change
 from fernwell.notifications.live_updates import Topic
+from fernwell.patients.services.changes import record_patient_change
 from fernwell.prescriptions.models import Medication
+from fernwell.prescriptions.services.locks import lock_medication
 
 MAX_DOSE_TIMES = 6
 
@@ -28,7 +29,7 @@ def add_dose_time(*, medication: Medication, time: datetime.time) -> DoseTime:
         raise TooManyDoseTimesError(f"A medication has at most {MAX_DOSE_TIMES} dose times.")
 
     dose_time = DoseTime.objects.create(medication=medication, time=time)
-    report_dose_change(dose_time=dose_time, action="dose_time.add")
+    record_dose_change(dose_time=dose_time, action="dose_time.add")
     return dose_time
 
 
@@ -40,7 +41,7 @@ def change_dose_time(*, dose_time: DoseTime, time: datetime.time) -> DoseTime:
 
     dose_time.time = time
     dose_time.save(update_fields=["time"])
-    report_dose_change(dose_time=dose_time, action="dose_time.change")
+    record_dose_change(dose_time=dose_time, action="dose_time.change")
     return dose_time
 
 
@@ -48,7 +49,7 @@ def change_dose_time(*, dose_time: DoseTime, time: datetime.time) -> DoseTime:
 def remove_dose_time(*, dose_time: DoseTime) -> None:
     dose_time.removed_at = timezone.now()
     dose_time.save(update_fields=["removed_at"])
-    report_dose_change(dose_time=dose_time, action="dose_time.remove")
+    record_dose_change(dose_time=dose_time, action="dose_time.remove")
 
 
 @transaction.atomic
@@ -62,22 +63,22 @@ def set_dose_taken(*, dose_time: DoseTime, date: datetime.date, is_taken: bool) 
         DoseLog.objects.get_or_create(dose_time=dose_time, date=date)
     else:
         DoseLog.objects.filter(dose_time=dose_time, date=date).delete()
-    report_dose_change(dose_time=dose_time, action="dose.log" if is_taken else "dose.undo")
+    record_dose_change(dose_time=dose_time, action="dose.log" if is_taken else "dose.undo")
 
 
 def lock_dose_times(*, medication: Medication) -> dict[datetime.time, DoseTime]:
     """Lock medication until the transaction ends, and return its current dose times by time."""
-    Medication.objects.select_for_update(no_key=True).get(id=medication.id)
+    lock_medication(medication_id=medication.id)
     dose_times = DoseTime.objects.filter(medication=medication, removed_at=None)
     return {dose_time.time: dose_time for dose_time in dose_times}
 
 
-def report_dose_change(*, dose_time: DoseTime, action: str) -> None:
+def record_dose_change(*, dose_time: DoseTime, action: str) -> None:
     patient = dose_time.medication.patient
-    report_change(
+    record_patient_change(
         actor=patient,
         action=action,
-        patient_id=patient.id,
+        patient=patient,
         target_id=dose_time.id,
-        topic=Topic.DOSES,
+        topics=[Topic.DOSES],
     )

@@ -13,8 +13,8 @@ from fernwell.check_ins.services.alert_delivery import (
     escalate_safety_alert,
     notify_assigned_clinician,
 )
-from fernwell.check_ins.services.changes import report_change
 from fernwell.notifications.live_updates import Topic
+from fernwell.patients.services.changes import record_patient_change
 
 
 @transaction.atomic
@@ -39,12 +39,12 @@ def raise_safety_alert(
     alert.answered_at = max(patient.created_at, min(answered_at, timezone.now()))
     alert.save()
 
-    report_change(
+    record_patient_change(
         actor=patient,
         action="safety_alert.raise",
-        patient_id=patient.id,
+        patient=patient,
         target_id=alert.id,
-        topic=Topic.SAFETY_ALERTS,
+        topics=[Topic.SAFETY_ALERTS],
     )
     notify_assigned_clinician(alert=alert)
     if alert.notified_clinician_id is None:
@@ -69,11 +69,11 @@ def acknowledge_safety_alert(*, alert: SafetyAlert, actor: User, note: str) -> S
     alert.acknowledged_by = actor
     alert.note = note
     alert.save()
-    report_change(
+    record_patient_change(
         actor=actor,
         action="safety_alert.acknowledge",
-        patient_id=alert.patient_id,
+        patient=alert.patient,
         target_id=alert.id,
-        topic=Topic.SAFETY_ALERTS,
+        topics=[Topic.SAFETY_ALERTS],
     )
     return alert

@@ -6,7 +6,12 @@ from django.utils import timezone
 from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
 from fernwell.check_ins.selectors.trends import get_trends
-from fernwell.check_ins.tests.factories import CheckInFactory, DoseLogFactory, MoodEntryFactory
+from fernwell.check_ins.tests.factories import (
+    CheckInFactory,
+    DoseLogFactory,
+    MoodEntryFactory,
+    SafetyAlertFactory,
+)
 from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.prescriptions.tests.factories import MedicationChangeFactory, MedicationFactory
 
@@ -93,3 +98,11 @@ def test_other_clinician_gets_404(patient, resource):
     client = create_client(ClinicianFactory().user)
 
     assert client.get(f"/patients/{patient.id}/{resource}").status_code == 404
+
+
+def test_progress_lists_safety_alerts(patient, clinician_client):
+    alert = SafetyAlertFactory(patient=patient)
+
+    progress = clinician_client.get(f"/patients/{patient.id}/progress").json()
+
+    assert [row["id"] for row in progress["safetyAlerts"]] == [str(alert.id)]

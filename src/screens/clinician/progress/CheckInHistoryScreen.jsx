@@ -11,6 +11,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { TrendCard } from '../../../components/trends/TrendCard';
+import { buildTrendSeries } from '../../../components/trends/trendSeries';
 import { AlertHistoryCard } from './AlertHistoryCard';
 import { CheckInCard } from './CheckInCard';
 
@@ -35,7 +36,9 @@ export function CheckInHistoryScreen({ navigation, route }) {
               {progress.safetyAlerts.length > 0 && (
                 <AlertHistoryCard alerts={progress.safetyAlerts} />
               )}
-              <TrendCard trends={progress.trends} />
+              {buildTrendSeries(progress.trends, t).length > 0 && (
+                <TrendCard trends={progress.trends} />
+              )}
             </Stack>
           )
         }

@@ -30,10 +30,22 @@ test('shows weekly answers in words', async () => {
   expect(await screen.findByText('Poorly most nights')).toBeOnTheScreen();
 });
 
-test('numbers the items of a questionnaire that is not imported', async () => {
+test('lists the item scores of a questionnaire that is not imported', async () => {
   await renderHistory([
     buildCheckIn({ kind: 'gad7', score: 4, band: 'minimal' }),
   ]);
 
-  expect(await screen.findByText('Item 7')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('0 · 1 · 2 · 0 · 0 · 1 · 0'),
+  ).toBeOnTheScreen();
+});
+
+test('flags a positive PHQ-9 item 9', async () => {
+  const answers = [0, 0, 0, 0, 0, 0, 0, 0, 1];
+
+  await renderHistory([
+    buildCheckIn({ kind: 'phq9', answers, selfHarmIndex: 8 }),
+  ]);
+
+  expect(await screen.findByText('PHQ-9 item 9 positive')).toBeOnTheScreen();
 });

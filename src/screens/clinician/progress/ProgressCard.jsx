@@ -9,10 +9,13 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionQueryState } from '../../../components/SectionQueryState';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { TrendCardSkeleton } from '../../../components/trends/TrendCard';
 import { TrendChart } from '../../../components/trends/TrendChart';
 import { buildTrendSeries } from '../../../components/trends/trendSeries';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { formatMedicationTitle } from '../../refills/labels';
 
 const OUTCOME_PILLS = {
   response: { tone: 'success', icon: 'trending-down' },
@@ -34,18 +37,7 @@ export function ProgressCard({ patientId }) {
       {({ trends, adherence, latestWeeklyDate }) => (
         <Card>
           <TrendSummary trends={trends} />
-          {adherence.map(({ medication, loggedCount, scheduledCount }) => (
-            <DetailRow
-              key={medication.id}
-              label={t('checkIn:progress.dosesLogged', {
-                name: medication.name,
-              })}
-              value={t('checkIn:progress.doseCounts', {
-                loggedCount,
-                scheduledCount,
-              })}
-            />
-          ))}
+          {adherence.length > 0 && <AdherenceRows adherence={adherence} />}
           <HistoryRow
             patientId={patientId}
             latestWeeklyDate={latestWeeklyDate}
@@ -106,6 +98,26 @@ function TrendSummary({ trends }) {
         />
       )}
     </>
+  );
+}
+
+function AdherenceRows({ adherence }) {
+  const { t } = useTranslation();
+
+  return (
+    <Stack gap="xs">
+      <Text variant="captionBold">{t('checkIn:progress.dosesLogged')}</Text>
+      {adherence.map(({ medication, loggedCount, scheduledCount }) => (
+        <DetailRow
+          key={medication.id}
+          label={formatMedicationTitle(medication)}
+          value={t('checkIn:progress.doseCounts', {
+            loggedCount,
+            scheduledCount,
+          })}
+        />
+      ))}
+    </Stack>
   );
 }
 

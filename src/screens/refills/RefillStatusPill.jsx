@@ -10,7 +10,15 @@ const APPEARANCES = {
   denied: { tone: 'danger', icon: 'close-circle-outline' },
 };
 
-export function RefillStatusPill({ status }) {
+export function RefillStatusPill({ status, hasIcon = true }) {
   const { t } = useTranslation();
-  return <Pill label={t(`refills:statuses.${status}`)} {...APPEARANCES[status]} />;
+  const { tone, icon } = APPEARANCES[status];
+
+  return (
+    <Pill
+      label={t(`refills:statuses.${status}`)}
+      tone={tone}
+      icon={hasIcon && icon}
+    />
+  );
 }

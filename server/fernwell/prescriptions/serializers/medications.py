@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -10,6 +11,18 @@ from fernwell.prescriptions.models import (
     MedicationChange,
 )
 from fernwell.prescriptions.serializers.refills import MAX_NOTE_LENGTH, RefillRequestSerializer
+
+
+class DoseField(serializers.CharField):
+    """Requires a unit, and puts one space between it and the number."""
+
+    default_error_messages = {"missing_unit": "Expected a dose with its unit, such as 50 mg."}
+
+    def to_internal_value(self, data: Any) -> str:
+        dose = " ".join(super().to_internal_value(data).split())
+        if not re.search(r"[A-Za-z%]", dose):
+            self.fail("missing_unit")
+        return re.sub(r"(\d)([A-Za-z])", r"\1 \2", dose)
 
 
 class DrugSerializer(serializers.Serializer):
@@ -93,7 +106,7 @@ class PrescriptionInputSerializer(serializers.Serializer):
 
 
 class DosageInputSerializer(PrescriptionInputSerializer):
-    dose = serializers.CharField(max_length=60)
+    dose = DoseField(max_length=60)
     sig = serializers.CharField(max_length=300)
     quantity = serializers.CharField(max_length=60)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, default="")

@@ -64,6 +64,15 @@ def test_schedule_limits_refills(patient, schedule, refills_left, expected_statu
     assert response.status_code == expected_status_code
 
 
+@pytest.mark.parametrize("dose", ["37.5mg", " 37.5   mg ", "37.5\u00a0mg"])
+def test_dose_is_stored_with_one_space_before_its_unit(patient, dose):
+    assert post_medication(patient, dose=dose).json()["dose"] == "37.5 mg"
+
+
+def test_dose_requires_a_unit(patient):
+    assert post_medication(patient, dose="50").json()["fields"] == {"dose": ["missing_unit"]}
+
+
 def test_repeated_start_is_refused(patient):
     post_medication(patient)
 

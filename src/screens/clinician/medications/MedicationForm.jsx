@@ -128,8 +128,6 @@ export function MedicationForm({
 
 function DosageFields({ form }) {
   const { t } = useTranslation();
-  const requireUnit = text =>
-    /[a-z%]/i.test(text) || t('medications:form.unitRequired');
 
   return (
     <>
@@ -142,7 +140,6 @@ function DosageFields({ form }) {
             hint={t('medications:form.doseHint')}
             isRequired
             maxLength={60}
-            validate={requireUnit}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="next"

@@ -12,6 +12,7 @@ import {
 import { renderScreen } from '../../../../test/renderScreen';
 import { MedicationFormScreen } from './MedicationFormScreen';
 
+const CHANGE_ROUTE = 'POST /medications/{medicationId}/change';
 const START_ROUTE = 'POST /patients/{patientId}/medications';
 
 function renderForm(medicationId) {
@@ -89,7 +90,12 @@ test('saves without sending when the patient has no pharmacy', async () => {
   expect(body.sendToPharmacy).toBe(false);
 });
 
-test('refuses a dose without a unit', async () => {
+test('explains a dose that has no unit', async () => {
+  inMemoryServer.failNextRequest(CHANGE_ROUTE, {
+    status: 400,
+    code: 'invalid_input',
+    fields: { dose: ['missing_unit'] },
+  });
   await renderForm('medication-1');
   await fillField('Dose', '100');
 
@@ -106,9 +112,7 @@ test('changes the dose of the revision that was opened', async () => {
 
   await pressButton('Save and send');
 
-  const { body } = await waitForRequest(
-    'POST /medications/{medicationId}/change',
-  );
+  const { body } = await waitForRequest(CHANGE_ROUTE);
   expect(body).toMatchObject({
     dose: '100 mg',
     sig: '1 tablet each morning',

@@ -130,7 +130,7 @@ test('a signed note reaches the patient as a summary and a PDF', async ({
     .getByRole('button', { name: 'Sleeps <6 hours & wakes early.' })
     .click();
   await expect(getVisibleText(page, 'Naps on weekends.')).toBeVisible();
-  await pressButton(page, 'Open PDF');
+  await page.getByRole('button', { name: 'Open PDF' }).click();
 
   await expect(
     getPdfPage(

@@ -13,7 +13,7 @@
     footer { padding: 8px 20px 24px; color: #4d5b68; font-size: 13px; }
   </style>
   <header>
-    <h1>Hudson Valley Health</h1>
+    <h1>Example Health Partners</h1>
     <p>Patient portal</p>
   </header>
   <main>

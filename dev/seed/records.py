@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.letterhead import PHONE_LAYOUT
 from fernwell.records.models import EducationMaterial, TreatmentPlan, VisitNote
 from fernwell.records.selectors import get_plan
 from fernwell.records.services.documents import create_education_material
@@ -45,7 +46,7 @@ def load_json(file_name: str) -> Any:
 
 def create_material(*, title: str, subtitle: str, sections: list[dict]) -> EducationMaterial:
     footer = "General information. It does not replace your clinician’s advice."
-    pdf = PdfBuilder(title=title, subtitle=subtitle, footer=footer)
+    pdf = PdfBuilder(title=title, subtitle=subtitle, footer=footer, layout=PHONE_LAYOUT)
     for section in sections:
         pdf.add_heading(section["heading"])
         for paragraph in section.get("paragraphs", []):

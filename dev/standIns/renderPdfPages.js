@@ -1,4 +1,4 @@
-const RENDER_SCALE = 2;
+const PIXEL_RATIO = 2;
 
 let pendingLibrary;
 
@@ -15,7 +15,10 @@ function loadPdfJs() {
 }
 
 async function renderPage(page) {
-  const viewport = page.getViewport({ scale: RENDER_SCALE });
+  const { width } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({
+    scale: (PIXEL_RATIO * window.innerWidth) / width,
+  });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;

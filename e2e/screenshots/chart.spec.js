@@ -58,7 +58,7 @@ test('chart records and their forms', async ({ arrange, openApp }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await openCard(page, 'Getting back to sleep');
-  await captureWithText(page, 'Page 1 of 1', 'document');
+  await captureWithText(page, 'Page 1 of', 'document');
   await pressButton(page, 'Back');
   await pressButton(page, 'Upload');
   await captureScreen(page, 'chart-add-record');

@@ -36,7 +36,7 @@ test('records of the demo patient', async ({ arrange, openApp }) => {
   await openTab(page, 'Documents');
   await captureWithText(page, 'SSRI', 'documents');
   await openCard(page, 'SSRI');
-  await captureWithText(page, 'Page 1 of 2', 'pdf');
+  await captureWithText(page, 'Page 1 of', 'pdf');
   await navigateTo(page, 'Plan');
   await captureWithText(page, 'working toward', 'plan');
   await navigateTo(page, 'Portal');

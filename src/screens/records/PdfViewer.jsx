@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isNotAvailableError } from '../../api/apiErrors';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
+import { IconText } from '../../components/IconText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -71,6 +72,9 @@ function PdfAttempt({
   if (!uri) {
     return (
       <Screen title={title} footer={footer}>
+        <IconText icon="tray-arrow-down">
+          {t('records:pdf.downloading')}
+        </IconText>
         <ProgressBar progress={progress} label={t('records:pdf.downloading')} />
         <Skeleton>
           <TextSkeleton lineCount={12} />

@@ -1,11 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useGetMedicationsQuery } from '../../api/medicationsApi';
 import { useGetPlanQuery } from '../../api/recordsApi';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Hero } from '../../components/Hero';
 import { IconText } from '../../components/IconText';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AskButton } from './AskButton';
@@ -75,6 +81,52 @@ function PlanDetail({ plan: { summary, goals, clinician, updatedAt } }) {
           message={t('records:plan.noSummary')}
         />
       )}
+      <PlanMedications />
+      {summary ? <ProgressLink /> : null}
     </>
+  );
+}
+
+function PlanMedications() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currentData: medications = [] } = useGetMedicationsQuery();
+  const activeMedications = medications.filter(({ stoppedAt }) => !stoppedAt);
+
+  if (activeMedications.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('records:plan.medications')} />
+      <ListCard>
+        {activeMedications.map(({ id, name, dose, sig }) => (
+          <ListRow
+            key={id}
+            icon="pill"
+            title={`${name} ${dose}`}
+            subtitle={sig}
+            onPress={() => navigation.navigate('MedicationInfo', { id })}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function ProgressLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card onPress={() => navigation.popTo('Tabs', { screen: 'CheckIn' })}>
+      <ListRow
+        icon="chart-line"
+        tone="info"
+        title={t('records:plan.progress')}
+        subtitle={t('records:plan.progressHint')}
+        hasChevron
+      />
+    </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
+import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -28,13 +28,17 @@ export function SignedNote({ note }) {
         />
       )}
       {note.nextSteps ? (
-        <Card>
+        <ListCard>
           <ListRow
             icon="format-list-checks"
             title={t('records:visits.nextSteps')}
           />
-          <Text selectable>{note.nextSteps}</Text>
-        </Card>
+          {note.nextSteps.split(/\s*\n\s*/).map((step, index) => (
+            <Text key={index} selectable>
+              {step}
+            </Text>
+          ))}
+        </ListCard>
       ) : null}
       <ClinicianTextCard
         clinician={note.clinician}

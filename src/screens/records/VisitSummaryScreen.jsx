@@ -7,9 +7,10 @@ import {
   useMarkVisitSummaryReadMutation,
 } from '../../api/recordsApi';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Headline } from '../../components/Headline';
+import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useListFallback } from '../../hooks/useListFallback';
@@ -23,6 +24,7 @@ import { useMarkRead } from './useMarkRead';
 export function VisitSummaryScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation();
+  const { formatDate } = useTimeFormat();
   const summaryQuery = useListFallback(
     useGetVisitSummaryQuery(id),
     recordsApi.endpoints.getVisitSummaries,
@@ -36,7 +38,17 @@ export function VisitSummaryScreen({ navigation, route }) {
     <Screen
       title={t('records:visits.title')}
       query={summaryQuery}
-      footer={summary && <SummaryActions summary={summary} />}
+      footer={
+        summary && (
+          <AskButton
+            label={t('records:visits.ask')}
+            draft={t('records:visits.askDraft', {
+              date: formatDate(summary.visit.start),
+            })}
+          />
+        )
+      }
+      isFooterPlain
     >
       {summaryQuery.error?.status === 404 ? (
         <EmptyState
@@ -61,45 +73,34 @@ export function VisitSummaryScreen({ navigation, route }) {
 
 function SummaryDetail({ summary }) {
   const { t } = useTranslation();
-  const { formatDate } = useTimeFormat();
-  const { visit, clinician } = summary;
-
-  return (
-    <>
-      <Headline
-        title={t(`visitTypes.${visit.type}`)}
-        subtitle={`${formatDate(visit.start)} · ${clinician.displayName}`}
-      />
-      <SignedNote note={summary} />
-    </>
-  );
-}
-
-function SummaryActions({ summary }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = useTimeFormat().formatDate(summary.visit.start);
+  const { id, visit, clinician } = summary;
+  const date = useTimeFormat().formatDate(visit.start);
   const title = t('records:visits.title');
 
   const openPdf = () =>
     navigation.navigate('Pdf', {
       title,
-      path: `/visit-summaries/${summary.id}/file`,
+      path: `/visit-summaries/${id}/file`,
       fileName: buildFileName(`${title} ${date}`),
     });
 
   return (
-    <ButtonRow>
-      <AskButton
-        label={t('records:visits.ask')}
-        draft={t('records:visits.askDraft', { date })}
+    <>
+      <Headline
+        title={t(`visitTypes.${visit.type}`)}
+        subtitle={`${date} · ${clinician.displayName}`}
       />
-      <Button
-        label={t('records:pdf.open')}
-        icon="file-document-outline"
-        variant="tonal"
-        onPress={openPdf}
-      />
-    </ButtonRow>
+      <SignedNote note={summary} />
+      <Card onPress={openPdf}>
+        <ListRow
+          icon="file-document-outline"
+          tone="info"
+          title={t('records:pdf.open')}
+          subtitle={t('records:pdf.openHint')}
+          hasChevron
+        />
+      </Card>
+    </>
   );
 }

@@ -13,8 +13,8 @@ from reportlab.platypus import (
     TableStyle,
 )
 
-from fernwell.core.pdf import letterhead, typography
-from fernwell.core.pdf.letterhead import CONTENT_WIDTH
+from fernwell.core.pdf import typography
+from fernwell.core.pdf.letterhead import PRINT_LAYOUT, PageLayout, draw_letterhead
 from fernwell.core.pdf.typography import build_paragraph
 
 FIELD_LABEL_WIDTH = 140
@@ -32,14 +32,17 @@ TABLE_STYLE = TableStyle(
 
 
 class PdfBuilder:
-    """Builds a Letter-size PDF on Fernwell's letterhead from plain text of any length.
+    """Builds a PDF on Fernwell's letterhead from plain text of any length.
 
     footer is repeated on every page, beside the page number.
     """
 
-    def __init__(self, *, title: str, subtitle: str = "", footer: str = "") -> None:
+    def __init__(
+        self, *, title: str, subtitle: str = "", footer: str = "", layout: PageLayout = PRINT_LAYOUT
+    ) -> None:
         self.title = title
         self.footer = footer
+        self.layout = layout
         self.flowables: list[Flowable] = [build_paragraph(title, typography.TITLE)]
         if subtitle:
             self.add_caption(subtitle)
@@ -69,25 +72,27 @@ class PdfBuilder:
             if value
         ]
         if rows:
-            column_widths = [FIELD_LABEL_WIDTH, CONTENT_WIDTH - FIELD_LABEL_WIDTH]
+            column_widths = [FIELD_LABEL_WIDTH, self.layout.content_width - FIELD_LABEL_WIDTH]
             self.flowables.append(build_table(rows, column_widths, header_row_count=0))
 
     def add_table(self, headers: Sequence[str], rows: Iterable[Sequence[str]]) -> None:
         """Add a table of equal columns. headers is repeated on every page."""
         cells = [[build_paragraph(header, typography.CAPTION) for header in headers]]
         cells.extend([build_paragraph(value, typography.BODY) for value in row] for row in rows)
-        column_widths = [CONTENT_WIDTH / len(headers)] * len(headers)
+        column_widths = [self.layout.content_width / len(headers)] * len(headers)
         self.flowables.append(build_table(cells, column_widths, header_row_count=1))
 
     def render(self) -> bytes:
         output = BytesIO()
         page_template = PageTemplate(
-            frames=[build_content_frame()],
-            onPage=lambda canvas, _: letterhead.draw_letterhead(canvas, footer=self.footer),
+            frames=[build_content_frame(self.layout)],
+            onPage=lambda canvas, _: draw_letterhead(
+                canvas, layout=self.layout, footer=self.footer
+            ),
         )
         document = BaseDocTemplate(
             output,
-            pagesize=(letterhead.PAGE_WIDTH, letterhead.PAGE_HEIGHT),
+            pagesize=(self.layout.width, self.layout.height),
             pageTemplates=[page_template],
             title=self.title,
             author="Fernwell",
@@ -99,12 +104,12 @@ class PdfBuilder:
         return output.getvalue()
 
 
-def build_content_frame() -> Frame:
+def build_content_frame(layout: PageLayout) -> Frame:
     return Frame(
-        letterhead.MARGIN,
-        letterhead.CONTENT_BOTTOM,
-        CONTENT_WIDTH,
-        letterhead.CONTENT_TOP - letterhead.CONTENT_BOTTOM,
+        layout.margin,
+        layout.content_bottom,
+        layout.content_width,
+        layout.content_top - layout.content_bottom,
         leftPadding=0,
         rightPadding=0,
         topPadding=0,

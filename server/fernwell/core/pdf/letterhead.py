@@ -1,14 +1,36 @@
+from dataclasses import dataclass
+
 from reportlab.lib.colors import white
-from reportlab.lib.pagesizes import LETTER
+from reportlab.lib.pagesizes import HALF_LETTER, LETTER
 from reportlab.pdfgen.canvas import Canvas
 
 from fernwell.core.pdf import typography
 
-PAGE_WIDTH, PAGE_HEIGHT = LETTER
-MARGIN = 60
-CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
-CONTENT_TOP = PAGE_HEIGHT - 96
-CONTENT_BOTTOM = 72
+
+@dataclass(frozen=True)
+class PageLayout:
+    """Lengths are in points, and y is measured from the bottom of the page."""
+
+    width: float
+    height: float
+    margin: float
+
+    @property
+    def content_width(self) -> float:
+        return self.width - 2 * self.margin
+
+    @property
+    def content_top(self) -> float:
+        return self.height - self.margin - 36
+
+    @property
+    def content_bottom(self) -> float:
+        return self.margin + 20
+
+
+PRINT_LAYOUT = PageLayout(*LETTER, margin=60)
+# Legible at the width of a phone without zooming.
+PHONE_LAYOUT = PageLayout(*HALF_LETTER, margin=32)
 
 LOGO_SIZE = 26
 # Each leaf of the logo on a 100-unit square: (y of its base, rotation in degrees, length).
@@ -23,29 +45,31 @@ LOGO_LEAVES = [
 ]
 
 
-def draw_letterhead(canvas: Canvas, *, footer: str) -> None:
+def draw_letterhead(canvas: Canvas, *, layout: PageLayout, footer: str) -> None:
     canvas.saveState()
-    draw_logo(canvas, x=MARGIN, y=PAGE_HEIGHT - 68)
+    logo_y = layout.content_top + 20
+    draw_logo(canvas, x=layout.margin, y=logo_y)
     canvas.setFillColor(typography.PRIMARY_COLOR)
     canvas.setFont(typography.BOLD_FONT.fontName, 15)
-    canvas.drawString(MARGIN + LOGO_SIZE + 8, PAGE_HEIGHT - 60, "Fernwell")
-    draw_footer(canvas, text=footer)
+    canvas.drawString(layout.margin + LOGO_SIZE + 8, logo_y + 8, "Fernwell")
+    draw_footer(canvas, layout=layout, text=footer)
     canvas.restoreState()
 
 
-def draw_footer(canvas: Canvas, *, text: str) -> None:
-    rule_y = CONTENT_BOTTOM - 14
+def draw_footer(canvas: Canvas, *, layout: PageLayout, text: str) -> None:
+    rule_y = layout.content_bottom - 14
+    right_x = layout.width - layout.margin
     canvas.setStrokeColor(typography.RULE_COLOR)
     canvas.setLineWidth(0.5)
-    canvas.line(MARGIN, rule_y, PAGE_WIDTH - MARGIN, rule_y)
+    canvas.line(layout.margin, rule_y, right_x, rule_y)
 
     paragraph = typography.build_paragraph(text, typography.FOOTER)
-    _, paragraph_height = paragraph.wrap(CONTENT_WIDTH - 40, rule_y)
-    paragraph.drawOn(canvas, MARGIN, rule_y - 6 - paragraph_height)
+    _, paragraph_height = paragraph.wrap(layout.content_width - 40, rule_y)
+    paragraph.drawOn(canvas, layout.margin, rule_y - 6 - paragraph_height)
 
     canvas.setFillColor(typography.FOOTER.textColor)
     canvas.setFont(typography.FOOTER.fontName, typography.FOOTER.fontSize)
-    canvas.drawRightString(PAGE_WIDTH - MARGIN, rule_y - 14, str(canvas.getPageNumber()))
+    canvas.drawRightString(right_x, rule_y - 14, str(canvas.getPageNumber()))
 
 
 def draw_logo(canvas: Canvas, *, x: float, y: float) -> None:

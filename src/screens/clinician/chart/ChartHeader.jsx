@@ -6,6 +6,9 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { getStateName } from '../../../utils/usStates';
 
+// A longer name would push the tabs off a small screen.
+const MAX_TITLE_LENGTH = 24;
+
 export function ChartHeader({ chart: { patient, insurance } }) {
   const { t } = useTranslation();
   const { name, age, state, allergies } = patient;
@@ -19,7 +22,10 @@ export function ChartHeader({ chart: { patient, insurance } }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Stack fill>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {name}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionQueryState } from '../../../components/SectionQueryState';
 import { SkeletonRows } from '../../../components/Skeleton';
 
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_STEP = 25;
 
 /** The first rows of a PAGINATED query and "Show more", for a screen with several lists. */

@@ -7,7 +7,9 @@ import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { IconText } from '../../../../components/IconText';
+import { Row } from '../../../../components/Row';
 import { Screen } from '../../../../components/Screen';
+import { Stack } from '../../../../components/Stack';
 import { TextLink } from '../../../../components/TextLink';
 import { useLocalValue } from '../../../../hooks/useLocalValue';
 import { useToast } from '../../../../hooks/useToast';
@@ -63,21 +65,24 @@ export function NoteEditor({ note }) {
     <Screen
       title={t('chart:editor.title')}
       footer={
-        <>
-          <IconText
-            icon={SAVE_STATUS_ICONS[saveStatus]}
-            color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
-          >
-            {t(`chart:editor.saveStatus.${saveStatus}`)}
-          </IconText>
+        <Row gap="md">
+          <Stack fill>
+            <IconText
+              icon={SAVE_STATUS_ICONS[saveStatus]}
+              color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
+            >
+              {t(`chart:editor.saveStatus.${saveStatus}`)}
+            </IconText>
+          </Stack>
           <Button
             label={t('chart:editor.sign')}
             icon="draw-pen"
+            isCompact
             isDisabled={!note.canSign}
             requiresConnection
             onPress={requestSignature}
           />
-        </>
+        </Row>
       }
     >
       <NoteHeader note={note} />

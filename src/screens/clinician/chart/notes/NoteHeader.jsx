@@ -5,7 +5,7 @@ import { Pill } from '../../../../components/Pill';
 import { useFormatVisit } from '../../../records/useFormatVisit';
 import { PatientRow } from '../../patients/PatientRow';
 
-export function NoteHeader({ note: { patient, visit, signedAt } }) {
+export function NoteHeader({ note: { patient, visit }, isSigned }) {
   const { t } = useTranslation();
   const formatVisit = useFormatVisit();
 
@@ -15,7 +15,7 @@ export function NoteHeader({ note: { patient, visit, signedAt } }) {
         patient={patient}
         subtitle={formatVisit(visit)}
         trailing={
-          signedAt ? (
+          isSigned ? (
             <Pill
               label={t('chart:notes.states.signed')}
               icon="lock-outline"

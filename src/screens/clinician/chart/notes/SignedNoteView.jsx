@@ -32,7 +32,7 @@ export function SignedNoteView({ note, query }) {
         />
       }
     >
-      <NoteHeader note={note} />
+      <NoteHeader note={note} isSigned />
       {addendumText ? (
         <Banner
           tone="warning"

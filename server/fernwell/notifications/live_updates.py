@@ -79,6 +79,14 @@ async def _send_event(groups: set[str], event: dict[str, Any], deadline: float) 
     try:
         async with asyncio.timeout(deadline - time.monotonic()):
             for group in groups:
-                await get_channel_layer().group_send(group, event)
+                await _send_to_group(group, event)
     except (RedisError, OSError) as error:
         logger.warning("Dropped event type=%s: %s", event["type"], type(error).__name__)
+
+
+async def _send_to_group(group: str, event: dict[str, Any]) -> None:
+    try:
+        await get_channel_layer().group_send(group, event)
+    except RedisError:
+        # The first attempt after a Redis restart uses the old connection.
+        await get_channel_layer().group_send(group, event)

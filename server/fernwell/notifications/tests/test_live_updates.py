@@ -48,3 +48,18 @@ def test_publishing_resumes_after_a_redis_error(channel_layer):
     publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.REFILLS])
 
     assert was_second_event_sent.wait(TIMEOUT_SECONDS)
+
+
+def test_event_is_sent_again_after_a_stale_connection(channel_layer):
+    was_sent = Event()
+
+    def refuse_first_attempt(group, event):
+        if channel_layer.group_send.await_count == 1:
+            raise RedisConnectionError
+        was_sent.set()
+
+    channel_layer.group_send.side_effect = refuse_first_attempt
+
+    publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.LABS])
+
+    assert was_sent.wait(TIMEOUT_SECONDS)

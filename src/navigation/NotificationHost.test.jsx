@@ -14,6 +14,8 @@ import { renderApp } from '../../test/renderApp';
 import { endSession, startSession } from '../store/sessionThunks';
 import { navigationContainer } from './navigationContainer';
 
+jest.useFakeTimers();
+
 const MESSAGE_PRESS = {
   id: 'notification-1',
   target: { type: 'messages', id: 'patient-1' },
@@ -54,10 +56,13 @@ describe('opening a target', () => {
   });
 
   test('a link that launches the app opens its target after sign-in', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce(
-      'fernwell://messages/patient-1',
+    Linking.getInitialURL.mockReturnValueOnce(
+      new Promise(resolve =>
+        setTimeout(resolve, 0, 'fernwell://messages/patient-1'),
+      ),
     );
     const { store } = await renderApp({ user: null });
+    await act(() => jest.advanceTimersByTimeAsync(0));
 
     await signIn(store, buildUser());
 

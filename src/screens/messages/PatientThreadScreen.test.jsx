@@ -16,6 +16,9 @@ import { inMemoryServer } from '../../../test/inMemoryServer';
 import { renderScreen } from '../../../test/renderScreen';
 import { PatientThreadScreen } from './PatientThreadScreen';
 
+// FlatList renders on a timer.
+jest.useFakeTimers();
+
 const LIST_ROUTE = 'GET /threads/{patientId}/messages';
 const SEND_ROUTE = 'POST /threads/{patientId}/messages';
 

@@ -1,5 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { isNotAvailableError } from '../../api/apiErrors';
@@ -71,16 +72,22 @@ export function ThreadScreen({
           onEdit={editUnsentMessage}
         />
       ) : (
-        <QueryState query={messagesQuery} skeleton={<SkeletonBubbles />}>
-          {() => (
-            <EmptyState
-              icon="message-text-outline"
-              title={t(`messages:empty.${role}.title`)}
-              message={t(`messages:empty.${role}.message`)}
-            />
-          )}
-        </QueryState>
+        <View style={styles.placeholder}>
+          <QueryState query={messagesQuery} skeleton={<SkeletonBubbles />}>
+            {() => (
+              <EmptyState
+                icon="message-text-outline"
+                title={t(`messages:empty.${role}.title`)}
+                message={t(`messages:empty.${role}.message`)}
+              />
+            )}
+          </QueryState>
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, justifyContent: 'flex-end' },
+});

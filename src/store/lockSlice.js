@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { sessionRestored, signedOut } from './sessionSlice';
 
 // Long enough to take a photo or read an emailed code, both of which background the app.
-export const LOCK_DELAY_MS = 60000;
+const LOCK_DELAY_MS = 60000;
 
 const initialState = {
   // "loading" from launch until the setting is read, then "locked" or "unlocked".

@@ -10,12 +10,10 @@ export const loadLockSetting =
   () =>
   async (dispatch, getState, { services: { deviceLock, secureStorage } }) => {
     const user = selectUser(getState());
-    const [storedSetting, isAvailable] = await Promise.all([
-      retryOperation(() => secureStorage.getItem(getSettingKey(user))).catch(
-        () => 'on',
-      ),
-      deviceLock.isAvailable().catch(() => true),
-    ]);
+    const isAvailable = await deviceLock.isAvailable().catch(() => true);
+    const storedSetting = await retryOperation(() =>
+      secureStorage.getItem(getSettingKey(user)),
+    ).catch(() => 'on');
     const isEnabled =
       storedSetting === null
         ? user.role === 'clinician'

@@ -10,12 +10,12 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { startSession } from '../../store/sessionThunks';
 import { AuthScreen } from './AuthScreen';
 
-export function NewPasswordScreen({ route }) {
+export function NewPasswordScreen({ navigation, route }) {
   const { email, code, dob } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const form = useForm({ defaultValues: { password: '' } });
-  const [resetPassword] = useResetPasswordMutation();
+  const [resetPassword, { error }] = useResetPasswordMutation();
   const [submit, isSubmitting] = useSubmit(form, async ({ password }) => {
     const session = await resetPassword({
       email,
@@ -31,6 +31,13 @@ export function NewPasswordScreen({ route }) {
       icon="lock-reset"
       title={t('auth:newPassword.title')}
       subtitle={t('auth:newPassword.subtitle')}
+      alternative={
+        error?.code === 'expired_code' && {
+          label: t('auth:newPassword.getNewCode'),
+          onPress: () =>
+            navigation.popTo('SignInCode', { email, isPasswordReset: true }),
+        }
+      }
     >
       <PasswordField
         form={form}

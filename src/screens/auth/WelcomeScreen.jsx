@@ -14,6 +14,8 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+// A short phone gives up decoration so that the crisis lines fit without scrolling.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 600;
 const MIN_HEIGHT_FOR_DISPLAY_TITLE = 700;
 
 export function WelcomeScreen({ navigation }) {
@@ -60,7 +62,7 @@ export function WelcomeScreen({ navigation }) {
       footer={footer}
       isFooterPlain
     >
-      <WelcomeIllustration />
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
       <Text
         role="heading"
         variant={height < MIN_HEIGHT_FOR_DISPLAY_TITLE ? 'title' : 'display'}

@@ -83,7 +83,7 @@ function SignOutConfirmation({ onCancel }) {
       message={t('settings:signOut.message')}
     >
       <Button
-        label={t('settings:signOut.action')}
+        label={t('settings:signOut.confirm')}
         variant="danger"
         isLoading={isSigningOut}
         onPress={confirm}

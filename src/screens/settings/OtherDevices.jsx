@@ -99,7 +99,7 @@ function RemoteSignOutSheet({ title, onConfirm, onClose }) {
       tone="warning"
       title={title}
       message={t('settings:devices.confirmMessage')}
-      confirmLabel={t('settings:signOut.action')}
+      confirmLabel={t('settings:signOut.confirm')}
       isDestructive
       onConfirm={confirmSignOut}
       onClose={onClose}

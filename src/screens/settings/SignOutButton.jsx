@@ -26,7 +26,7 @@ export function SignOutButton() {
         tone="warning"
         title={t('settings:signOut.title')}
         message={t('settings:signOut.message')}
-        confirmLabel={t('settings:signOut.action')}
+        confirmLabel={t('settings:signOut.confirm')}
         cancelLabel={t('settings:signOut.cancel')}
         isDestructive
         requiresConnection={false}

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildClinicianUser, buildUser } from '../../../test/factories/session';
+import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton, pressControl } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+test.each([
+  [/Personal details/, 'PatientDetails', { isEditing: true }],
+  [/Insurance/, 'Insurance', { isEditing: true }],
+  [/Pharmacies/, 'Pharmacies', undefined],
+  [/Notifications/, 'NotificationSettings', undefined],
+  [
+    /Download my record/,
+    'Pdf',
+    expect.objectContaining({ path: '/account/record' }),
+  ],
+])('the patient’s row %s opens %s', async (rowName, routeName, params) => {
+  const { onNavigate } = await renderScreen(SettingsScreen);
+
+  await pressButton(rowName);
+
+  expect(onNavigate).toHaveBeenCalledWith(routeName, params);
+});
+
+test('a clinician has Availability and no patient rows', async () => {
+  await renderScreen(SettingsScreen, { user: buildClinicianUser() });
+
+  expect(await screen.findByText('Availability')).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/Insurance|Delete my account/),
+  ).not.toBeOnTheScreen();
+});
+
+test('marks an unverified email', async () => {
+  await renderScreen(SettingsScreen, {
+    user: buildUser({ isEmailVerified: false }),
+  });
+
+  expect(await screen.findByText('Not verified')).toBeOnTheScreen();
+});
+
+test('signs out even if the server cannot be reached', async () => {
+  inMemoryServer.failNextRequest('POST /auth/logout');
+  await renderApp({ user: buildClinicianUser() });
+  await pressControl('tab', 'Settings');
+  await pressButton('Sign out');
+
+  await pressButton('Sign out now');
+
+  expect(await screen.findByText('Start assessment')).toBeOnTheScreen();
+});
+
+test('switches to Spanish', async () => {
+  await renderScreen(SettingsScreen);
+  await pressButton(/Language/);
+
+  await pressControl('radio', 'Español');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
+});

@@ -11,6 +11,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@noble|@notifee|immer|react-redux|@reduxjs))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@noble|@notifee|immer|react-redux|@reduxjs|yaml))',
   ],
 };

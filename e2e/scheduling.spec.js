@@ -1,5 +1,6 @@
 const moment = require('moment-timezone');
 
+const { joinCall, openVisitRoom } = require('./support/calls');
 const { test, expect } = require('./support/fixtures');
 const { getVisibleText, openTab, pressButton } = require('./support/phone');
 
@@ -136,4 +137,26 @@ test('the hours that a new clinician sets become a patient’s choices', async (
     '9:00 AM',
     '10:00 AM',
   ]);
+});
+
+test('an open Schedule shows that a patient has started waiting', async ({
+  arrange,
+  openApp,
+}) => {
+  const clinician = await arrange('people.create_clinician');
+  const patient = await arrange('people.create_patient', {
+    clinicianId: clinician.id,
+  });
+  const visit = await arrange('scheduling.create_appointment', {
+    patientId: patient.id,
+    clinicianId: clinician.id,
+    minutesAhead: 0,
+  });
+  const schedulePage = await openApp(clinician);
+  const entry = schedulePage.getByRole('button', { name: patient.name });
+  await entry.waitFor();
+
+  await joinCall(await openVisitRoom(await openApp(patient), visit));
+
+  await expect(entry).toContainText(/in NY.*Waiting/);
 });

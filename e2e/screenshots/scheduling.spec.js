@@ -186,3 +186,21 @@ test('schedule in other states', async ({ arrange, openApp }) => {
   await waitForText(page, '1 visit is still booked');
   await captureScreen(page, 'availability-time-off-overlap');
 });
+
+test('schedule in Spanish', async ({ arrange, openApp }) => {
+  const clinician = await arrange('people.create_clinician', {
+    user__language: 'es',
+  });
+  const patient = await arrange('people.create_patient', {
+    clinicianId: clinician.id,
+  });
+  await arrange('scheduling.create_appointment', {
+    patientId: patient.id,
+    clinicianId: clinician.id,
+    minutesAhead: 0,
+    type: 'evaluation',
+  });
+  const page = await openApp(clinician, { locale: 'es-US' });
+  await waitForText(page, 'Entrar a la cita');
+  await captureScreen(page, 'schedule-day-spanish');
+});

@@ -17,7 +17,7 @@ export function canPatientChange({ status, changeDeadline }, now) {
   return status === 'scheduled' && now <= Date.parse(changeDeadline);
 }
 
-export function canMarkNoShow({ noShowOpensAt }, now) {
+function canMarkNoShow({ noShowOpensAt }, now) {
   return noShowOpensAt !== null && now >= Date.parse(noShowOpensAt);
 }
 

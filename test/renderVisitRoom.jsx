@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CallProvider } from '../src/screens/visit/CallProvider';
 import { VisitRoomScreen } from '../src/screens/visit/VisitRoomScreen';
 import { buildVisitRoom } from './factories/visits';
 import { inMemoryServer } from './inMemoryServer';
+import { pressButton } from './interactions';
 import { renderScreen } from './renderScreen';
 import { startTestCall } from './startTestCall';
 
@@ -25,10 +26,6 @@ export function renderVisitRoom({ room, ...options } = {}) {
     params: { id: 'appointment-1' },
     ...options,
   });
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Joins the visit and waits alone. */

@@ -7,6 +7,7 @@ import { useParticipants } from './useParticipants';
 /** Warns either participant when the patient is in a state outside the clinician's licenses. */
 export function LicenseNotice({
   room: { appointment, location, licensedStates },
+  action,
 }) {
   const { t } = useTranslation();
   const { role, peer } = useParticipants(appointment);
@@ -21,6 +22,7 @@ export function LicenseNotice({
   };
   return (
     <Banner
+      action={action}
       tone="warning"
       icon="map-marker-alert-outline"
       title={t('visit:unlicensed.title', values)}

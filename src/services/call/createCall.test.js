@@ -144,6 +144,16 @@ describe('recovery', () => {
     ]);
   });
 
+  test('delivers video that was turned on during a signalling outage', async () => {
+    const { patient, clinician } = await connectBoth({ isCameraOn: false });
+    signalling.sockets[0].disconnect();
+
+    await patient.call.setCameraOn(true);
+    await jest.advanceTimersByTimeAsync(250);
+
+    expect(clinician.call.getState().remoteVideoStream).not.toBeNull();
+  });
+
   test('negotiates again when an offer is lost', async () => {
     const patient = await joinCall({ isOfferer: false });
     const droppedEvents = jest

@@ -22,6 +22,7 @@ export function createPeerConnection({
   const senders = {};
   let lipSyncStream = null;
   let hasStartedNegotiation = false;
+  let isAwaitingAnswer = false;
   let isClosed = false;
 
   function listen(eventName, listener) {
@@ -67,6 +68,7 @@ export function createPeerConnection({
       );
     }
     hasStartedNegotiation = true;
+    isAwaitingAnswer = true;
     runOperation(async () =>
       publishDescription(await connection.createOffer()),
     );
@@ -77,8 +79,10 @@ export function createPeerConnection({
       await connection.setRemoteDescription({ type: 'offer', sdp });
       await publishDescription(await connection.createAnswer());
     },
-    answer: ({ sdp }) =>
-      connection.setRemoteDescription({ type: 'answer', sdp }),
+    async answer({ sdp }) {
+      await connection.setRemoteDescription({ type: 'answer', sdp });
+      isAwaitingAnswer = false;
+    },
     // One unusable candidate does not fail the connection; the others may work.
     ice: ({ candidate, sdpMid }) =>
       connection.addIceCandidate({ candidate, sdpMid }).catch(() => {}),
@@ -107,6 +111,7 @@ export function createPeerConnection({
   return {
     setStreams,
     sendOffer,
+    isNegotiated: () => !isAwaitingAnswer,
     receive(event, payload) {
       hasStartedNegotiation = true;
       runOperation(() => operationByEvent[event](payload));

@@ -25,8 +25,11 @@ export function createPeerSession({
   let recoveryTimer = null;
   let stopWatchingQuality = null;
 
+  // An offer made during a signalling outage is lost, so its connection has to be replaced.
   const getLiveConnectionId = () =>
-    store.getState().isMediaConnected ? connectionId : null;
+    store.getState().isMediaConnected && connection.isNegotiated()
+      ? connectionId
+      : null;
 
   function scheduleRecovery(delayMs) {
     clearTimeout(recoveryTimer);

@@ -13,7 +13,6 @@ import { useServices } from '../../../hooks/useServices';
 import { getVisibleRemoteStream } from '../../../services/call/callState';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { spacing } from '../../../theme/tokens';
-import { LicenseNotice } from '../LicenseNotice';
 import { useParticipants } from '../useParticipants';
 import { CallBackdrop, HeaderShade } from './CallBackdrop';
 import { CallControls } from './CallControls';
@@ -83,12 +82,7 @@ export function CallView({ call, callState, room }) {
         {callState.status === 'connected' && (
           <CallNotice call={call} callState={callState} peer={peer} />
         )}
-        {role === 'clinician' && (
-          <>
-            <LicenseNotice room={room} />
-            <ClinicianTools room={room} />
-          </>
-        )}
+        {role === 'clinician' && <ClinicianTools room={room} />}
         <CallControls
           call={call}
           callState={callState}

@@ -7,8 +7,8 @@ import {
   buildVisitRoom,
 } from '../../../../test/factories/visits';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import {
-  pressButton,
   renderConnectedCall,
   renderVisitRoom,
   renderWaitingCall,

@@ -4,12 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { TextLink } from '../../../components/TextLink';
+import { useTheme } from '../../../theme/useTheme';
+import { LicenseNotice } from '../LicenseNotice';
 import { PatientInfoSheet } from './PatientInfoSheet';
 
 export function ClinicianTools({ room }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { colors } = useTheme();
   const [isInfoVisible, setIsInfoVisible] = useState(false);
+  const [acknowledgedState, setAcknowledgedState] = useState(null);
+  const patientState = room.location?.state;
   const { id: appointmentId, patientId } = room.appointment;
   const tools = [
     {
@@ -31,6 +37,18 @@ export function ClinicianTools({ room }) {
 
   return (
     <>
+      {patientState !== acknowledgedState && (
+        <LicenseNotice
+          room={room}
+          action={
+            <TextLink
+              label={t('actions.continue')}
+              color="warning"
+              onPress={() => setAcknowledgedState(patientState)}
+            />
+          }
+        />
+      )}
       <ButtonRow>
         {tools.map(({ name, ...buttonProps }) => (
           <Button
@@ -38,6 +56,7 @@ export function ClinicianTools({ room }) {
             label={t(`visit:tools.${name}`)}
             variant="tonal"
             isCompact
+            style={{ backgroundColor: colors.callScrim }}
             {...buttonProps}
           />
         ))}

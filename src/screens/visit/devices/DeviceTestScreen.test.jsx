@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../../test/renderScreen';
-import { pressButton } from '../../../../test/renderVisitRoom';
+import { pressButton } from '../../../../test/interactions';
 import { CallProvider } from '../CallProvider';
 import { DeviceTestScreen } from './DeviceTestScreen';
 

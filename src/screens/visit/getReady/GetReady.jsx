@@ -92,12 +92,12 @@ export function GetReady({ room, isEarly }) {
       )}
       <ListCard>
         <PeerRow room={room} />
-        <DevicesRow {...devices} />
         {role === 'patient' ? (
           <OwnLocationRow room={room} />
         ) : (
           <PatientLocationRow location={room.location} />
         )}
+        <DevicesRow {...devices} />
       </ListCard>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { buildClinicianUser } from '../../../../test/factories/session';
 import { buildVisitLocation } from '../../../../test/factories/visits';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import {
-  pressButton,
   renderVisitRoom,
   renderWaitingCall,
 } from '../../../../test/renderVisitRoom';

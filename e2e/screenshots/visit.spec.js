@@ -1,0 +1,141 @@
+const { joinCall, leaveCall, openVisitRoom } = require('../support/calls');
+const { captureScreen } = require('../support/captureScreen');
+const { test } = require('../support/fixtures');
+const {
+  getVisibleText,
+  navigateTo,
+  pressButton,
+  setAirplaneMode,
+} = require('../support/phone');
+
+async function captureState(page, text, name) {
+  await getVisibleText(page, text).first().waitFor();
+  await captureScreen(page, `visit-${name}`);
+}
+
+test('visit: before the call', async ({ arrange, openApp }) => {
+  const visit = await arrange('visits.create_visit', { minutesAhead: 25 });
+  const page = await openVisitRoom(await openApp(visit.patient), visit);
+  await captureState(page, 'You’re early', 'ready-early');
+  await pressButton(page, 'Change location');
+  await captureState(page, 'Where are you today?', 'ready-location');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Test camera and mic');
+  await captureState(page, 'It picks up sound', 'device-test');
+});
+
+test('visit: loading and error', async ({ arrange, openApp }) => {
+  const visit = await arrange('visits.create_visit');
+  const page = await openApp(visit.patient);
+  const pendingRoutes = [];
+  await page.route('**/room', route => pendingRoutes.push(route));
+  await page.getByRole('tab').first().waitFor();
+  await navigateTo(page, 'VisitRoom', { id: visit.id });
+  await captureState(page, 'Get ready', 'ready-loading');
+  await pendingRoutes[0].abort();
+  await captureState(page, 'We couldn’t load this', 'ready-error');
+});
+
+test('visit: alone, without a camera and with a long name', async ({
+  arrange,
+  openApp,
+}) => {
+  const visit = await arrange('visits.create_visit', {
+    clinicianName:
+      'Maria Guadalupe Fernanda de los Santos Villanueva-Rutherford',
+  });
+  const page = await openVisitRoom(
+    await openApp(visit.patient, { permissions: ['microphone'] }),
+    visit,
+  );
+  await captureState(page, 'Camera access is off', 'ready-denied');
+  await joinCall(page);
+  await getVisibleText(page, 'Waiting for').waitFor();
+  await arrange('visits.advance_time', {
+    appointmentId: visit.id,
+    minutes: 11,
+  });
+  await captureState(page, 'Sorry for the wait', 'call-waiting-long');
+  await pressButton(page, 'Turn camera on');
+  await captureState(page, 'Your camera didn’t start', 'call-camera-failed');
+  await pressButton(page, 'Close');
+  await setAirplaneMode(page, true);
+  await captureState(page, 'We’ll reconnect you', 'call-offline');
+  await setAirplaneMode(page, false);
+  await leaveCall(page);
+  await captureState(page, 'You left the visit', 'ended-left');
+});
+
+test('visit: connecting and unreachable', async ({ arrange, openApp }) => {
+  const visit = await arrange('visits.create_visit');
+  const page = await openApp(visit.patient);
+  let isRefusing = false;
+  await page.routeWebSocket(
+    /socket\.io/,
+    socket => isRefusing && socket.close(),
+  );
+  await page.reload();
+  await joinCall(await openVisitRoom(page, visit));
+  await captureState(page, 'Connecting…', 'call-connecting');
+  isRefusing = true;
+  await captureState(page, 'We can’t reach your visit', 'call-unreachable');
+});
+
+test('visit: both participants', async ({ arrange, openApp }) => {
+  const visit = await arrange('visits.create_visit');
+  const clinician = await openVisitRoom(await openApp(visit.clinician), visit);
+  await joinCall(clinician);
+  await captureState(clinician, 'Waiting for Maya', 'call-waiting-clinician');
+  const patient = await openVisitRoom(await openApp(visit.patient), visit);
+  await captureState(patient, 'Dr. Okafor is here', 'ready');
+
+  await pressButton(patient, 'Change location');
+  await pressButton(patient, 'State, New York');
+  await patient
+    .getByRole('dialog')
+    .last()
+    .getByPlaceholder('Search')
+    .fill('Vermont');
+  await patient.getByText('Vermont').click();
+  await patient
+    .getByLabel('Street address and city')
+    .fill('12 Birch Lane, Stowe');
+  await patient.getByLabel('Emergency contact’s name').fill('Ana Reyes');
+  await patient.getByLabel('Emergency contact’s phone').fill('518 555 0123');
+  await pressButton(patient, 'Save');
+  await captureState(patient, 'isn’t licensed in Vermont', 'ready-unlicensed');
+
+  await joinCall(patient);
+  await captureState(patient, 'Encrypted ·', 'call');
+  await pressButton(patient, 'Mute');
+  await captureState(clinician, 'Maya is muted', 'call-clinician');
+  await patient.evaluate(() => {
+    const lossReport = {
+      type: 'remote-inbound-rtp',
+      kind: 'audio',
+      fractionLost: 0.3,
+    };
+    window.peerConnections.at(-1).getStats = async () =>
+      new Map([['loss', lossReport]]);
+  });
+  await captureState(patient, 'Weak connection', 'call-poor');
+  await pressButton(patient, 'Use audio only');
+  await captureState(patient, 'Video is paused', 'call-audio-only');
+  await captureState(clinician, 'Maya’s camera is off', 'call-peer-camera-off');
+
+  await pressButton(clinician, 'Patient');
+  await captureState(clinician, 'Emergency contact', 'call-patient-info');
+  await pressButton(clinician, 'Close');
+  await pressButton(clinician, 'Chart');
+  await captureState(clinician, 'Summary', 'call-minimized');
+  await pressButton(clinician, 'Return to visit');
+  await pressButton(clinician, 'Leave');
+  await captureState(
+    clinician,
+    'Leave or end the visit?',
+    'call-leave-clinician',
+  );
+  await pressButton(clinician, 'End visit');
+  await captureState(clinician, 'Visit completed', 'ended-clinician');
+  await captureState(patient, 'Your visit has ended', 'ended');
+});

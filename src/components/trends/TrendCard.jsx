@@ -47,6 +47,9 @@ export function TrendCard({ trends }) {
           onChange={setSelectedKey}
         />
       )}
+      {allSeries.length === 1 && series.scoreTrend && (
+        <SectionHeader isInCard title={series.label} />
+      )}
       {series.scoreTrend ? (
         <LatestScore scoreTrend={series.scoreTrend} />
       ) : (

@@ -34,13 +34,14 @@ export function ProgressCard({ patientId }) {
       skeleton={<TrendCardSkeleton />}
       errorTitle={t('checkIn:trends.loadFailed')}
     >
-      {({ trends, adherence, latestWeeklyDate }) => (
+      {({ trends, adherence, latestWeeklyDate, safetyAlerts }) => (
         <Card>
           <TrendSummary trends={trends} />
           {adherence.length > 0 && <AdherenceRows adherence={adherence} />}
           <HistoryRow
             patientId={patientId}
             latestWeeklyDate={latestWeeklyDate}
+            hasOpenAlert={safetyAlerts.some(alert => !alert.acknowledgedAt)}
           />
         </Card>
       )}
@@ -121,7 +122,7 @@ function AdherenceRows({ adherence }) {
   );
 }
 
-function HistoryRow({ patientId, latestWeeklyDate }) {
+function HistoryRow({ patientId, latestWeeklyDate, hasOpenAlert }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDate } = useTimeFormat();
@@ -136,6 +137,9 @@ function HistoryRow({ patientId, latestWeeklyDate }) {
               date: formatShortDate(latestWeeklyDate),
             })
           : t('checkIn:progress.noWeekly')
+      }
+      trailing={
+        hasOpenAlert && <Pill tone="danger" label={t('checkIn:alerts.title')} />
       }
       onPress={() => navigation.navigate('CheckInHistory', { patientId })}
     />

@@ -4,6 +4,10 @@ import { buildOnboarding } from '../../test/factories/onboarding';
 import { inMemoryServer } from '../../test/inMemoryServer';
 import { renderApp } from '../../test/renderApp';
 
+// The tab navigator updates its state on a timer.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test.each([
   ['assessment', 'About you'],
   ['details', 'First, a few details'],

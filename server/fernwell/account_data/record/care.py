@@ -8,6 +8,7 @@ from django.utils.translation import gettext_noop
 from fernwell.account_data.record.tables import add_table_section, join_lines
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.messaging.models import Message
 from fernwell.messaging.selectors import get_messages
 from fernwell.records.models import LabResult
 from fernwell.records.selectors import (
@@ -85,10 +86,9 @@ def add_messages(pdf: PdfBuilder, *, patient: User) -> None:
     messages = get_messages(patient=patient).order_by("created_at")
     if messages:
         pdf.add_heading(_("Messages"))
-    for message in messages:
-        sent_at = _format_instant(message.created_at, patient.time_zone)
-        pdf.add_caption(f"{_get_sender_name(message.sender)} · {sent_at}")
-        pdf.add_paragraph(message.body)
+        pdf.add_fields(
+            (_describe_sender(message, patient.time_zone), message.body) for message in messages
+        )
 
 
 def add_document_list(pdf: PdfBuilder, *, patient: User) -> None:
@@ -102,6 +102,11 @@ def add_document_list(pdf: PdfBuilder, *, patient: User) -> None:
         )
 
 
+def _describe_sender(message: Message, time_zone: str) -> str:
+    sent_at = _format_instant(message.created_at, time_zone)
+    return join_lines(_get_sender_name(message.sender), sent_at)
+
+
 def _get_sender_name(sender: User) -> str:
     if sender.role == User.Role.CLINICIAN:
         return sender.clinician.display_name
@@ -110,4 +115,4 @@ def _get_sender_name(sender: User) -> str:
 
 def _format_instant(instant: datetime, time_zone: str) -> str:
     local_time = instant.astimezone(ZoneInfo(time_zone))
-    return f"{format_date(local_time)}, {date_format(local_time, 'g:i A T')}"
+    return join_lines(format_date(local_time), date_format(local_time, "g:i A T"))

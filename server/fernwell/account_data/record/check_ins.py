@@ -1,10 +1,13 @@
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import Count, Max, Min
+from django.db.models.functions import TruncMonth
+from django.utils.formats import date_format
 from django.utils.translation import gettext as _
-from django.utils.translation import gettext_noop
+from django.utils.translation import gettext_noop, pgettext_lazy
 
 from fernwell.account_data.record.tables import add_table_section
 from fernwell.accounts.models import User
-from fernwell.check_ins.models import CheckInKind
+from fernwell.check_ins.models import CheckInKind, MoodEntry
 from fernwell.check_ins.scoring import WEEKLY_TOPICS, get_max_score
 from fernwell.check_ins.selectors.check_ins import get_check_ins
 from fernwell.core.pdf.builder import PdfBuilder
@@ -19,6 +22,13 @@ TOPIC_LABELS = {
     "goals": gettext_noop("Goals"),
     "self_harm": gettext_noop("Thoughts of self-harm"),
 }
+MOOD_LABELS = {
+    MoodEntry.Mood.AWFUL.value: pgettext_lazy("mood", "Awful"),
+    MoodEntry.Mood.LOW.value: pgettext_lazy("mood", "Low"),
+    MoodEntry.Mood.OKAY.value: pgettext_lazy("mood", "Okay"),
+    MoodEntry.Mood.GOOD.value: pgettext_lazy("mood", "Good"),
+    MoodEntry.Mood.GREAT.value: pgettext_lazy("mood", "Great"),
+}
 
 
 def add_questionnaires(pdf: PdfBuilder, *, patient: User) -> None:
@@ -27,7 +37,7 @@ def add_questionnaires(pdf: PdfBuilder, *, patient: User) -> None:
             format_date(check_in.date),
             check_in.get_kind_display(),
             f"{check_in.score} / {get_max_score(instrument=check_in.kind)}",
-            " ".join(map(str, check_in.answers)),
+            _join_numbers(check_in.answers),
         ]
         for check_in in get_check_ins(patient=patient).exclude(kind=CheckInKind.WEEKLY)
     ]
@@ -46,12 +56,21 @@ def add_weekly_check_ins(pdf: PdfBuilder, *, patient: User) -> None:
 
 
 def add_moods(pdf: PdfBuilder, *, patient: User) -> None:
-    if entries := patient.mood_entries.order_by("-date"):
-        pdf.add_heading(_("Daily mood"))
-        pdf.add_caption(_("From 1 (awful) to 5 (great)."))
-        pdf.add_paragraph(
-            " · ".join(f"{format_date(entry.date)}: {entry.mood}" for entry in entries)
-        )
+    groups = (
+        patient.mood_entries.values("mood", month=TruncMonth("date"))
+        .annotate(days=ArrayAgg("date__day", order_by="date"))
+        .order_by("-month", "-mood")
+    )
+    rows = [
+        [
+            date_format(group["month"], "YEAR_MONTH_FORMAT"),
+            str(MOOD_LABELS[group["mood"]]),
+            _join_numbers(group["days"]),
+        ]
+        for group in groups
+    ]
+    headers = [_("Month"), _("Mood"), _("Days of the month")]
+    add_table_section(pdf, heading=_("Daily mood"), headers=headers, rows=rows)
 
 
 def add_logged_doses(pdf: PdfBuilder, *, patient: User) -> None:
@@ -76,3 +95,7 @@ def add_logged_doses(pdf: PdfBuilder, *, patient: User) -> None:
 def _describe_weekly_answers(answers: list[int]) -> str:
     labels = [_(TOPIC_LABELS[topic]) for topic in WEEKLY_TOPICS]
     return " · ".join(f"{label} {answer}" for label, answer in zip(labels, answers, strict=True))
+
+
+def _join_numbers(numbers: list[int]) -> str:
+    return ", ".join(map(str, numbers))

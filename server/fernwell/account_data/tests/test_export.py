@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from io import BytesIO
 
 import pytest
@@ -72,7 +72,6 @@ def create_history(patient, medication_name):
 def test_record_has_every_part_of_the_chart(patient):
     create_history(patient, "Lithium")
     TreatmentPlanFactory(patient=patient, summary="Review sleep in March.")
-    MoodEntryFactory(patient=patient)
     expected_texts = [
         "May 17, 1994",
         "W284119730",
@@ -87,7 +86,6 @@ def test_record_has_every_part_of_the_chart(patient):
         "<0.1",
         "12 / 27",
         "Mood 1 · Worry 2 · Sleep 3",
-        "Daily mood",
         "Logged doses",
         "Is <b>nausea</b> normal?",
         "Referral letter",
@@ -96,6 +94,13 @@ def test_record_has_every_part_of_the_chart(patient):
     record = read_record(patient)
 
     assert [text for text in expected_texts if text not in record] == []
+
+
+def test_moods_are_grouped_by_month(patient):
+    for day in (9, 3):
+        MoodEntryFactory(patient=patient, date=date(2026, 12, day))
+
+    assert "December 2026 Good 3, 9" in read_record(patient)
 
 
 def test_record_has_nothing_of_another_patient(patient):
@@ -145,7 +150,7 @@ def test_record_uses_the_patients_time_zone():
     patient = PatientFactory(time_zone="America/Los_Angeles")
     AppointmentFactory(patient=patient, start=datetime(2027, 1, 15, 1, 30, tzinfo=UTC))
 
-    assert "14, 2027, 5:30 PM PST" in read_record(patient)
+    assert "14, 2027 5:30 PM PST" in read_record(patient)
 
 
 def test_new_account_gets_an_explanation():

@@ -12,4 +12,5 @@ PERIODIC_TASKS = {
     "fernwell.calls.tasks.purge_expired_presences": timedelta(seconds=30),
     "fernwell.prescriptions.tasks.dispatch_pending_orders": timedelta(minutes=1),
     "fernwell.check_ins.tasks.escalate_safety_alerts": timedelta(minutes=1),
+    "fernwell.staff_console.tasks.purge_expired_sessions": timedelta(hours=1),
 }

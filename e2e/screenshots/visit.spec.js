@@ -69,15 +69,10 @@ test('visit: alone, without a camera and with a long name', async ({
 test('visit: connecting and unreachable', async ({ arrange, openApp }) => {
   const visit = await arrange('visits.create_visit');
   const page = await openApp(visit.patient);
-  let isRefusing = false;
-  await page.routeWebSocket(
-    /socket\.io/,
-    socket => isRefusing && socket.close(),
-  );
+  await page.routeWebSocket(/socket\.io/, () => {});
   await page.reload();
   await joinCall(await openVisitRoom(page, visit));
   await captureState(page, 'Connecting…', 'call-connecting');
-  isRefusing = true;
   await captureState(page, 'We can’t reach your visit', 'call-unreachable');
 });
 

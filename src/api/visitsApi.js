@@ -1,7 +1,7 @@
 /** @import { CallAccess, VisitLocation, VisitRoom } from './schema' */
 import { api } from './api';
 
-/** Join sends the cached location, so it must be current before the refetch completes. */
+/** Join sends the cached location, so it cannot wait for the live update's refetch. */
 function cacheLocation({ id }, { dispatch, queryFulfilled }) {
   queryFulfilled.then(
     ({ data: location }) =>
@@ -34,7 +34,6 @@ export const visitsApi = api.injectEndpoints({
         method: 'PUT',
         body: location,
       }),
-      invalidatesTags: ['Appointments'],
       onQueryStarted: cacheLocation,
     }),
   }),

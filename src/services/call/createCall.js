@@ -22,6 +22,7 @@ export function createCall({
   let appStateSubscription = null;
   let unsubscribeNetwork = null;
   let networkType = null;
+  let isLocalMediaReady = false;
 
   const localMedia = createLocalMedia({
     services,
@@ -32,6 +33,7 @@ export function createCall({
     httpClient,
     openSocket: options =>
       services.signalling.openSocket(services.apiBaseUrl, options),
+    canJoin: () => isLocalMediaReady,
     prepareJoin: () => ({
       callId: access.callId,
       connectionId: session.prepareJoin(),
@@ -73,15 +75,16 @@ export function createCall({
   }
 
   async function startCall() {
+    appStateSubscription = AppState.addEventListener(
+      'change',
+      handleAppStateChange,
+    );
+    unsubscribeNetwork = services.network.subscribe(handleNetworkChange);
+    // The socket connects while the devices open. Joining waits, so one offer covers both tracks.
+    channel.connect();
     await localMedia.start();
-    if (!store.getState().endReason) {
-      channel.connect();
-      appStateSubscription = AppState.addEventListener(
-        'change',
-        handleAppStateChange,
-      );
-      unsubscribeNetwork = services.network.subscribe(handleNetworkChange);
-    }
+    isLocalMediaReady = true;
+    channel.join();
   }
 
   function endCall(endReason) {

@@ -57,6 +57,15 @@ describe('joining', () => {
     ]);
   });
 
+  test('reports a join that is not acknowledged within 10 seconds as unreachable', async () => {
+    const phone = startTestCall(signalling, { isOfferer: true });
+    jest.spyOn(signalling.sockets[0], 'emit').mockImplementation();
+
+    await jest.advanceTimersByTimeAsync(10000);
+
+    expect(getStatuses(phone)).toEqual(['unreachable']);
+  });
+
   test('refreshes an access token that the server refuses', async () => {
     signalling.refusedTokens.add('current');
     await joinCall({ isOfferer: true });

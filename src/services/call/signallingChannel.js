@@ -12,6 +12,7 @@ const UNREACHABLE_FAILURE_COUNT = 3;
 export function createSignallingChannel({
   openSocket,
   httpClient,
+  canJoin,
   prepareJoin,
   onStatusChange,
   onEvent,
@@ -45,14 +46,14 @@ export function createSignallingChannel({
     socket.on('connect_error', scheduleRetry);
     socket.on('disconnect', () => scheduleRetry());
     socket.onAny(onEvent);
-    restartTimer(scheduleRetry, JOIN_TIMEOUT_MS);
+    restartTimer(handleTimeout, JOIN_TIMEOUT_MS);
   }
 
   function join() {
     // Without a connected socket an attempt is pending, and it joins when it connects.
-    if (socket?.connected) {
+    if (socket?.connected && canJoin()) {
       onStatusChange('connecting');
-      restartTimer(scheduleRetry, JOIN_TIMEOUT_MS);
+      restartTimer(handleTimeout, JOIN_TIMEOUT_MS);
       socket.emit('join', prepareJoin(), handleJoinAcknowledgement);
     }
   }
@@ -66,6 +67,12 @@ export function createSignallingChannel({
       onEvent('joined', { isPeerPresent });
       onStatusChange('joined');
     }
+  }
+
+  // One timeout has already taken longer than several refusals, so it is reported at once.
+  function handleTimeout() {
+    failureCount = Math.max(failureCount, UNREACHABLE_FAILURE_COUNT - 1);
+    scheduleRetry();
   }
 
   function scheduleRetry(error) {

@@ -7,14 +7,7 @@ const {
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-
-const openCard = (page, name) =>
-  page.getByRole('button', { name }).first().click();
-
-async function captureWithText(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, `chart-${name}`);
-}
+const { captureWithText, openCard } = require('../support/records');
 
 async function openDemoPatients({ arrange, openApp }) {
   const { clinician } = await arrange('demo.load_demo');
@@ -25,13 +18,13 @@ async function openDemoPatients({ arrange, openApp }) {
 
 test('chart summary and notes', async ({ arrange, openApp }) => {
   const page = await openDemoPatients({ arrange, openApp });
-  await captureWithText(page, '32 · New York', 'patients');
+  await captureWithText(page, '32 · New York', 'chart-patients');
   await openCard(page, /Maya Reyes.*New York/);
-  await captureWithText(page, 'Stay on sertraline', 'summary');
+  await captureWithText(page, 'Stay on sertraline', 'chart-summary');
   await getVisibleText(page, 'Last note').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chart-summary-scrolled');
   await pressButton(page, 'Edit plan');
-  await captureWithText(page, 'Add a goal', 'plan');
+  await captureWithText(page, 'Add a goal', 'chart-plan');
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit allergies');
   await page.getByRole('radio', { name: 'Has allergies' }).click();
@@ -39,9 +32,9 @@ test('chart summary and notes', async ({ arrange, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
   await openTab(page, 'Notes');
-  await captureWithText(page, 'Mild nausea', 'notes');
+  await captureWithText(page, 'Mild nausea', 'chart-notes');
   await openCard(page, 'Mild nausea');
-  await captureWithText(page, 'Next steps', 'note-signed');
+  await captureWithText(page, 'Next steps', 'chart-note-signed');
   await pressButton(page, 'Add an addendum');
   await captureScreen(page, 'chart-addendum');
 });
@@ -50,15 +43,15 @@ test('chart records and their forms', async ({ arrange, openApp }) => {
   const page = await openDemoPatients({ arrange, openApp });
   await openCard(page, /Maya Reyes.*New York/);
   await openTab(page, 'Records');
-  await captureWithText(page, 'TSH', 'records');
+  await captureWithText(page, 'TSH', 'chart-records');
   await openCard(page, 'TSH');
-  await captureWithText(page, 'Usual range', 'lab');
+  await captureWithText(page, 'Usual range', 'chart-lab');
   await pressButton(page, 'Retract');
   await captureScreen(page, 'chart-retract');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await openCard(page, 'Getting back to sleep');
-  await captureWithText(page, 'Page 1 of', 'document');
+  await captureWithText(page, 'Page 1 of', 'chart-document');
   await pressButton(page, 'Back');
   await pressButton(page, 'Upload');
   await captureScreen(page, 'chart-add-record');
@@ -72,7 +65,7 @@ test('chart records and their forms', async ({ arrange, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Upload');
   await openCard(page, 'Share education');
-  await captureWithText(page, 'Settling a wave', 'education');
+  await captureWithText(page, 'Settling a wave', 'chart-education');
 });
 
 test('chart of a new patient with a long name', async ({
@@ -82,7 +75,7 @@ test('chart of a new patient with a long name', async ({
   const clinician = await arrange('people.create_clinician');
   const page = await openApp(clinician);
   await openTab(page, 'Patients');
-  await captureWithText(page, 'No patients yet', 'patients-empty');
+  await captureWithText(page, 'No patients yet', 'chart-patients-empty');
 
   const patient = await arrange('people.create_patient', {
     name: 'María de los Ángeles Featherstonehaugh-Wolfeschlegel Quiñones',
@@ -95,17 +88,17 @@ test('chart of a new patient with a long name', async ({
     status: 'completed',
   });
   await navigateTo(page, 'Chart', { patientId: patient.id });
-  await captureWithText(page, 'No plan summary yet', 'summary-empty');
+  await captureWithText(page, 'No plan summary yet', 'chart-summary-empty');
   await openTab(page, 'Records');
-  await captureWithText(page, 'No documents yet', 'records-empty');
+  await captureWithText(page, 'No documents yet', 'chart-records-empty');
   await pressButton(page, 'Add visit note');
-  await captureWithText(page, 'Saves as you type', 'note-empty');
+  await captureWithText(page, 'Saves as you type', 'chart-note-empty');
   const noteField = page.getByRole('textbox', { name: 'Note', exact: true });
   await noteField.fill('Worry has eased since the last visit. '.repeat(132));
   await pressButton(page, 'Sign note');
-  await captureWithText(page, 'Draft saved', 'note-confirm');
+  await captureWithText(page, 'Draft saved', 'chart-note-confirm');
   await pressButton(page, 'Keep editing');
   await setAirplaneMode(page, true);
   await noteField.fill('Worry has eased. Still waking at night.');
-  await captureWithText(page, 'Saved on this phone', 'note-offline');
+  await captureWithText(page, 'Saved on this phone', 'chart-note-offline');
 });

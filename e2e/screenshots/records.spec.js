@@ -1,46 +1,38 @@
 const { captureScreen } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
 const {
-  getVisibleText,
   navigateTo,
   openTab,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-
-const openCard = (page, name) =>
-  page.getByRole('button', { name }).first().click();
-
-async function captureWithText(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, `records-${name}`);
-}
+const { captureWithText, openCard } = require('../support/records');
 
 test('records of the demo patient', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
   const page = await openApp(patient);
   await page.route('**/labs/*/read', route => route.abort());
   await openTab(page, 'Records');
-  await captureWithText(page, 'Maya feels calmer', 'visits');
+  await captureWithText(page, 'Maya feels calmer', 'records-visits');
   await openCard(page, 'Maya feels calmer');
-  await captureWithText(page, 'Next steps', 'summary');
-  await pressButton(page, 'Open PDF');
-  await captureWithText(page, 'Page 1 of 1', 'summary-pdf');
+  await captureWithText(page, 'Next steps', 'records-summary');
+  await openCard(page, 'Open PDF');
+  await captureWithText(page, 'Page 1 of 1', 'records-summary-pdf');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Labs');
-  await captureWithText(page, 'TSH', 'labs');
+  await captureWithText(page, 'TSH', 'records-labs');
   await openCard(page, 'Vitamin D');
-  await captureWithText(page, 'Earlier results', 'lab');
+  await captureWithText(page, 'Earlier results', 'records-lab');
   await pressButton(page, 'Back');
   await openTab(page, 'Documents');
-  await captureWithText(page, 'SSRI', 'documents');
+  await captureWithText(page, 'SSRI', 'records-documents');
   await openCard(page, 'SSRI');
-  await captureWithText(page, 'Page 1 of', 'pdf');
+  await captureWithText(page, 'Page 1 of', 'records-pdf');
   await navigateTo(page, 'Plan');
-  await captureWithText(page, 'working toward', 'plan');
+  await captureWithText(page, 'working toward', 'records-plan');
   await navigateTo(page, 'Portal');
-  await captureWithText(page, 'Patient portal', 'portal');
+  await captureWithText(page, 'Patient portal', 'records-portal');
 });
 
 test('records that are empty, loading or failing', async ({
@@ -56,13 +48,17 @@ test('records that are empty, loading or failing', async ({
   });
   const page = await openApp(patient);
   await openTab(page, 'Records');
-  await captureWithText(page, 'No visit summaries yet', 'visits-empty');
+  await captureWithText(page, 'No visit summaries yet', 'records-visits-empty');
   await pressButton(page, 'Your plan');
-  await captureWithText(page, 'starts with you', 'plan-empty');
+  await captureWithText(page, 'starts with you', 'records-plan-empty');
 
   await page.route('**/portal', route => route.abort());
   await navigateTo(page, 'Portal');
-  await captureWithText(page, 'We can’t reach the portal', 'portal-error');
+  await captureWithText(
+    page,
+    'We can’t reach the portal',
+    'records-portal-error',
+  );
 
   const download = new Promise(resolve =>
     page.route('**/documents/*/file', resolve, { times: 1 }),
@@ -71,9 +67,9 @@ test('records that are empty, loading or failing', async ({
   const route = await download;
   await captureScreen(page, 'records-pdf-loading');
   await route.fulfill({ status: 500 });
-  await captureWithText(page, 'We couldn’t open this PDF', 'pdf-error');
+  await captureWithText(page, 'We couldn’t open this PDF', 'records-pdf-error');
   await setAirplaneMode(page, true);
-  await captureWithText(page, 'needs a connection', 'pdf-offline');
+  await captureWithText(page, 'needs a connection', 'records-pdf-offline');
 });
 
 test('records that are long or retracted', async ({ arrange, openApp }) => {
@@ -92,7 +88,11 @@ test('records that are long or retracted', async ({ arrange, openApp }) => {
   const page = await openApp({ email });
   await openTab(page, 'Records');
   await openTab(page, 'Labs');
-  await captureWithText(page, 'A result was withdrawn', 'labs-retracted');
+  await captureWithText(
+    page,
+    'A result was withdrawn',
+    'records-labs-retracted',
+  );
   await openCard(page, 'Comprehensive');
-  await captureWithText(page, 'Usual range', 'lab-text');
+  await captureWithText(page, 'Usual range', 'records-lab-text');
 });

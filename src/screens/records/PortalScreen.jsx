@@ -35,7 +35,11 @@ export function PortalScreen({ navigation }) {
           >
             <Button
               label={t('actions.contactCareTeam')}
-              onPress={() => navigation.navigate('Messages')}
+              onPress={() =>
+                navigation.navigate('Messages', {
+                  draft: t('records:portal.askDraft'),
+                })
+              }
             />
           </EmptyState>
         )}

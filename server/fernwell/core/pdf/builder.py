@@ -10,6 +10,7 @@ from reportlab.platypus import (
     LongTable,
     PageTemplate,
     Paragraph,
+    Spacer,
     TableStyle,
 )
 
@@ -56,7 +57,15 @@ class PdfBuilder:
         self.flowables.append(build_paragraph(text, typography.SUBHEADING))
 
     def add_paragraph(self, text: str) -> None:
-        self.flowables.append(build_paragraph(text, typography.BODY))
+        # One flowable per line: splitting a paragraph of many lines over pages is quadratic.
+        *lines, last_line = text.split("\n")
+        for line in lines:
+            self.flowables.append(
+                build_paragraph(line, typography.BODY_LINE)
+                if line.strip()
+                else Spacer(0, typography.BODY.spaceAfter)
+            )
+        self.flowables.append(build_paragraph(last_line, typography.BODY))
 
     def add_caption(self, text: str) -> None:
         self.flowables.append(build_paragraph(text, typography.CAPTION))

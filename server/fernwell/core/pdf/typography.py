@@ -27,7 +27,9 @@ BODY = ParagraphStyle(
     leading=17,
     textColor=TEXT_COLOR,
     spaceAfter=8,
+    allowWidows=0,
 )
+BODY_LINE = ParagraphStyle("body line", BODY, spaceAfter=0)
 BULLET = ParagraphStyle("bullet", BODY, leftIndent=16, bulletIndent=4, spaceAfter=4, bulletText="•")
 CAPTION = ParagraphStyle("caption", BODY, fontSize=10, textColor=SECONDARY_TEXT_COLOR)
 FOOTER = ParagraphStyle("footer", CAPTION, fontSize=8, leading=11)

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { retryOperation } from '../utils/retryOperation';
-import { decryptJson, encryptJson, generateKey } from './jsonCipher';
+import {
+  decryptJson,
+  digestJson,
+  encryptJson,
+  generateKey,
+} from './jsonCipher';
 
 const ENCRYPTION_KEY_NAME = 'storageKey';
 const STORAGE_PREFIX = 'encrypted:';
@@ -29,23 +34,16 @@ export function createEncryptedStorage(secureStorage) {
     return encryptionKey;
   }
 
-  async function readCollection({ userId, collection }) {
+  async function readCollection(address) {
     const key = await getEncryptionKey();
-    const prefix = buildStorageKey({ userId, collection, name: '' });
-    const readEntry = async storageKey => [
-      storageKey.slice(prefix.length),
-      decryptJson(await AsyncStorage.getItem(storageKey), {
-        key,
-        context: storageKey,
-      }),
-    ];
+    const storageKeys = await listStorageKeys(buildCollectionPrefix(address));
     const results = await Promise.allSettled(
-      (await listStorageKeys(prefix)).map(readEntry),
+      storageKeys.map(storageKey => readEntry(storageKey, key)),
     );
     return Object.fromEntries(
       results
         .filter(result => result.status === 'fulfilled')
-        .map(result => result.value),
+        .map(({ value: entry }) => [entry.name, entry.value]),
     );
   }
 
@@ -55,18 +53,29 @@ export function createEncryptedStorage(secureStorage) {
       (await runSafely(() => readCollection(address))) ?? {},
 
     /** `address` is `{ userId, collection, name }`. */
+    getItem: address =>
+      runSafely(async () => {
+        const key = await getEncryptionKey();
+        const entry = await readEntry(buildStorageKey(address, key), key);
+        return entry.value;
+      }),
+
     setItem: (address, value) =>
       runSafely(async () => {
-        const storageKey = buildStorageKey(address);
         const key = await getEncryptionKey();
+        const storageKey = buildStorageKey(address, key);
+        const entry = { name: address.name, value };
         await AsyncStorage.setItem(
           storageKey,
-          encryptJson(value, { key, context: storageKey }),
+          encryptJson(entry, { key, context: storageKey }),
         );
       }),
 
     removeItem: address =>
-      runSafely(() => AsyncStorage.removeItem(buildStorageKey(address))),
+      runSafely(async () => {
+        const key = await getEncryptionKey();
+        await AsyncStorage.removeItem(buildStorageKey(address, key));
+      }),
 
     /** Deletes the key first, so that an interrupted call leaves nothing readable. */
     clear() {
@@ -81,8 +90,19 @@ export function createEncryptedStorage(secureStorage) {
   };
 }
 
-function buildStorageKey({ userId, collection, name }) {
-  return `${STORAGE_PREFIX}${userId}:${collection}:${name}`;
+function buildCollectionPrefix({ userId, collection }) {
+  return `${STORAGE_PREFIX}${userId}:${collection}:`;
+}
+
+/** A name such as "unsentSafetyAnswers" is itself health data, so only its digest is visible. */
+function buildStorageKey(address, key) {
+  return buildCollectionPrefix(address) + digestJson(address.name, { key });
+}
+
+/** Resolves to `{ name, value }`. Rejects if the entry is missing or unreadable. */
+async function readEntry(storageKey, key) {
+  const ciphertext = await AsyncStorage.getItem(storageKey);
+  return decryptJson(ciphertext, { key, context: storageKey });
 }
 
 async function listStorageKeys(prefix) {

@@ -1,16 +1,25 @@
-import { gcm } from '@noble/ciphers/aes.js';
-import { managedNonce, randomBytes } from '@noble/ciphers/utils.js';
+import { cmac, gcm } from '@noble/ciphers/aes.js';
+import { bytesToHex, managedNonce, randomBytes } from '@noble/ciphers/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 const FORMAT_PREFIX = 'v1:';
-const KEY_BYTE_COUNT = 32;
+const SUBKEY_BYTE_COUNT = 32;
+
+// A key holds two independent AES-256 keys.
+const getCipherKey = key => toByteArray(key).slice(0, SUBKEY_BYTE_COUNT);
+const getDigestKey = key => toByteArray(key).slice(SUBKEY_BYTE_COUNT);
 
 // managedNonce prepends a new random nonce to each ciphertext.
 const createCipher = (key, context) =>
-  managedNonce(gcm)(toByteArray(key), encodeJson(context));
+  managedNonce(gcm)(getCipherKey(key), encodeJson(context));
 
 export function generateKey() {
-  return fromByteArray(randomBytes(KEY_BYTE_COUNT));
+  return fromByteArray(randomBytes(2 * SUBKEY_BYTE_COUNT));
+}
+
+/** Returns the AES-CMAC of `value`, which is stable and reveals nothing without `key`. */
+export function digestJson(value, { key }) {
+  return bytesToHex(cmac(encodeJson(value), getDigestKey(key)));
 }
 
 /** Encrypts `value` with AES-256-GCM. Decryption requires the same `context`. */

@@ -63,6 +63,23 @@ test('AsyncStorage holds no plain text', async () => {
   );
 });
 
+test('AsyncStorage keys do not reveal what is stored', async () => {
+  await createStoreWithCache();
+
+  expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(
+    /draft|getPractice/,
+  );
+});
+
+test('a removed draft is not restored', async () => {
+  const { store, services } = await createStoreWithCache();
+
+  store.dispatch(localValueChanged({ name: 'draft', value: undefined }));
+  await flushWrites();
+
+  expect(getDraft(await restartApp(services))).toBeUndefined();
+});
+
 test('another user of the phone reads none of the cache', async () => {
   const { services } = await createStoreWithCache();
 

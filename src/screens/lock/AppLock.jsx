@@ -56,6 +56,10 @@ function useLockTriggers() {
       return undefined;
     }
     dispatch(loadLockSetting());
+    // The store outlives a destroyed Android activity, and the next one is active before it mounts.
+    if (AppState.currentState === 'active') {
+      dispatch(appActivated(Date.now()));
+    }
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'background') {
         dispatch(appBackgrounded(Date.now()));

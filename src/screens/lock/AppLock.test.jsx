@@ -21,6 +21,7 @@ const CONTENT_TEXT = 'App lock';
 let services;
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   AppState.addEventListener.mockClear();
   services = createFakeServices();
   services.deviceLock.isAvailable.mockResolvedValue(true);
@@ -29,6 +30,11 @@ beforeEach(() => {
 
 async function launchApp(user) {
   const { store } = await createTestStore({ user, services });
+  await mountApp(store);
+  return store;
+}
+
+async function mountApp(store) {
   render(
     <AppProviders services={services} store={store}>
       <AppLock>
@@ -37,13 +43,13 @@ async function launchApp(user) {
     </AppProviders>,
   );
   await screen.findByText(CONTENT_TEXT, { includeHiddenElements: true });
-  return store;
 }
 
 async function launchUnlockedApp() {
   services.deviceLock.authenticate.mockResolvedValueOnce(true);
-  await launchApp(buildClinicianUser());
+  const store = await launchApp(buildClinicianUser());
   await screen.findByText(CONTENT_TEXT);
+  return store;
 }
 
 async function changeAppState(appState, now) {
@@ -67,6 +73,16 @@ test('a clinician’s app starts locked, with its content hidden', async () => {
 
   expect(screen.getByText(LOCKED_TEXT)).toBeOnTheScreen();
   expect(screen.queryByText(CONTENT_TEXT)).not.toBeOnTheScreen();
+});
+
+test('an Android activity that is recreated after a minute shows the lock screen', async () => {
+  const store = await launchUnlockedApp();
+  await changeAppState('background', Date.now() - 60000);
+  screen.unmount();
+
+  await mountApp(store);
+
+  expect(await screen.findByText(LOCKED_TEXT)).toBeOnTheScreen();
 });
 
 test('a patient’s app starts unlocked', async () => {

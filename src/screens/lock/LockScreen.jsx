@@ -19,6 +19,7 @@ import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { unlockApp } from '../../store/lockThunks';
 import { signOut } from '../../store/sessionThunks';
 import { spacing } from '../../theme/tokens';
+import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 
 export function LockScreen() {
   const { t } = useTranslation();
@@ -82,6 +83,7 @@ function SignOutConfirmation({ onCancel }) {
       title={t('settings:signOut.title')}
       message={t('settings:signOut.message')}
     >
+      <UnsentAnswerBanner />
       <Button
         label={t('settings:signOut.confirm')}
         variant="danger"

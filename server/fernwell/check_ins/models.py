@@ -108,7 +108,9 @@ class SafetyAlert(BaseModel):
         ]
         constraints = [
             models.UniqueConstraint(
-                name="one_safety_alert_per_answer", fields=["patient", "attempt_id", "answer"]
+                name="one_open_safety_alert_per_answer",
+                fields=["patient", "attempt_id", "answer"],
+                condition=Q(acknowledged_at=None),
             ),
             models.CheckConstraint(
                 name="safety_alert_answer_is_positive", condition=Q(answer__range=(1, MAX_ANSWER))

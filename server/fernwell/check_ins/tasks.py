@@ -13,12 +13,13 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def escalate_safety_alerts() -> None:
-    """Notify each newly assigned clinician, and email staff about unattended alerts."""
-    for alert in get_reassigned_alerts():
-        notify_assigned_clinician(alert=alert)
-
+    """Email staff about unattended alerts, and notify each newly assigned clinician."""
     for alert_id in get_alerts_to_escalate().values_list("id", flat=True):
         try:
             escalate_safety_alert(alert_id=alert_id)
-        except OSError:
-            logger.exception("Could not email alert_id=%s; the next run retries.", alert_id)
+        except Exception:
+            # The oldest alert is first in every run, so its failure must not block the others.
+            logger.exception("Could not escalate alert_id=%s; the next run retries.", alert_id)
+
+    for alert in get_reassigned_alerts():
+        notify_assigned_clinician(alert=alert)

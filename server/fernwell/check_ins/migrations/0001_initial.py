@@ -304,7 +304,9 @@ class Migration(migrations.Migration):
         migrations.AddConstraint(
             model_name="safetyalert",
             constraint=models.UniqueConstraint(
-                fields=("patient", "attempt_id", "answer"), name="one_safety_alert_per_answer"
+                condition=models.Q(("acknowledged_at", None)),
+                fields=("patient", "attempt_id", "answer"),
+                name="one_open_safety_alert_per_answer",
             ),
         ),
         migrations.AddConstraint(

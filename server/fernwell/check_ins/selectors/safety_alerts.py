@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import JSONObject
 from django.utils import timezone
 
@@ -35,18 +35,28 @@ def get_safety_alert_details(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
 
 
 def get_open_safety_alerts(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
-    alerts = get_safety_alerts(clinician=clinician)
-    return alerts.filter(acknowledged_at=None).order_by("-answer", "created_at")
+    alerts = get_safety_alerts(clinician=clinician) & get_all_open_safety_alerts()
+    return alerts.order_by("-answer", "created_at")
 
 
 def get_all_open_safety_alerts() -> QuerySet[SafetyAlert]:
-    return SafetyAlert.objects.filter(acknowledged_at=None).order_by("created_at")
+    """Return the open alert with the highest answer of each form, oldest first."""
+    open_alerts = SafetyAlert.objects.filter(acknowledged_at=None)
+    higher_alerts = open_alerts.filter(
+        patient=OuterRef("patient"),
+        attempt_id=OuterRef("attempt_id"),
+        answer__gt=OuterRef("answer"),
+    )
+    return open_alerts.filter(~Exists(higher_alerts)).order_by("created_at")
 
 
 def get_alerts_to_escalate() -> QuerySet[SafetyAlert]:
+    """Include a form's lower answers, so that a higher one does not restart ESCALATION_DELAY."""
     has_no_clinician = Q(patient__profile__assigned_clinician=None)
     is_overdue = Q(created_at__lte=timezone.now() - ESCALATION_DELAY)
-    return get_all_open_safety_alerts().filter(has_no_clinician | is_overdue, escalated_at=None)
+    return SafetyAlert.objects.filter(
+        has_no_clinician | is_overdue, acknowledged_at=None, escalated_at=None
+    ).order_by("created_at")
 
 
 def get_reassigned_alerts() -> QuerySet[SafetyAlert]:

@@ -25,6 +25,7 @@ class SafetyAlertSummarySerializer(serializers.Serializer):
     id = serializers.UUIDField()
     patient = PatientSummarySerializer()
     kind = serializers.ChoiceField(list(SELF_HARM_INDEXES))
+    answer = serializers.IntegerField(help_text="The answer that opened the alert.")
     answered_at = serializers.DateTimeField()
 
 
@@ -38,7 +39,6 @@ class SafetyAlertSerializer(SafetyAlertSummarySerializer):
 
     patient_phone = serializers.CharField(source="patient.profile.phone")
     emergency_contact = AlertEmergencyContactSerializer(allow_null=True)
-    answer = serializers.IntegerField(help_text="The highest answer that the patient selected.")
     submitted_answer = serializers.SerializerMethodField(help_text="Null for an unfinished form.")
     created_at = serializers.DateTimeField()
     escalated_at = serializers.DateTimeField(allow_null=True)

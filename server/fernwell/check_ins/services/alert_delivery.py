@@ -4,6 +4,7 @@ from django.conf import settings
 from django.core.mail import send_mail
 from django.db import transaction
 from django.template.loader import render_to_string
+from django.urls import reverse
 from django.utils import timezone
 
 from fernwell.audit.services import record_audit_event
@@ -17,7 +18,7 @@ from fernwell.notifications.services import notify_user
 
 @transaction.atomic
 def notify_assigned_clinician(*, alert: SafetyAlert) -> None:
-    """Notify the patient's current clinician, if there is one, once per alert and answer."""
+    """Notify the patient's current clinician, if there is one, once per alert."""
     clinician = find_assigned_clinician(patient_id=alert.patient_id)
     if clinician is None:
         return
@@ -27,7 +28,7 @@ def notify_assigned_clinician(*, alert: SafetyAlert) -> None:
         user=clinician.user,
         kind=NotificationKind.SAFETY_ALERT,
         target_id=alert.id,
-        deduplication_key=f"{alert.id}:{alert.answer}",
+        deduplication_key=str(alert.id),
     )
     publish_changes(user_ids=[clinician.user_id], topics=[Topic.SAFETY_ALERTS])
 
@@ -40,8 +41,10 @@ def escalate_safety_alert(*, alert_id: UUID) -> None:
     if alert is None:
         return
 
+    console_path = reverse("admin:check_ins_safetyalert_detail", args=[alert.id])
     context = {
         "alert": alert,
+        "url": settings.PUBLIC_URL + console_path,
         "has_clinician": find_assigned_clinician(patient_id=alert.patient_id) is not None,
     }
     send_mail(

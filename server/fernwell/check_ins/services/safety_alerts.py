@@ -21,24 +21,25 @@ from fernwell.patients.services.changes import record_patient_change
 def raise_safety_alert(
     *, patient: User, attempt_id: str, kind: str, answer: int, answered_at: datetime
 ) -> SafetyAlert:
-    """Open an alert for attempt_id, unless one exists with the same answer or a higher one.
+    """Open an alert, unless one of attempt_id already covers answer.
 
-    A higher answer updates an open alert, and opens a new one after an acknowledgement.
+    An alert covers an equal or lower answer that was given before its acknowledgement. Its own
+    answer never changes, so nobody can acknowledge an answer that they were not shown.
     """
-    # The app sends the answer on selection and again with the form, possibly at the same time.
-    User.objects.select_for_update(no_key=True).get(id=patient.id)
-    alerts = SafetyAlert.objects.select_for_update().filter(patient=patient, attempt_id=attempt_id)
-    alert = alerts.order_by("-answer").first()
-    if alert is not None and alert.answer >= answer:
-        return alert
-
-    if alert is None or alert.acknowledged_at is not None:
-        alert = SafetyAlert(patient=patient, attempt_id=attempt_id, kind=kind)
-    alert.answer = answer
     # A wrong phone clock must never cause a refusal, so answered_at is clamped instead.
-    alert.answered_at = max(patient.created_at, min(answered_at, timezone.now()))
-    alert.save()
+    answered_at = max(patient.created_at, min(answered_at, timezone.now()))
+    lock_safety_alerts(patient=patient)
+    covering_alert = (
+        patient.safety_alerts.filter(attempt_id=attempt_id, answer__gte=answer)
+        .exclude(acknowledged_at__lt=answered_at)
+        .first()
+    )
+    if covering_alert is not None:
+        return covering_alert
 
+    alert = patient.safety_alerts.create(
+        attempt_id=attempt_id, kind=kind, answer=answer, answered_at=answered_at
+    )
     record_patient_change(
         actor=patient,
         action="safety_alert.raise",
@@ -54,26 +55,36 @@ def raise_safety_alert(
 
 @transaction.atomic
 def acknowledge_safety_alert(*, alert: SafetyAlert, actor: User, note: str) -> SafetyAlert:
-    """Close alert as its clinician or as staff. A repeat with the same actor and note succeeds."""
+    """Close alert, and the open alerts for lower answers on its form, as a clinician or staff.
+
+    A repeat with the same actor and note succeeds.
+    """
     note = note.strip()
     if not note:
         raise AcknowledgementNoteRequiredError("note must not be blank.")
 
-    alert.refresh_from_db(from_queryset=SafetyAlert.objects.select_for_update())
+    patient = alert.patient
+    lock_safety_alerts(patient=patient)
+    alert.refresh_from_db()
     if alert.acknowledged_by_id == actor.id and alert.note == note:
         return alert
     if alert.acknowledged_at is not None:
         raise AlertAlreadyAcknowledgedError(f"alert_id={alert.id} is already acknowledged.")
 
-    alert.acknowledged_at = timezone.now()
-    alert.acknowledged_by = actor
-    alert.note = note
-    alert.save()
+    patient.safety_alerts.filter(
+        attempt_id=alert.attempt_id, answer__lte=alert.answer, acknowledged_at=None
+    ).update(acknowledged_at=timezone.now(), acknowledged_by=actor, note=note)
     record_patient_change(
         actor=actor,
         action="safety_alert.acknowledge",
-        patient=alert.patient,
+        patient=patient,
         target_id=alert.id,
         topics=[Topic.SAFETY_ALERTS],
     )
+    alert.refresh_from_db()
     return alert
+
+
+def lock_safety_alerts(*, patient: User) -> None:
+    """Serialize the changes to the alerts of patient, new ones included, until the commit."""
+    User.objects.select_for_update(no_key=True).get(id=patient.id)

@@ -1,4 +1,3 @@
-import uuid
 from datetime import timedelta
 from smtplib import SMTPException
 from unittest.mock import patch
@@ -7,6 +6,7 @@ import pytest
 from django.utils import timezone
 
 from fernwell.accounts.tests.factories import UserFactory
+from fernwell.check_ins.models import SafetyAlert
 from fernwell.check_ins.selectors.safety_alerts import get_open_safety_alerts
 from fernwell.check_ins.services.safety_alerts import acknowledge_safety_alert, raise_safety_alert
 from fernwell.check_ins.tasks import escalate_safety_alerts
@@ -21,13 +21,13 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def commit_alert(django_capture_on_commit_callbacks):
-    def raise_and_commit(patient):
+    def raise_and_commit(patient, answer=1):
         with django_capture_on_commit_callbacks(execute=True):
             raise_safety_alert(
                 patient=patient,
-                attempt_id=uuid.uuid4(),
+                attempt_id="first",
                 kind="phq9",
-                answer=1,
+                answer=answer,
                 answered_at=timezone.now(),
             )
 
@@ -62,6 +62,29 @@ def test_alert_without_clinician_emails_staff_at_once(commit_alert, mailoutbox, 
     assert [email.to for email in mailoutbox] == [[settings.SAFETY_ALERT_EMAIL]]
 
 
+def test_alert_without_profile_emails_staff_at_once(commit_alert, mailoutbox, settings):
+    commit_alert(UserFactory())
+
+    assert [email.to for email in mailoutbox] == [[settings.SAFETY_ALERT_EMAIL]]
+
+
+def test_higher_answer_without_clinician_emails_staff_again(commit_alert, mailoutbox):
+    patient = PatientFactory()
+    commit_alert(patient, answer=1)
+
+    commit_alert(patient, answer=3)
+
+    assert len(mailoutbox) == 2
+
+
+def test_staff_email_links_to_alert_in_console(mailoutbox, settings):
+    alert = SafetyAlertFactory()
+
+    escalate_safety_alerts()
+
+    assert f"{settings.PUBLIC_URL}/staff/check_ins/safetyalert/{alert.id}/" in mailoutbox[0].body
+
+
 def test_staff_email_omits_patient_name(commit_alert, mailoutbox):
     commit_alert(PatientFactory(profile__legal_name="Jordan Beck"))
 
@@ -78,6 +101,16 @@ def test_open_alert_goes_to_staff_after_four_hours(
     escalate_safety_alerts()
 
     assert len(mailoutbox) == expected_email_count
+
+
+def test_higher_answer_does_not_postpone_escalation(patient, time_machine, mailoutbox):
+    alert = SafetyAlertFactory(patient=patient, answer=1)
+    time_machine.shift(timedelta(hours=4))
+    SafetyAlertFactory(patient=patient, attempt_id=alert.attempt_id, answer=3)
+
+    escalate_safety_alerts()
+
+    assert len(mailoutbox) == 1
 
 
 def test_acknowledged_alert_is_not_escalated(patient, clinician, time_machine, mailoutbox):
@@ -107,6 +140,15 @@ def test_failed_escalation_is_retried(mailoutbox):
     escalate_safety_alerts()
 
     assert len(mailoutbox) == 1
+
+
+def test_failed_escalation_does_not_block_next_alert():
+    SafetyAlertFactory.create_batch(2)
+
+    with patch("django.core.mail.EmailMessage.send", side_effect=[ValueError, 1]):
+        escalate_safety_alerts()
+
+    assert SafetyAlert.objects.exclude(escalated_at=None).count() == 1
 
 
 def test_open_alert_follows_transfer(patient, clinician):

@@ -29,6 +29,10 @@ def send_answer(client, answer=1, answered_at=None):
     return client.post("/self-harm-answers", body)
 
 
+def list_open_answers(client):
+    return [alert["answer"] for alert in client.get("/safety-alerts").json()]
+
+
 def test_answer_opens_alert_without_finished_form(patient, patient_client, clinician_client):
     send_answer(patient_client)
 
@@ -54,11 +58,56 @@ def test_concurrent_repeats_open_one_alert(patient):
 
 
 @pytest.mark.parametrize("answers", [(1, 3), (3, 1)])
-def test_open_alert_keeps_highest_answer(patient_client, answers):
+def test_open_list_has_highest_answer_of_form(patient_client, clinician_client, answers):
     for answer in answers:
         send_answer(patient_client, answer)
 
-    assert SafetyAlert.objects.get().answer == 3
+    assert list_open_answers(clinician_client) == [3]
+
+
+def test_acknowledgement_leaves_unseen_higher_answer_open(patient_client, clinician_client):
+    send_answer(patient_client, 1)
+    [shown_alert] = clinician_client.get("/safety-alerts").json()
+    send_answer(patient_client, 3)
+
+    clinician_client.post(f"/safety-alerts/{shown_alert['id']}/acknowledge", {"note": "Low risk."})
+
+    assert list_open_answers(clinician_client) == [3]
+
+
+def test_acknowledgement_closes_lower_answers_of_form(clinician, patient_client, clinician_client):
+    send_answer(patient_client, 1)
+    send_answer(patient_client, 3)
+    alert = SafetyAlert.objects.get(answer=3)
+
+    acknowledge_safety_alert(alert=alert, actor=clinician.user, note="Called.")
+
+    assert list_open_answers(clinician_client) == []
+
+
+def test_same_answer_selected_after_acknowledgement_opens_new_alert(
+    clinician, patient_client, clinician_client, time_machine
+):
+    send_answer(patient_client, 3)
+    acknowledge_safety_alert(alert=SafetyAlert.objects.get(), actor=clinician.user, note="Called.")
+    time_machine.shift(timedelta(minutes=10))
+
+    send_answer(patient_client, 3)
+
+    assert list_open_answers(clinician_client) == [3]
+
+
+def test_retry_after_acknowledgement_opens_no_alert(
+    clinician, patient_client, clinician_client, time_machine
+):
+    answered_at = timezone.now()
+    send_answer(patient_client, answered_at=answered_at)
+    time_machine.shift(timedelta(minutes=10))
+    acknowledge_safety_alert(alert=SafetyAlert.objects.get(), actor=clinician.user, note="Called.")
+
+    send_answer(patient_client, answered_at=answered_at)
+
+    assert list_open_answers(clinician_client) == []
 
 
 def test_higher_answer_after_acknowledgement_opens_new_alert(clinician, patient_client):

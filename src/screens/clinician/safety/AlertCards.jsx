@@ -6,16 +6,13 @@ import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Quote } from '../../../components/Quote';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { formatSelfHarmAnswer } from './formatSelfHarmAnswer';
 
 export function AlertAnswerCard({ alert }) {
   const { t } = useTranslation();
   const formatInstant = useInstantFormat();
   const { kind, answer, submittedAnswer, answeredAt, createdAt, escalatedAt } =
     alert;
-  const formatAnswer = value =>
-    kind === 'weekly'
-      ? t(`checkIn:weekly.selfHarm.${value}`)
-      : t('checkIn:alerts.itemScore', { score: value });
 
   return (
     <Card>
@@ -28,7 +25,7 @@ export function AlertAnswerCard({ alert }) {
       <Divider />
       <DetailRow
         label={t('checkIn:alerts.selectedAnswer')}
-        value={formatAnswer(answer)}
+        value={formatSelfHarmAnswer(alert, t)}
         valueColor="danger"
       />
       {submittedAnswer !== answer && (
@@ -37,7 +34,7 @@ export function AlertAnswerCard({ alert }) {
           value={
             submittedAnswer === null
               ? t('checkIn:alerts.notFinished')
-              : formatAnswer(submittedAnswer)
+              : formatSelfHarmAnswer({ kind, answer: submittedAnswer }, t)
           }
         />
       )}

@@ -7,6 +7,7 @@ import { TextLink } from '../../../components/TextLink';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { formatSelfHarmAnswer } from './formatSelfHarmAnswer';
 
 const REFRESH_INTERVAL_MS = 60000;
 
@@ -46,7 +47,19 @@ export function SafetyAlertBanners() {
   );
 }
 
-function SafetyAlertBanner({ alert: { id, patient, kind, answeredAt } }) {
+/** The other open alerts of `alert`'s patient, who may have given a higher answer since. */
+export function OtherAlertBanners({ alert }) {
+  const { data: alerts = [] } = useGetOpenSafetyAlertsQuery();
+
+  return alerts
+    .filter(
+      ({ id, patient }) => patient.id === alert.patient.id && id !== alert.id,
+    )
+    .map(other => <SafetyAlertBanner key={other.id} alert={other} />);
+}
+
+function SafetyAlertBanner({ alert }) {
+  const { id, patient, kind, answeredAt } = alert;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toLocal } = useTimeFormat();
@@ -59,7 +72,11 @@ function SafetyAlertBanner({ alert: { id, patient, kind, answeredAt } }) {
       tone="danger"
       icon="alert-circle-outline"
       title={t('checkIn:alerts.bannerTitle', { name: patient.name })}
-      message={`${t(`checkIn:alerts.causes.${kind}`)}, ${toLocal(answeredAt).from(now)}`}
+      message={t('checkIn:alerts.bannerMessage', {
+        cause: t(`checkIn:alerts.causes.${kind}`),
+        answer: formatSelfHarmAnswer(alert, t),
+        age: toLocal(answeredAt).from(now),
+      })}
       action={
         <TextLink
           label={t('checkIn:alerts.review')}

@@ -16,6 +16,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
 import { AcknowledgementCard, AlertAnswerCard } from './AlertCards';
 import { AlertContactCard } from './AlertContactCard';
+import { OtherAlertBanners } from './SafetyAlertBanners';
 
 const MAX_NOTE_LENGTH = 5000;
 
@@ -59,6 +60,7 @@ export function SafetyAlertScreen({ navigation, route }) {
       <QueryState query={alertQuery}>
         {alert => (
           <>
+            <OtherAlertBanners alert={alert} />
             <AlertContactCard alert={alert} />
             <AlertAnswerCard alert={alert} />
             {!isOpen && <AcknowledgementCard alert={alert} />}

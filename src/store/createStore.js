@@ -18,6 +18,7 @@ import { startNotificationListeners } from './notificationListeners';
 import { notificationsSlice } from './notificationsSlice';
 import { subscribeToPushGateway } from './notificationThunks';
 import { startOfflineCache } from './offlineCache';
+import { startSafetyAnswerRetention } from './safetyAnswerQueue';
 import {
   selectUser,
   sessionRestored,
@@ -76,6 +77,7 @@ export function createStore(services) {
   });
   startNoteDraftSync(listenerMiddleware);
   startNotificationListeners(listenerMiddleware);
+  startSafetyAnswerRetention(listenerMiddleware);
 
   const store = configureStore({
     reducer,

@@ -1,6 +1,7 @@
 import { safetyAlertsApi } from '../api/safetyAlertsApi';
 import { getServerTime } from './deviceSlice';
 import { localValueChanged, selectLocalValue } from './localValuesSlice';
+import { selectUser, signedIn, signedOut } from './sessionSlice';
 
 const QUEUE_NAME = 'unsentSafetyAnswers';
 const EMPTY_QUEUE = [];
@@ -42,3 +43,26 @@ const sendSafetyAnswer = entry => async (dispatch, getState) => {
     dispatch(localValueChanged({ name: QUEUE_NAME, value }));
   }
 };
+
+/**
+ * A revoked session can end while an answer is queued. The queue then stays in memory, so that
+ * Welcome reports it, and is sent if the same patient is the next to sign in.
+ */
+export function startSafetyAnswerRetention({ startListening }) {
+  startListening({
+    actionCreator: signedOut,
+    async effect(action, { dispatch, getOriginalState, take }) {
+      const previousState = getOriginalState();
+      const patient = selectUser(previousState);
+      const value = selectUnsentSafetyAnswers(previousState);
+      if (!patient || value.length === 0) {
+        return;
+      }
+      dispatch(localValueChanged({ name: QUEUE_NAME, value }));
+      const [{ payload: nextUser }] = await take(signedIn.match);
+      if (nextUser.id === patient.id) {
+        dispatch(localValueChanged({ name: QUEUE_NAME, value }));
+      }
+    },
+  });
+}

@@ -1,10 +1,15 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createTestStore } from '../../test/createTestStore';
+import { buildTokens, buildUser } from '../../test/factories/session';
 import { inMemoryServer } from '../../test/inMemoryServer';
+import { syncInBackground } from './notificationThunks';
 import {
   queueSafetyAnswer,
   selectUnsentSafetyAnswers,
   sendSafetyAnswers,
 } from './safetyAnswerQueue';
+import { endSession, signOut, startSession } from './sessionThunks';
 
 const ROUTE = 'POST /self-harm-answers';
 const ANSWER = { attemptId: 'attempt-1', kind: 'weekly', answer: 1 };
@@ -42,4 +47,40 @@ test('an answer queued during a request is kept', async () => {
   expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([
     { answer: 3 },
   ]);
+});
+
+test('signing out sends a queued answer first', async () => {
+  await store.dispatch(signOut());
+
+  expect(inMemoryServer.getRequests(ROUTE)).toMatchObject([{ body: ANSWER }]);
+});
+
+describe('after the session is revoked', () => {
+  const signIn = user =>
+    store.dispatch(startSession({ ...buildTokens(), user }));
+
+  beforeEach(() => store.dispatch(endSession()));
+
+  test('the answer is still reported as unsent', () => {
+    expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([ANSWER]);
+  });
+
+  test('the answer is queued again for the same patient', async () => {
+    await signIn(buildUser());
+
+    await waitFor(() =>
+      expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([
+        ANSWER,
+      ]),
+    );
+  });
+
+  test('the answer is not sent as another patient', async () => {
+    await signIn(buildUser({ id: 'patient-2' }));
+
+    await store.dispatch(syncInBackground());
+
+    expect(selectUnsentSafetyAnswers(store.getState())).toEqual([]);
+    expect(inMemoryServer.getRequests(ROUTE)).toEqual([]);
+  });
 });

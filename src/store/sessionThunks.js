@@ -1,5 +1,6 @@
 import { api } from '../api/api';
 import { readOfflineCache } from './offlineCache';
+import { sendSafetyAnswers } from './safetyAnswerQueue';
 import {
   selectSessionStatus,
   sessionRestored,
@@ -77,6 +78,7 @@ export const endSession =
 export const signOut =
   () =>
   async (dispatch, getState, { httpClient }) => {
+    await dispatch(sendSafetyAnswers());
     await Promise.allSettled([
       httpClient.request({
         method: 'POST',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { CRISIS_NUMBER } from '../../components/CrisisBanner';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -23,14 +24,14 @@ export function CrisisHelpSheet({ isVisible, onClose }) {
         <Button
           label={t('crisis.callLabel')}
           icon="phone-outline"
-          onPress={() => openUrl('tel:988')}
+          onPress={() => openUrl(`tel:${CRISIS_NUMBER}`)}
         />
         <ButtonRow>
           <Button
             label={t('crisis.textLabel')}
             variant="tonal"
             isCompact
-            onPress={() => openUrl('sms:988')}
+            onPress={() => openUrl(`sms:${CRISIS_NUMBER}`)}
           />
           <Button
             label={t('checkIn:safety.chat')}

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner';
+import { useUser } from '../../hooks/useUser';
 import { selectUnsentSafetyAnswers } from '../../store/safetyAnswerQueue';
 
 /** Renders nothing unless a self-harm answer is still queued. */
 export function UnsentAnswerBanner() {
   const { t } = useTranslation();
+  const user = useUser();
   const unsentAnswers = useSelector(selectUnsentSafetyAnswers);
 
   if (unsentAnswers.length === 0) {
@@ -17,7 +19,11 @@ export function UnsentAnswerBanner() {
       tone="warning"
       icon="send-clock-outline"
       title={t('checkIn:safety.notSentTitle')}
-      message={t('checkIn:safety.notSentMessage')}
+      message={
+        user
+          ? t('checkIn:safety.notSentMessage')
+          : t('checkIn:safety.signInToSend')
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.audit.services import record_audit_event
+from fernwell.messaging.emails import send_unassigned_thread_email
 from fernwell.messaging.errors import SenderUnidentifiedError, ThreadClosedError
 from fernwell.messaging.models import Message, Thread
 from fernwell.messaging.selectors import find_clinician_user, get_messages
@@ -33,11 +34,12 @@ def send_message(*, patient: User, actor: User, body: str, idempotency_key: str)
     if not is_created:
         return message
 
+    is_first_unanswered = is_from_patient and thread.awaiting_reply_since is None
     thread.last_message = message
     thread.last_message_at = message.created_at
     if not is_from_patient:
         thread.awaiting_reply_since = None
-    elif thread.awaiting_reply_since is None:
+    elif is_first_unanswered:
         thread.awaiting_reply_since = message.created_at
     thread.save()
 
@@ -47,6 +49,8 @@ def send_message(*, patient: User, actor: User, body: str, idempotency_key: str)
     recipient = find_clinician_user(patient=patient) if is_from_patient else patient
     if recipient is not None:
         notify_user(user=recipient, kind=NotificationKind.MESSAGE_RECEIVED, target_id=patient.id)
+    elif is_first_unanswered:
+        transaction.on_commit(lambda: send_unassigned_thread_email(thread=thread), robust=True)
     _publish_thread_change(patient)
     return message
 

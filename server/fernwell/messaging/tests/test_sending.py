@@ -85,6 +85,27 @@ def test_message_from_a_patient_without_profile_or_clinician_reaches_staff():
     assert get_threads_awaiting_reply().get().patient == patient
 
 
+def test_unanswered_messages_without_a_clinician_email_staff_once(
+    django_capture_on_commit_callbacks, mailoutbox, settings
+):
+    patient = PatientFactory()
+
+    with django_capture_on_commit_callbacks(execute=True):
+        create_message(patient=patient)
+        create_message(patient=patient)
+
+    assert [email.to for email in mailoutbox] == [[settings.PRACTICE_EMAIL]]
+
+
+def test_message_to_a_clinician_does_not_email_staff(
+    patient, django_capture_on_commit_callbacks, mailoutbox
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        create_message(patient=patient)
+
+    assert mailoutbox == []
+
+
 def test_message_needs_a_profile_or_a_verified_email():
     patient = UserFactory(is_email_verified=False)
 

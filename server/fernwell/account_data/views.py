@@ -12,8 +12,8 @@ from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsPatient
 from fernwell.accounts.serializers.account import PasswordConfirmationSerializer
 from fernwell.core.pdf.responses import PDF_RESPONSES, build_pdf_response
+from fernwell.core.phone_numbers import format_phone
 from fernwell.core.serializers import validate_input
-from fernwell.prescriptions.order_email import format_phone
 
 
 class RecordExportView(APIView):

@@ -3,6 +3,8 @@ from typing import Any
 import phonenumbers
 from rest_framework import serializers
 
+from fernwell.core.phone_numbers import DEFAULT_REGION
+
 
 class PhoneNumberField(serializers.CharField):
     """Accepts any usual punctuation and returns E.164. The default region is the US."""
@@ -11,7 +13,7 @@ class PhoneNumberField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         try:
-            number = phonenumbers.parse(super().to_internal_value(data), "US")
+            number = phonenumbers.parse(super().to_internal_value(data), DEFAULT_REGION)
         except phonenumbers.NumberParseException:
             self.fail("invalid_phone")
         possibility = phonenumbers.is_possible_number_with_reason(number)

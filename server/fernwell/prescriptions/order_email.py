@@ -4,12 +4,12 @@ from datetime import date
 from urllib.parse import urlsplit
 from zoneinfo import ZoneInfo
 
-import phonenumbers
 from django.conf import settings
 from django.core.mail import EmailMessage
 from django.utils import timezone
 
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.phone_numbers import format_phone
 from fernwell.patients.models import PatientProfile
 from fernwell.prescriptions.models import RefillRequest
 
@@ -94,9 +94,3 @@ def describe_allergies(allergies: str | None) -> str:
 
 def format_date(value: date) -> str:
     return f"{value:%B} {value.day}, {value.year}"
-
-
-def format_phone(phone: str) -> str:
-    return phonenumbers.format_number(
-        phonenumbers.parse(phone, "US"), phonenumbers.PhoneNumberFormat.NATIONAL
-    )

@@ -2,8 +2,8 @@ from django.utils.translation import gettext as _
 
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.phone_numbers import format_phone
 from fernwell.patients.questions import describe_answers
-from fernwell.prescriptions.order_email import format_phone
 from fernwell.records.summary_pdf import format_date, format_local_date
 
 

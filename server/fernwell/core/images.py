@@ -6,7 +6,7 @@ from django.core.files.base import ContentFile, File
 from django.db import transaction
 from django.db.models.fields.files import FieldFile
 from django.http import FileResponse, Http404
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 from fernwell.core.errors import InvalidPhotoError, PhotoTooLargeError, TooManyPixelsError
@@ -17,7 +17,16 @@ register_heif_opener()
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
 JPEG_QUALITY = 85
 # What Pillow and libheif raise for a truncated or malformed file.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError)
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def convert_photo(*, upload: File, max_edge_pixels: int) -> ContentFile:
@@ -47,7 +56,14 @@ def _decode_photo(upload: File, max_edge_pixels: int) -> Image.Image:
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
         image.thumbnail((max_edge_pixels, max_edge_pixels))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        return _apply_orientation(image).convert("RGBA")
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the EXIF block, and raises if any tag is malformed.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def delete_photo_on_commit(photo: FieldFile) -> None:

@@ -26,6 +26,18 @@ def test_rotated_photo_is_stored_upright():
     assert photo.getpixel((750, 50)) == (0, 0, 0)
 
 
+def test_photo_with_a_malformed_exif_tag_is_stored_upright():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_CLOCKWISE
+    exif[ExifTags.Base.Make] = "Camera"
+    # Gives the text of Make to a tag that expects an integer.
+    exif_bytes = exif.tobytes().replace(
+        ExifTags.Base.Make.to_bytes(2), ExifTags.Base.ImageWidth.to_bytes(2)
+    )
+
+    assert convert_and_open(build_photo_upload(exif=exif_bytes)).size == (80, 120)
+
+
 def test_metadata_is_removed():
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (42.0, 39.0, 9.0)}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 /** Asks before the user leaves a screen whose `form` has unsaved changes. */
-export function DiscardGuard({ form }) {
+export function DiscardGuard({ form, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
@@ -19,6 +19,11 @@ export function DiscardGuard({ form }) {
     ({ data }) => setBlockedAction(data.action),
   );
 
+  function discardChanges() {
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  }
+
   return (
     <ConfirmSheet
       isVisible={blockedAction !== null}
@@ -30,7 +35,7 @@ export function DiscardGuard({ form }) {
       cancelLabel={t('discard.cancel')}
       isDestructive
       requiresConnection={false}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

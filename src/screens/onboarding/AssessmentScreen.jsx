@@ -1,8 +1,4 @@
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -19,12 +15,12 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackOverride } from '../../hooks/useBackOverride';
 import { AnswerChoices, getInstructionKey } from './AnswerChoices';
 import { FormLoader } from './FormLoader';
 import { StepCount } from './StepCount';
 import { useAssessmentDraft } from './useAssessmentDraft';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 // Above this scale a pinned crisis banner would leave no room for the answers.
 const LARGE_FONT_SCALE = 1.3;
 
@@ -64,12 +60,7 @@ function AssessmentSteps({ questions, savedAnswers }) {
     navigation.navigate('PatientDetails');
   });
 
-  // The header, the hardware button and the swipe all go back one step.
-  usePreventRemove(useIsFocused() && stepIndex > 0, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type)
-      ? draft.showPreviousStep()
-      : navigation.dispatch(action),
-  );
+  useBackOverride(stepIndex > 0, draft.showPreviousStep);
   useAnnouncement(question.title);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });

@@ -16,6 +16,7 @@ import { FormFooter } from './FormFooter';
 import { FormLoader } from './FormLoader';
 import { InsuranceFields } from './InsuranceFields';
 import { openAboveTabs } from './openAboveTabs';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { StepCount } from './StepCount';
 import { useFinishEditing } from './useFinishEditing';
 import { useInsuranceForm } from './useInsuranceForm';
@@ -48,7 +49,7 @@ function InsuranceForm({ insurance, payers, isEditing }) {
   const navigation = useNavigation();
   const finishEditing = useFinishEditing();
   const { data: onboarding } = useGetOnboardingQuery();
-  const { form, submit, isSubmitting } = useInsuranceForm({
+  const { form, draft, hasNewPhoto, submit, isSubmitting } = useInsuranceForm({
     insurance,
     onSaved: isEditing
       ? finishEditing
@@ -83,8 +84,11 @@ function InsuranceForm({ insurance, payers, isEditing }) {
         />
       )}
       <CoverageNotice mismatch={onboarding?.coverageMismatch} />
+      {isEditing && draft.isRestored && <RestoredDraftNotice />}
       <InsuranceFields form={form} payers={payers} />
-      <DiscardGuard form={form} />
+      {(isEditing || hasNewPhoto) && (
+        <DiscardGuard form={form} onDiscard={draft.removeDraft} />
+      )}
     </Screen>
   );
 }

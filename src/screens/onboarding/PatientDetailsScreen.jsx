@@ -19,8 +19,10 @@ import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
 import { ConsentField } from './ConsentField';
 import { FormFooter } from './FormFooter';
 import { FormLoader } from './FormLoader';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { StepCount } from './StepCount';
 import { useFinishEditing } from './useFinishEditing';
+import { useFormDraft } from './useFormDraft';
 import { useSyncedForm } from './useSyncedForm';
 
 export function PatientDetailsScreen({ route }) {
@@ -48,6 +50,10 @@ function PatientDetailsForm({ profile, isEditing }) {
   const form = useSyncedForm(
     useMemo(() => buildFormValues(profile), [profile]),
   );
+  const { isRestored, removeDraft } = useFormDraft(form, {
+    draftName: 'detailsDraft',
+    fieldNames: ['legalName', 'dob', 'state', 'phone'],
+  });
 
   const [submit, isSubmitting] = useSubmit(form, async values => {
     await saveProfile({
@@ -55,6 +61,7 @@ function PatientDetailsForm({ profile, isEditing }) {
       dob: parseDateInput(values.dob),
       timeZone: user.timeZone,
     }).unwrap();
+    removeDraft();
     if (isEditing) {
       await finishEditing();
     } else {
@@ -81,6 +88,7 @@ function PatientDetailsForm({ profile, isEditing }) {
           subtitle={t('onboarding:details.subtitle')}
         />
       )}
+      {isEditing && isRestored && <RestoredDraftNotice />}
       <FormTextField
         form={form}
         name="legalName"
@@ -109,7 +117,7 @@ function PatientDetailsForm({ profile, isEditing }) {
       {!(isEditing && profile?.telehealthConsent) && (
         <ConsentField form={form} />
       )}
-      <DiscardGuard form={form} />
+      {isEditing && <DiscardGuard form={form} onDiscard={removeDraft} />}
     </Screen>
   );
 }

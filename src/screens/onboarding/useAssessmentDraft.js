@@ -1,23 +1,15 @@
-import { useDispatch, useSelector } from 'react-redux';
-
 import {
   useSaveAssessmentAnswersMutation,
   useSubmitAssessmentMutation,
 } from '../../api/assessmentApi';
-import {
-  localValueChanged,
-  selectLocalValue,
-} from '../../store/localValuesSlice';
-
-const DRAFT_NAME = 'assessmentDraft';
+import { useLocalValue } from '../../hooks/useLocalValue';
 
 /**
  * Returns the current step and its actions. Every tap is saved on the phone. Each step also
  * sends all answers so far without waiting, so the next step repairs a request that failed.
  */
 export function useAssessmentDraft({ questions, savedAnswers }) {
-  const dispatch = useDispatch();
-  const draft = useSelector(state => selectLocalValue(state, DRAFT_NAME));
+  const [draft, setDraft] = useLocalValue('assessmentDraft');
   const [saveAnswers] = useSaveAssessmentAnswersMutation();
   const [submitAssessment] = useSubmitAssessmentMutation();
 
@@ -30,9 +22,6 @@ export function useAssessmentDraft({ questions, savedAnswers }) {
   const nonEmptyAnswers = Object.fromEntries(
     Object.entries(answers).filter(([, optionIds]) => optionIds.length > 0),
   );
-
-  const setDraft = value =>
-    dispatch(localValueChanged({ name: DRAFT_NAME, value }));
 
   return {
     question,

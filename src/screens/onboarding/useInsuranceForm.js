@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import {
   useSaveCardBackMutation,
@@ -6,13 +7,15 @@ import {
   useSaveInsuranceMutation,
 } from '../../api/patientsApi';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useFormDraft } from './useFormDraft';
 import { useSyncedForm } from './useSyncedForm';
 
 export const UNLISTED_PAYER_ID = 'unlisted';
 
 /**
- * Returns `{ form, submit, isSubmitting }`. A card photo's value is null for none,
- * `{ isSaved }` for the server's, and `{ uri, file }` for a new one.
+ * Returns `{ form, draft, hasNewPhoto, submit, isSubmitting }`. A card photo's value is null for
+ * none, `{ isSaved }` for the server's, and `{ uri, file }` for a new one. The draft has no photos,
+ * because their temporary files are not encrypted.
  */
 export function useInsuranceForm({ insurance, onSaved }) {
   const [saveInsurance] = useSaveInsuranceMutation();
@@ -21,6 +24,15 @@ export function useInsuranceForm({ insurance, onSaved }) {
   const form = useSyncedForm(
     useMemo(() => buildFormValues(insurance), [insurance]),
   );
+  const draft = useFormDraft(form, {
+    draftName: 'insuranceDraft',
+    fieldNames: ['payerId', 'unlistedPayerName', 'memberId', 'groupNumber'],
+  });
+  const photos = useWatch({
+    control: form.control,
+    name: ['cardFront', 'cardBack'],
+  });
+  const hasNewPhoto = photos.some(photo => photo?.file);
 
   const [submit, isSubmitting] = useSubmit(
     form,
@@ -29,6 +41,7 @@ export function useInsuranceForm({ insurance, onSaved }) {
         ...details,
         payerId: payerId === UNLISTED_PAYER_ID ? null : payerId,
       }).unwrap();
+      draft.removeDraft();
       await saveChangedPhoto(
         saveCardFront,
         cardFront,
@@ -43,7 +56,7 @@ export function useInsuranceForm({ insurance, onSaved }) {
     },
   );
 
-  return { form, submit, isSubmitting };
+  return { form, draft, hasNewPhoto, submit, isSubmitting };
 }
 
 async function saveChangedPhoto(saveCard, photo, savedUrl) {

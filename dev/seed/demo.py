@@ -8,6 +8,7 @@ from seed.notifications import seed_notifications
 from seed.people import seed_people
 from seed.prescriptions import seed_prescriptions
 from seed.records import seed_records
+from seed.staff import seed_staff_work
 from seed.visits import renew_joinable_visit, seed_visits
 
 
@@ -22,4 +23,5 @@ def seed_demo() -> None:
         seed_check_ins()
         seed_messages()
         seed_notifications()
+        seed_staff_work()
     renew_joinable_visit()

@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("fernwell.messaging.urls")),
     path("", include("fernwell.dashboard.urls")),
     path("", include("fernwell.account_data.urls")),
+    path("", include("fernwell.staff_console.urls")),
 ]
 
 handler404 = "fernwell.core.exception_handler.render_not_found"

@@ -38,25 +38,50 @@ INSTALLED_APPS = [
     "fernwell.messaging",
     "fernwell.dashboard",
     "fernwell.account_data",
+    "fernwell.staff_console",
+    # Without autodiscovery, which would add pages for groups and authenticator secrets.
+    "django.contrib.admin.apps.SimpleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.sessions",
     "django.contrib.staticfiles",
+    "django_otp",
+    "django_otp.plugins.otp_totp",
     "rest_framework",
     "drf_spectacular",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "fernwell.core.middleware.forbid_caching",
     "fernwell.core.middleware.limit_body_size",
+    # These serve the staff console. They are lazy, so an API request gets no query or cookie.
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django_otp.middleware.OTPMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 
 ROOT_URLCONF = "config.urls"
 
 TEMPLATES = [
-    {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True},
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    },
 ]
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
@@ -110,6 +135,16 @@ SIMPLE_JWT = {
     "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
 }
 
+# Only the staff console uses cookies.
+STAFF_SECOND_FACTOR_REQUIRED = True
+OTP_TOTP_ISSUER = "Fernwell"
+# An idle timeout: every console request renews the session.
+SESSION_COOKIE_AGE = 30 * 60
+SESSION_EXPIRE_AT_BROWSER_CLOSE = True
+SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = "/staff/"
+# A confirmation can name a patient, so it is never stored in a cookie.
+MESSAGE_STORAGE = "django.contrib.messages.storage.session.SessionStorage"
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [
         "fernwell.accounts.authentication.DeviceSessionAuthentication"
@@ -122,7 +157,7 @@ REST_FRAMEWORK = {
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "fernwell.core.negotiation.AcceptIgnoringNegotiation",
     # The errors of a list field are keyed by index.
     "ORJSON_RENDERER_OPTIONS": (orjson.OPT_NON_STR_KEYS, orjson.OPT_UTC_Z),
-    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }
@@ -146,9 +181,10 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Fernwell <{PRACTICE_EMAIL}>")
 
-MEDIA_ROOT = env.str("MEDIA_ROOT")
+MEDIA_ROOT = env.str("MEDIA_ROOT", default="")
 STATIC_URL = "/static/"
 STATIC_ROOT = BASE_DIR / "collected-static"
+STATICFILES_DIRS = [("fonts", BASE_DIR / "fernwell" / "core" / "pdf" / "fonts")]
 
 LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("es", "Español")]

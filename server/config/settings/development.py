@@ -11,6 +11,11 @@ from config.settings.base import *  # noqa: E402
 DEBUG = True
 ALLOWED_HOSTS = ["127.0.0.1", "localhost", "10.0.2.2", env.str("DEV_HOST", default="127.0.0.1")]
 
+STAFF_SECOND_FACTOR_REQUIRED = False
+
+# Serve static files from the source tree, also in tests, where DEBUG is off.
+WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
+
 # The browser preview is the only cross-origin client.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGINS = env.list(

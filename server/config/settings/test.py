@@ -7,3 +7,4 @@ os.environ["DATABASE_POOL_SIZE"] = "0"
 from config.settings.development import *
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+STAFF_SECOND_FACTOR_REQUIRED = True

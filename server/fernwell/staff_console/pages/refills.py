@@ -1,0 +1,117 @@
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from fernwell.accounts.models import User
+from fernwell.prescriptions.models import RefillRequest
+from fernwell.prescriptions.selectors import get_overdue_refill_requests, get_stuck_orders
+from fernwell.prescriptions.services.stuck_orders import mark_order_sent, void_order
+from fernwell.staff_console.base.actions import ActionForm
+from fernwell.staff_console.base.lists import Tab
+from fernwell.staff_console.base.records import PatientRecordAdmin
+from fernwell.staff_console.formats import format_instant, render_phone_link, render_pill
+
+DECIDED_STATUS_PILLS: dict[str, str] = {
+    RefillRequest.Status.APPROVED: render_pill("Not sent yet", "warning"),
+    RefillRequest.Status.DENIED: render_pill("Denied", "neutral"),
+    RefillRequest.Status.NEEDS_VISIT: render_pill("Needs a visit", "neutral"),
+    RefillRequest.Status.SENT: render_pill("Sent", "success"),
+}
+
+
+def is_stuck(order: RefillRequest) -> bool:
+    return get_stuck_orders().filter(id=order.id).exists()
+
+
+class MarkSentForm(ActionForm):
+    slug = "mark-sent"
+    title = "The pharmacy has it"
+    description = "The patient is told that their refill was sent."
+    submit_label = "Mark as sent"
+    is_primary = True
+
+    def is_available(self) -> bool:
+        return is_stuck(self.record)
+
+    def perform_action(self, *, actor: User) -> str:
+        mark_order_sent(order=self.record, actor=actor)
+        return "Order marked as sent."
+
+
+class VoidForm(ActionForm):
+    slug = "void"
+    title = "It never arrived"
+    description = "The patient is told, keeps the refill, and can request it again."
+    submit_label = "Void order"
+    is_destructive = True
+
+    def is_available(self) -> bool:
+        return is_stuck(self.record)
+
+    def perform_action(self, *, actor: User) -> str:
+        void_order(order=self.record, actor=actor)
+        return "Order voided."
+
+
+class RefillRequestAdmin(PatientRecordAdmin):
+    title = "Refills"
+    description = "Orders that may not have reached the pharmacy, and requests without a decision."
+    icon = "send"
+    tabs = {
+        "stuck": Tab("Stuck orders", get_stuck_orders, "No order is stuck."),
+        "overdue": Tab(
+            "Over two days old", get_overdue_refill_requests, "No request has waited that long."
+        ),
+    }
+    list_display = ["format_patient", "format_clinician", "format_created_at", "render_status"]
+    related_fields = ("patient__profile__assigned_clinician",)
+    action_forms = [MarkSentForm, VoidForm]
+    read_action = "refill.read"
+
+    def get_record_context(self, request: HttpRequest, record: RefillRequest) -> dict[str, Any]:
+        return {
+            "title": "Refill request" if record.is_pending else "Refill order",
+            "status": self.render_status(record),
+            "notice": describe_next_step(record),
+            "facts": {
+                "Medication": f"{record.medication.name} {record.dose}",
+                "Quantity": record.quantity,
+                "Pharmacy": f"{record.pharmacy_name}\n{record.pharmacy_address}",
+                "Pharmacy’s phone": render_phone_link(record.pharmacy_phone),
+                "Requested": self.format_created_at(record),
+                "Decided": record.decided_at and format_instant(record.decided_at),
+                "Decided by": record.decided_by,
+                "Sent": record.sent_at and format_instant(record.sent_at),
+            },
+        }
+
+    @admin.display(description="Requested")
+    def format_created_at(self, refill: RefillRequest) -> str:
+        return format_instant(refill.created_at)
+
+    @admin.display(description="Status")
+    def render_status(self, refill: RefillRequest) -> str:
+        if refill.is_pending:
+            return render_pill("With the clinician", "info")
+        if refill.attempt_started_at is not None:
+            return render_pill("Delivery unknown", "warning")
+        if refill.denial_cause == RefillRequest.DenialCause.ORDER_VOIDED:
+            return render_pill("Voided", "neutral")
+        return DECIDED_STATUS_PILLS[refill.status]
+
+
+def describe_next_step(refill: RefillRequest) -> str:
+    if refill.is_pending:
+        return (
+            "Only the patient’s clinician can decide this request. "
+            "Remind them, or transfer the patient if they’re away."
+        )
+    if not is_stuck(refill):
+        return ""
+    if refill.status == RefillRequest.Status.DENIED:
+        return (
+            "The clinician changed or stopped this medication after the order went out. "
+            "Call the pharmacy and tell them not to fill it."
+        )
+    return "Call the pharmacy and ask whether they have this order."

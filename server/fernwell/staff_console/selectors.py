@@ -1,0 +1,39 @@
+import re
+from contextlib import suppress
+
+from django import forms
+from django.db.models import Q, QuerySet
+
+from fernwell.accounts.models import User
+from fernwell.calls.models import VisitLocation
+
+PHONE_PATTERN = re.compile(r"[\s()+.-]*(?:[0-9][\s()+.-]*){4,}")
+
+
+def search_patients(*, search: str) -> QuerySet[User]:
+    """Match search as an email, a date of birth, a phone number or the words of a name."""
+    patients = User.objects.filter(role=User.Role.PATIENT)
+    if "@" in search:
+        return patients.filter(email__startswith=search.lower())
+    with suppress(forms.ValidationError):
+        return patients.filter(profile__dob=forms.DateField().clean(search))
+    if PHONE_PATTERN.fullmatch(search):
+        return patients.filter(profile__phone__contains=re.sub(r"[^0-9]", "", search))
+    return patients.filter(build_name_filter(field_path="profile__legal_name", search=search))
+
+
+def search_workforce(*, search: str) -> QuerySet[User]:
+    """Match search against the emails of clinicians and staff, and the names of clinicians."""
+    name = re.sub(r"^dr\.?\s+|,\s*(np|pa)$", "", search, flags=re.IGNORECASE)
+    return User.objects.exclude(role=User.Role.PATIENT).filter(
+        Q(email__startswith=search.lower())
+        | build_name_filter(field_path="clinician__name", search=name)
+    )
+
+
+def build_name_filter(*, field_path: str, search: str) -> Q:
+    return Q(*[(f"{field_path}__unaccent__icontains", word.strip(",")) for word in search.split()])
+
+
+def find_latest_location(*, patient: User) -> VisitLocation | None:
+    return VisitLocation.objects.filter(appointment__patient=patient).order_by("created_at").last()

@@ -1,0 +1,1 @@
+<input type="date" name="{{ spec.parameter_name }}" value="{{ spec.value|default:'' }}" aria-label="{{ spec.title }}">

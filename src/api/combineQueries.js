@@ -5,6 +5,9 @@ export function combineQueries(...queries) {
 
   return {
     currentData: isLoaded ? queries.map(query => query.currentData) : undefined,
+    fulfilledTimeStamp: isLoaded
+      ? Math.min(...queries.map(query => query.fulfilledTimeStamp))
+      : undefined,
     error: failedQuery?.error,
     isError: failedQuery !== undefined,
     isFetching: queries.some(query => query.isFetching),

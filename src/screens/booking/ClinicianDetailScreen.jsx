@@ -17,6 +17,7 @@ import { useSlotPicker } from './useSlotPicker';
 
 /** Booking confirm returns here with `takenSlotId` when another patient got that slot first. */
 export function ClinicianDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { clinicianId, takenSlotId } = route.params;
   const clinicianQuery = useGetClinicianQuery(clinicianId);
   const terms = clinicianQuery.currentData?.bookingTerms;
@@ -25,6 +26,8 @@ export function ClinicianDetailScreen({ navigation, route }) {
     canPage: terms?.visitType === 'follow_up',
   });
   const canBook = terms?.scheduledEvaluationId === null;
+  const hasNoOpenings =
+    picker.query.currentData !== undefined && !picker.selectedDay;
 
   function openBookingConfirm() {
     navigation.setParams({ takenSlotId: undefined });
@@ -67,6 +70,19 @@ export function ClinicianDetailScreen({ navigation, route }) {
                 onPress={() =>
                   navigation.navigate('AppointmentDetail', {
                     id: terms.scheduledEvaluationId,
+                  })
+                }
+              />
+            )}
+            {canBook && hasNoOpenings && (
+              <Button
+                label={t('actions.contactCareTeam')}
+                variant="outline"
+                onPress={() =>
+                  navigation.navigate('Messages', {
+                    draft: t('booking:detail.noOpeningsDraft', {
+                      clinician: clinician.displayName,
+                    }),
                   })
                 }
               />

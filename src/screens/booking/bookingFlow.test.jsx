@@ -7,6 +7,7 @@ import { inMemoryServer } from '../../../test/inMemoryServer';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { onboardingRoutes } from '../../navigation/routes/onboardingRoutes';
+import { ClinicianDetailScreen } from './ClinicianDetailScreen';
 import { MatchesScreen } from './MatchesScreen';
 
 const SLOTS_ROUTE = 'GET /clinicians/{clinicianId}/slots';
@@ -126,6 +127,30 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+test('a clinician without openings offers the care team', async () => {
+  inMemoryServer.setResponse(SLOTS_ROUTE, []);
+  const { onNavigate } = await renderScreen(ClinicianDetailScreen, {
+    params: { clinicianId: 'clinician-1' },
+  });
+
+  await pressButton('Contact care team');
+
+  expect(onNavigate).toHaveBeenCalledWith('Messages', {
+    draft: expect.stringContaining('open time with Dr. Amara Okafor'),
+  });
+});
+
+test('times that could not be refreshed are marked as outdated', async () => {
+  await openClinician();
+  await screen.findByRole('radio', { name: '5:30 PM' });
+  await pressButton('Back');
+  inMemoryServer.failNextRequest(SLOTS_ROUTE);
+
+  await pressButton(/Amara Okafor/);
+
+  expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});
 
 test('a scheduled evaluation replaces the picker', async () => {
   await openClinician({

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildOnboarding } from '../../test/factories/onboarding';
 import { inMemoryServer } from '../../test/inMemoryServer';
@@ -32,6 +32,22 @@ test('Back from a resumed step reaches the tabs', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('the cached step opens when the server does not answer', async () => {
+  inMemoryServer.setResponse(
+    'GET /onboarding',
+    buildOnboarding({ step: 'insurance' }),
+  );
+  const { services } = await renderApp();
+  await screen.findByText('Add your insurance');
+  screen.unmount();
+  inMemoryServer.setResponse('GET /onboarding', () => new Promise(() => {}));
+  await renderApp({ services });
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(await screen.findByText('Add your insurance')).toBeOnTheScreen();
 });
 
 test('the tabs open when the step cannot be loaded', async () => {

@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
+import { queriesRestored } from '../store/offlineCache';
 import { sessionRestored } from '../store/sessionSlice';
 
 const UPLOAD_TIMEOUT_MS = 180000;
@@ -72,11 +73,11 @@ function buildApiError({ status, data, headers }) {
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: CACHE_TAGS,
+  // No refetchOnFocus: a resume reconnects the PushGateway, which invalidates every tag.
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
   refetchOnReconnect: true,
   extractRehydrationInfo: action =>
-    sessionRestored.match(action)
+    sessionRestored.match(action) || queriesRestored.match(action)
       ? { queries: action.payload.queries, mutations: {}, provided: {} }
       : undefined,
   endpoints: () => ({}),

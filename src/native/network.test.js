@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -10,6 +11,14 @@ test('the third-party reachability check is off', () => {
   const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
 
   expect(reachabilityShouldRun()).toBe(false);
+});
+
+test('a resume reads the connection state again', () => {
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -1,10 +1,21 @@
-import { isFulfilled } from '@reduxjs/toolkit';
+import {
+  createAction,
+  isFulfilled,
+  isRejectedWithValue,
+} from '@reduxjs/toolkit';
 
+import { isNotAvailableError, isOutageError } from '../api/apiErrors';
 import { localValueChanged } from './localValuesSlice';
 import { selectUser, signedOut } from './sessionSlice';
 
 // Every entry is decrypted on the JavaScript thread at launch.
 const MAX_QUERY_COUNT = 40;
+
+/** payload: `{ queries }`, as in `sessionRestored`. */
+export const queriesRestored = createAction('offlineCache/queriesRestored');
+
+const isFailedQuery = action =>
+  isRejectedWithValue(action) && action.meta.arg.type === 'query';
 
 /** Mirrors PERSISTED queries and local values to encrypted storage. */
 export function startOfflineCache(listenerMiddleware, encryptedStorage) {
@@ -37,6 +48,20 @@ export function startOfflineCache(listenerMiddleware, encryptedStorage) {
     },
   });
   listenerMiddleware.startListening({
+    predicate: action => isFailedQuery(action) && isOutageError(action.payload),
+    effect: restoreFailedQuery,
+  });
+  listenerMiddleware.startListening({
+    predicate: action =>
+      isFailedQuery(action) && isNotAvailableError(action.payload),
+    effect: ({ meta }, { getState }) =>
+      saveItem(getState(), {
+        collection: 'queries',
+        name: meta.arg.queryCacheKey,
+        value: undefined,
+      }),
+  });
+  listenerMiddleware.startListening({
     actionCreator: localValueChanged,
     effect: ({ payload }, { getState }) =>
       saveItem(getState(), { collection: 'localValues', ...payload }),
@@ -45,6 +70,26 @@ export function startOfflineCache(listenerMiddleware, encryptedStorage) {
     actionCreator: signedOut,
     effect: () => encryptedStorage.clear(),
   });
+}
+
+/** RTK Query drops an invalidated entry that no screen shows, but its stored copy remains. */
+async function restoreFailedQuery({ meta }, { dispatch, getState, extra }) {
+  const name = meta.arg.queryCacheKey;
+  const user = selectUser(getState());
+  const failedEntry = getState().api.queries[name];
+  if (!user || !failedEntry || failedEntry.data !== undefined) {
+    return;
+  }
+  const storedEntry = await extra.encryptedStorage.getItem({
+    userId: user.id,
+    collection: 'queries',
+    name,
+  });
+  if (storedEntry && getState().api.queries[name] === failedEntry) {
+    const { data, fulfilledTimeStamp } = storedEntry;
+    const queries = { [name]: { ...failedEntry, data, fulfilledTimeStamp } };
+    dispatch(queriesRestored({ queries }));
+  }
 }
 
 /** Resolves to `{ queries, localValues }`, and evicts queries beyond the newest MAX_QUERY_COUNT. */

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTestStore } from '../../test/createTestStore';
 import { buildUser } from '../../test/factories/session';
 import { inMemoryServer } from '../../test/inMemoryServer';
+import { api } from '../api/api';
+import { notificationsApi } from '../api/notificationsApi';
 import { practiceApi } from '../api/practiceApi';
 import { localValueChanged, selectLocalValue } from './localValuesSlice';
 import { selectSessionStatus } from './sessionSlice';
@@ -41,6 +43,32 @@ test('a persisted query is restored with the time at which it was fetched', asyn
     data,
     fulfilledTimeStamp,
   });
+});
+
+test('a query that was invalidated off screen is read from storage during an outage', async () => {
+  const { initiate, select } = notificationsApi.endpoints.getNotifications;
+  const { store } = await createTestStore();
+  const { data } = await store.dispatch(
+    initiate(undefined, { subscribe: false }),
+  );
+  store.dispatch(api.util.invalidateTags(['Notifications']));
+  inMemoryServer.failNextRequest('GET /notifications');
+
+  await store.dispatch(initiate());
+  await flushWrites();
+
+  expect(select()(store.getState())).toMatchObject({ data, isError: true });
+});
+
+test('a query that the server now refuses is erased from storage', async () => {
+  const { store, services } = await createStoreWithCache();
+  inMemoryServer.failNextRequest('GET /practice', { status: 404 });
+
+  await store.dispatch(practiceApi.endpoints.getPractice.initiate());
+  await flushWrites();
+
+  const restartedStore = await restartApp(services);
+  expect(selectPractice(restartedStore.getState()).data).toBeUndefined();
 });
 
 test('a draft with non-ASCII text is restored', async () => {

@@ -3,14 +3,24 @@ import { AppState } from 'react-native';
 
 import { connectivityChanged, selectIsOffline } from './deviceSlice';
 
-/** Tracks connectivity, and refetches queries on reconnect and resume. Returns the unsubscribe function. */
+/** Reports connectivity changes and resumes to the store. Returns the unsubscribe function. */
 export function watchDevice({ dispatch, getState }, network) {
   return setupListeners(
     dispatch,
     (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+      // iOS passes through "inactive" for a system prompt, which suspends nothing.
+      let isInBackground = AppState.currentState === 'background';
       const appStateSubscription = AppState.addEventListener(
         'change',
-        appState => dispatch(appState === 'active' ? onFocus() : onFocusLost()),
+        appState => {
+          if (appState === 'background') {
+            isInBackground = true;
+            dispatch(onFocusLost());
+          } else if (appState === 'active' && isInBackground) {
+            isInBackground = false;
+            dispatch(onFocus());
+          }
+        },
       );
       const unsubscribeNetwork = network.subscribe(isConnected => {
         const wasConnected = !selectIsOffline(getState());

@@ -8,7 +8,8 @@ import { createOpenEvents } from './createOpenEvents';
  * @typedef {object} PushGateway
  * @property {(accessToken: string) => void} register Starts live delivery for a session.
  * @property {() => void} unregister Stops all delivery.
- * @property {() => void} reconnect Replaces a socket that a suspension or network change may have broken.
+ * @property {() => void} reconnect Replaces a socket that a suspension or network change may have
+ *   broken. One change without topics follows, even if the socket cannot connect.
  * @property {() => Promise<void>} sync Delivers what was missed. It needs no socket.
  * @property {(listener: (notification: object) => Promise<boolean>) => void} onMessage
  *   The listener resolves to whether the user could see the notification.
@@ -25,12 +26,23 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
   let notificationSync = createSync();
   let socket = null;
   let isPolling = false;
+  let isCatchUpPending = false;
 
   const sync = () => notificationSync.requestSync();
 
+  function catchUp() {
+    isCatchUpPending = false;
+    listeners.change();
+    sync();
+  }
+
   function pollNotifications() {
     isPolling = true;
-    sync();
+    if (isCatchUpPending) {
+      catchUp();
+    } else {
+      sync();
+    }
   }
 
   function deliverNotification(notification) {
@@ -49,8 +61,7 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
   function handleFrame({ type, topics }) {
     if (type === 'ready') {
       isPolling = false;
-      listeners.change();
-      sync();
+      catchUp();
     } else if (type === 'changes') {
       listeners.change(topics);
       if (topics.includes('Notifications')) {
@@ -76,7 +87,10 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
       notificationSync.stop();
       notificationSync = createSync();
     },
-    reconnect: () => socket?.reconnect(),
+    reconnect() {
+      isCatchUpPending = true;
+      socket?.reconnect();
+    },
     sync,
     onMessage(listener) {
       listeners.message = listener;

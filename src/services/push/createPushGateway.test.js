@@ -166,6 +166,16 @@ describe('catch-up', () => {
     expect(onChange).toHaveBeenCalledWith();
   });
 
+  test('refreshes open screens once when a resume cannot reconnect', async () => {
+    await connectSocket();
+    onChange.mockClear();
+
+    gateway.reconnect();
+    await advanceSeconds(120);
+
+    expect(onChange.mock.calls).toEqual([[]]);
+  });
+
   test('drops a batch that arrives after unregister', async () => {
     fetchBatch.mockImplementationOnce(async () => {
       gateway.unregister();

@@ -41,6 +41,14 @@ test('the next visit is shown in the patient’s time zone', async () => {
   expect(screen.getByLabelText('Thursday, January 14')).toBeOnTheScreen();
 });
 
+test('a visit whose join window has closed is not shown as happening now', async () => {
+  await renderHome({ nextVisit: buildAppointment({ start: addMinutes(-40) }) });
+
+  expect(
+    await screen.findByText('Your visit · 40 minutes ago'),
+  ).toBeOnTheScreen();
+});
+
 test('Join opens the visit room', async () => {
   const nextVisit = buildAppointment({ start: addMinutes(5) });
   const { onNavigate } = await renderHome({ nextVisit });

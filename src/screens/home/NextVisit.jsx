@@ -22,11 +22,9 @@ export function NextVisit({ appointment }) {
   return (
     <VisitHero
       start={start}
-      overline={
-        now < Date.parse(start)
-          ? t('home:nextVisit.upcoming', { fromNow: formatFromNow(start) })
-          : t('home:nextVisit.now')
-      }
+      overline={t(getOverlineKey(appointment, now), {
+        fromNow: formatFromNow(start),
+      })}
       subtitle={t('home:nextVisit.subtitle', {
         type: t(`visitTypes.${type}`),
         clinician: clinician.displayName,
@@ -45,4 +43,13 @@ export function NextVisit({ appointment }) {
       </ButtonRow>
     </VisitHero>
   );
+}
+
+function getOverlineKey(appointment, now) {
+  if (now < Date.parse(appointment.start)) {
+    return 'home:nextVisit.upcoming';
+  }
+  return getJoinState(appointment, now) === 'open'
+    ? 'home:nextVisit.now'
+    : 'home:nextVisit.past';
 }

@@ -1,13 +1,17 @@
 import { getErrorMessage, getFieldErrorMessage } from '../i18n/errorMessages';
 import { useAction } from './useAction';
+import { useIsOffline } from './useIsOffline';
 
 /**
  * Returns `[submit, isSubmitting]` for a react-hook-form `form`. An API error thrown
  * by `onValid(values)` appears beside the fields that it names, or else in <FormError>.
+ * Offline, `submit` does nothing, so the keyboard's Return key matches the disabled button.
  */
 export function useSubmit(form, onValid) {
+  const isOffline = useIsOffline();
+
   return useAction(
-    () => form.handleSubmit(onValid)(),
+    () => (isOffline ? undefined : form.handleSubmit(onValid)()),
     error => showApiError(form, error),
   );
 }

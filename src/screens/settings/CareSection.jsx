@@ -41,6 +41,12 @@ export function CareSection() {
           subtitle={t('settings:care.healthHistoryHint')}
           onPress={() => navigation.navigate('HealthHistory')}
         />
+        <ListRow
+          icon="tune-variant"
+          title={t('settings:care.preferences')}
+          subtitle={t('settings:care.preferencesHint')}
+          onPress={() => navigation.navigate('Preferences')}
+        />
       </ListCard>
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
@@ -20,6 +20,20 @@ test('explains an incorrect current password', async () => {
   expect(
     await screen.findByText('That isn’t your current password.'),
   ).toBeOnTheScreen();
+});
+
+test('the keyboard’s Return key sends nothing while offline', async () => {
+  await renderScreen(ChangePasswordScreen, {
+    user: buildUser({ hasPassword: false }),
+    isOffline: true,
+  });
+  await fillField('New password', 'amber-meadow-17');
+
+  await act(async () =>
+    fireEvent(screen.getByLabelText('New password'), 'submitEditing'),
+  );
+
+  expect(inMemoryServer.getRequests('PUT /account/password')).toEqual([]);
 });
 
 test('an account without a password needs only the new one', async () => {

@@ -6,6 +6,7 @@ import { useDeleteAccountMutation } from '../../api/accountApi';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/forms/FormError';
 import { PasswordField } from '../../components/forms/PasswordField';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -43,6 +44,7 @@ export function DeleteAccountSheet({ onClose }) {
           hint={t('settings:password.forgotten')}
         />
       )}
+      <OfflineBanner />
       <FormError form={form} />
       <Button
         label={t('settings:deletion.confirm')}

@@ -11,6 +11,7 @@ test.each([
   [/Personal details/, 'PatientDetails', { isEditing: true }],
   [/Insurance/, 'Insurance', { isEditing: true }],
   [/Pharmacies/, 'Pharmacies', undefined],
+  [/Care preferences/, 'Preferences', undefined],
   [/Notifications/, 'NotificationSettings', undefined],
   [
     /Download my record/,

@@ -4,6 +4,8 @@ set -euo pipefail
 umask 077
 backup_directory=${1:?Usage: backup.sh NEW_DIRECTORY}
 
+mkdir -p "$(dirname "$backup_directory")"
+# This fails on an existing directory, so no backup is overwritten.
 mkdir "$backup_directory"
 # The database goes first, so that a file uploaded meanwhile is surplus instead of missing.
 pg_dump --format custom --file "$backup_directory/database.dump" "$DATABASE_URL"

@@ -84,6 +84,8 @@ services:
   postgres:
     image: postgres:15
     restart: unless-stopped
+    # By default an error logs its statement and the failing row, which hold health data.
+    command: postgres -c log_error_verbosity=terse -c log_min_error_statement=panic
     environment:
       POSTGRES_USER: fernwell
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
@@ -97,6 +99,19 @@ services:
     image: redis:7
     restart: unless-stopped
     command: redis-server --save ""
+
+  # Runs backup.sh and restore.sh on request.
+  backup:
+    image: postgres:15
+    profiles: [backup]
+    env_file: .env
+    environment: { MEDIA_ROOT: /var/lib/fernwell/media }
+    working_dir: /deploy
+    volumes:
+      - .:/deploy
+      - media:/var/lib/fernwell/media
+    depends_on:
+      postgres: { condition: service_healthy }
 
 volumes:
   beat:

@@ -2,8 +2,6 @@
 
 import pytest
 from django.apps import apps
-from django.db import transaction
-from django.test import override_settings
 from rest_framework.test import APIClient
 
 from fernwell.accounts.tests.clients import create_client
@@ -11,7 +9,7 @@ from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.models import Medication
 from fernwell.records.models import Addendum, Document, LabResult, TreatmentPlan, VisitNote
-from tests.full_chart import PRIVATE_TEXT, create_full_chart
+from tests.full_chart import PRIVATE_TEXT
 from tests.operations import OPERATIONS
 
 pytestmark = pytest.mark.django_db
@@ -28,20 +26,6 @@ OUTSIDER_CLIENT_FACTORIES = {
     "another_patient": lambda chart: create_client(PatientFactory(clinician=chart.clinician)),
     "unrelated_clinician": lambda chart: create_client(ClinicianFactory().user),
 }
-
-
-@pytest.fixture(scope="module")
-def isolate_media_root(tmp_path_factory):
-    with override_settings(MEDIA_ROOT=tmp_path_factory.mktemp("media")):
-        yield
-
-
-@pytest.fixture(scope="module")
-def chart(django_db_setup, django_db_blocker, isolate_media_root):
-    """Shared by the module's tests, each of which runs in a savepoint of this transaction."""
-    with django_db_blocker.unblock(), transaction.atomic():
-        yield create_full_chart()
-        transaction.set_rollback(True)
 
 
 def read_rows(models, *, ignored_field=None):

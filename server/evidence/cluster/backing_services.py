@@ -6,11 +6,12 @@ import os
 import shutil
 import signal
 import subprocess
-from email.message import Message
+from email.message import EmailMessage
 from pathlib import Path
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
+from evidence.cluster.application import get_service_command
 from evidence.cluster.ports import LOOPBACK_ADDRESS, is_listening
 from evidence.cluster.process import Process
 
@@ -32,8 +33,9 @@ def create_postgres(*, directory: Path, port: int) -> Process:
     )
     address_options = ["-h", LOOPBACK_ADDRESS, "-p", str(port)]
     probe_command = [f"{bin_directory}/pg_isready", "--quiet", "-U", DATABASE_ROLE]
+    program, *log_options = get_service_command("postgres")
     return Process(
-        command=[f"{bin_directory}/postgres", "-D", ".", "-k", "", *address_options],
+        command=[f"{bin_directory}/{program}", "-D", ".", "-k", "", *address_options, *log_options],
         log_path=directory / "postgres.log",
         working_directory=data_directory,
         user=user,
@@ -56,12 +58,12 @@ class Mailbox:
     """An aiosmtpd handler that keeps every message in memory."""
 
     def __init__(self) -> None:
-        self.messages: list[Message] = []
+        self.messages: list[EmailMessage] = []
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""
         self.messages.append(email.message_from_bytes(content, policy=email.policy.default))
         return "250 OK"
 
-    def get_messages(self, *, recipient: str) -> list[Message]:
+    def get_messages(self, *, recipient: str) -> list[EmailMessage]:
         return [message for message in self.messages if message["To"] == recipient]

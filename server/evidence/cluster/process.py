@@ -52,6 +52,10 @@ class Process:
             os.killpg(self.child.pid, self.kill_signal)
         self.child.wait()
 
+    def stop_gracefully(self) -> None:
+        self.child.terminate()
+        wait_until(lambda: not self.is_running, description=f"{self.log_path.stem} has stopped")
+
     def wait_until_ready(self) -> None:
         name = self.log_path.stem
         wait_until(lambda: not self.is_running or self.is_ready(), description=f"{name} is ready")

@@ -24,7 +24,7 @@ from fernwell.calls.serializers.events import (
     parse_payload,
 )
 from fernwell.calls.services.presence import LEASE_DURATION, enter_call, exit_call, renew_presence
-from fernwell.calls.services.termination import SIGNALLING_CHANNEL
+from fernwell.calls.services.termination import SIGNALLING_CHANNEL, SOCKETIO_LOGGERS
 from fernwell.core.errors import DomainError
 
 logger = logging.getLogger(__name__)
@@ -119,6 +119,7 @@ class CallNamespace(socketio.AsyncNamespace):
 
 def create_signalling_server() -> socketio.AsyncServer:
     server = socketio.AsyncServer(
+        **SOCKETIO_LOGGERS,
         async_mode="asgi",
         client_manager=socketio.AsyncRedisManager(
             settings.REDIS_URL,

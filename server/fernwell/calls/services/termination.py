@@ -3,6 +3,7 @@
 These messages may be lost. Each socket's next lease renewal then reaches the same result.
 """
 
+import logging
 from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
@@ -16,8 +17,14 @@ from fernwell.calls.models import CallPresence
 from fernwell.calls.services.presence import exit_call
 
 SIGNALLING_CHANNEL = f"{settings.REDIS_PREFIX}:signalling"
+# Unless given Logger objects, both libraries add a handler that bypasses RedactingFormatter.
+SOCKETIO_LOGGERS = {
+    "logger": logging.getLogger("socketio.server"),
+    "engineio_logger": logging.getLogger("engineio.server"),
+}
 
 _publisher = socketio.Server(
+    **SOCKETIO_LOGGERS,
     async_mode="threading",
     client_manager=socketio.RedisManager(
         settings.REDIS_URL,

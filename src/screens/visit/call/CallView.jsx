@@ -1,14 +1,11 @@
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Stack } from '../../../components/Stack';
+import { useBackOverride } from '../../../hooks/useBackOverride';
 import { useServices } from '../../../hooks/useServices';
 import { getVisibleRemoteStream } from '../../../services/call/callState';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -23,11 +20,8 @@ import { ClinicianTools } from './ClinicianTools';
 import { LeaveSheet } from './LeaveSheet';
 import { SelfView } from './SelfView';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
 export function CallView({ call, callState, room }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -36,12 +30,7 @@ export function CallView({ call, callState, room }) {
   const [isLeaving, setIsLeaving] = useState(false);
   const remoteStream = getVisibleRemoteStream(callState);
 
-  // Back asks first. Other navigation, such as a notification's, proceeds and minimizes the call.
-  usePreventRemove(isFocused, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type)
-      ? setIsLeaving(true)
-      : navigation.dispatch(action),
-  );
+  useBackOverride(true, () => setIsLeaving(true));
 
   return (
     <View style={styles.screen}>

@@ -5,6 +5,7 @@ import { useConfirmVisitLocationMutation } from '../../../api/visitsApi';
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/forms/FormError';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Sheet } from '../../../components/Sheet';
 import { StateField } from '../../../components/forms/StateField';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -56,6 +57,7 @@ export function LocationSheet({ appointmentId, location, isVisible, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
+      <OfflineBanner />
       <FormError form={form} />
       <Button
         label={t('actions.save')}

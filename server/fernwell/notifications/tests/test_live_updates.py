@@ -1,11 +1,12 @@
 import uuid
+from queue import SimpleQueue
 from threading import Event
 from unittest.mock import AsyncMock, patch
 
 import pytest
 from redis import ConnectionError as RedisConnectionError
 
-from fernwell.notifications.live_updates import Topic, publish_changes
+from fernwell.notifications.live_updates import Topic, build_user_group, publish_changes
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -63,3 +64,23 @@ def test_event_is_sent_again_after_a_stale_connection(channel_layer):
     publish_changes(user_ids=[uuid.uuid4()], topics=[Topic.LABS])
 
     assert was_sent.wait(TIMEOUT_SECONDS)
+
+
+def test_queued_events_of_one_user_are_merged(channel_layer):
+    user_ids = [uuid.uuid4()]
+    sent_topics, are_events_queued = SimpleQueue(), Event()
+
+    def block_until_events_are_queued(group, event):
+        if group == build_user_group(user_ids[0]):
+            sent_topics.put(event["topics"])
+            are_events_queued.wait(TIMEOUT_SECONDS)
+
+    channel_layer.group_send.side_effect = block_until_events_are_queued
+    publish_changes(user_ids=user_ids, topics=[Topic.PLAN])
+    sent_topics.get(timeout=TIMEOUT_SECONDS)
+
+    publish_changes(user_ids=user_ids, topics=[Topic.LABS])
+    publish_changes(user_ids=user_ids, topics=[Topic.LABS, Topic.REFILLS])
+    are_events_queued.set()
+
+    assert sent_topics.get(timeout=TIMEOUT_SECONDS) == ["Labs", "Refills"]

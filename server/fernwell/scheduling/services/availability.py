@@ -3,6 +3,7 @@ from itertools import pairwise
 from typing import Any
 
 from django.db import transaction
+from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
@@ -11,6 +12,7 @@ from fernwell.scheduling.errors import HoursOverlapError
 from fernwell.scheduling.models import TimeOff, WeeklyHours
 from fernwell.scheduling.services.locks import lock_clinician
 from fernwell.scheduling.services.slot_generation import regenerate_slots
+from fernwell.scheduling.timing import BOOKING_HORIZON
 
 
 @transaction.atomic
@@ -37,14 +39,14 @@ def add_time_off(*, clinician: Clinician, start: datetime, end: datetime) -> Tim
     """Close the open slots from start to end. Repeating the call returns the same row."""
     lock_clinician(clinician_id=clinician.id)
     time_off, _ = TimeOff.objects.get_or_create(clinician=clinician, start=start, end=end)
-    _apply_availability(clinician)
+    _apply_time_off(time_off)
     return time_off
 
 
 @transaction.atomic
 def remove_time_off(*, time_off: TimeOff) -> None:
     time_off.delete()
-    _apply_availability(time_off.clinician)
+    _apply_time_off(time_off)
 
 
 def handle_account_update(*, user: User, field_names: set[str], **_signal_arguments: Any) -> None:
@@ -54,6 +56,14 @@ def handle_account_update(*, user: User, field_names: set[str], **_signal_argume
             _apply_availability(clinician)
 
 
-def _apply_availability(clinician: Clinician) -> None:
-    regenerate_slots(clinician_id=clinician.id)
+def _apply_time_off(time_off: TimeOff) -> None:
+    now = timezone.now()
+    start, end = max(time_off.start, now), min(time_off.end, now + BOOKING_HORIZON)
+    _apply_availability(time_off.clinician, start, end)
+
+
+def _apply_availability(
+    clinician: Clinician, start: datetime | None = None, end: datetime | None = None
+) -> None:
+    regenerate_slots(clinician_id=clinician.id, start=start, end=end)
     publish_changes(user_ids=[clinician.user_id], topics=[Topic.AVAILABILITY, Topic.SLOTS])

@@ -37,7 +37,8 @@ def regenerate_slots(
 
     expected_intervals = set(_generate_intervals(clinician, start, end))
     slots = Slot.objects.filter(clinician=clinician, start__lt=end, end__gt=start)
-    slot_ids = {SlotInterval(slot.visit_type, slot.start, slot.end): slot.id for slot in slots}
+    rows = slots.values_list("id", "visit_type", "start", "end", named=True)
+    slot_ids = {SlotInterval(row.visit_type, row.start, row.end): row.id for row in rows}
 
     _delete_unbooked_slots(
         [slot_ids[interval] for interval in slot_ids.keys() - expected_intervals]
@@ -59,7 +60,7 @@ def _delete_unbooked_slots(slot_ids: list[UUID]) -> None:
     # delete() removes rows by id, so without the lock it could remove a slot booked meanwhile.
     slots = Slot.objects.filter(id__in=slot_ids).exclude(status=Slot.Status.BOOKED)
     locked_ids = list(slots.order_by("id").select_for_update().values_list("id", flat=True))
-    Slot.objects.filter(id__in=locked_ids).delete()
+    Slot.objects.filter(id__in=locked_ids).only("id").delete()
 
 
 def _generate_intervals(

@@ -91,6 +91,15 @@ def test_removing_time_off_reopens_its_slots(clinician):
     assert "09:00" in get_open_times(clinician, "2027-02-08")
 
 
+def test_removing_time_off_opens_no_slot_beyond_the_booking_horizon(clinician):
+    client = create_client(clinician.user)
+    time_off = client.post("/time-off", {**MORNING_OFF, "end": "2027-09-01T00:00Z"}).json()
+
+    client.delete(f"/time-off/{time_off['id']}")
+
+    assert get_open_times(clinician, "2027-08-02") == []
+
+
 @pytest.mark.parametrize(
     ("start", "end", "expected_code"),
     [

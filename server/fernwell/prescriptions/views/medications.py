@@ -11,7 +11,7 @@ from fernwell.accounts.permissions import IsClinician, IsPatient
 from fernwell.audit.services import record_audit_event
 from fernwell.core.serializers import validate_input
 from fernwell.patients.selectors import get_assigned_patients
-from fernwell.prescriptions.models import MAX_REFILL_COUNTS, Drug
+from fernwell.prescriptions.models import MAX_REFILL_COUNTS, Drug, Medication
 from fernwell.prescriptions.selectors import get_visible_medications
 from fernwell.prescriptions.serializers.medications import (
     ChangeMedicationSerializer,
@@ -28,6 +28,12 @@ from fernwell.prescriptions.services.medications import (
     start_medication,
     stop_medication,
 )
+
+
+def get_medication_to_change(*, user: User, medication_id: UUID) -> Medication:
+    """Skip the related rows, which build_medication_response loads after the change."""
+    medications = get_visible_medications(user=user).select_related(None).prefetch_related(None)
+    return get_object_or_404(medications, id=medication_id)
 
 
 def build_medication_response(*, user: User, medication_id: UUID, status: int = 200) -> Response:
@@ -116,7 +122,7 @@ class ChangeMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_object_or_404(get_visible_medications(user=request.user), id=medication_id)
+        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(ChangeMedicationSerializer, request.data)
         change_medication(medication=medication, clinician=request.user.clinician, **values)
         return build_medication_response(user=request.user, medication_id=medication.id)
@@ -132,7 +138,7 @@ class RenewMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_object_or_404(get_visible_medications(user=request.user), id=medication_id)
+        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(RenewMedicationSerializer, request.data)
         renew_medication(medication=medication, clinician=request.user.clinician, **values)
         return build_medication_response(user=request.user, medication_id=medication.id)
@@ -148,7 +154,7 @@ class StopMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_object_or_404(get_visible_medications(user=request.user), id=medication_id)
+        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(StopMedicationSerializer, request.data)
         stop_medication(medication=medication, clinician=request.user.clinician, **values)
         return build_medication_response(user=request.user, medication_id=medication.id)

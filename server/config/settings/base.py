@@ -92,6 +92,8 @@ if database_pool_size := env.int("DATABASE_POOL_SIZE", default=10):
         "min_size": 1,
         "max_size": database_pool_size,
         "timeout": 10,
+        # Bounds the backoff between attempts, which can otherwise outlast an outage by minutes.
+        "reconnect_timeout": 5,
     }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -150,7 +152,7 @@ REST_FRAMEWORK = {
         "fernwell.accounts.authentication.DeviceSessionAuthentication"
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["fernwell.core.renderers.CamelCaseRenderer"],
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_SCHEMA_CLASS": "fernwell.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "fernwell.core.exception_handler.handle_exception",
@@ -162,7 +164,6 @@ REST_FRAMEWORK = {
     "URL_FORMAT_OVERRIDE": None,
 }
 JSON_CAMEL_CASE = {
-    "RENDERER_CLASS": "drf_orjson_renderer.renderers.ORJSONRenderer",
     "JSON_UNDERSCOREIZE": {"no_underscore_before_number": True, "ignore_fields": ("answers",)},
 }
 SPECTACULAR_SETTINGS = {

@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Button } from '../../components/Button';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -67,17 +69,29 @@ export function MessageList({
       data={rows}
       keyExtractor={message => message.id ?? message.idempotencyKey}
       renderItem={renderRow}
-      ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <Skeleton>
-            <SkeletonBubbles />
-          </Skeleton>
-        ) : null
-      }
+      ListFooterComponent={<OlderMessagesFooter query={query} />}
       onEndReached={fetchOlderMessages}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+    />
+  );
+}
+
+/** onEndReached does not fire again after a failed or skipped fetch, so a button offers it too. */
+function OlderMessagesFooter({ query }) {
+  const { t } = useTranslation();
+
+  if (!query.hasNextPage) {
+    return null;
+  }
+  return (
+    <Button
+      label={t('messages:showOlder')}
+      variant="text"
+      isLoading={query.isFetching}
+      requiresConnection
+      onPress={() => query.fetchNextPage()}
     />
   );
 }

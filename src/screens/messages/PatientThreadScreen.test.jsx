@@ -77,6 +77,26 @@ describe('reading', () => {
   });
 });
 
+test('older messages can be requested again after a failure', async () => {
+  inMemoryServer.setResponse(
+    LIST_ROUTE,
+    buildPage([buildClinicianMessage()], 'page-2'),
+  );
+  await renderScreen(PatientThreadScreen);
+  await screen.findByText('It usually settles.');
+  inMemoryServer.failNextRequest(LIST_ROUTE);
+  await pressButton('Show older messages');
+  inMemoryServer.setResponse(
+    LIST_ROUTE,
+    buildPage([buildMessage({ body: 'My first question' })]),
+  );
+
+  await pressButton('Show older messages');
+
+  expect(await screen.findByText('My first question')).toBeOnTheScreen();
+  expect(screen.getByText('It usually settles.')).toBeOnTheScreen();
+});
+
 test('calls the practice in one tap', async () => {
   await renderEmptyThread();
 
@@ -105,6 +125,21 @@ describe('composer', () => {
     expect(getComposer()).toHaveDisplayValue(
       /^About my sleep\s+I need to move my visit\./,
     );
+  });
+
+  test('shares its draft with another open screen of the thread', async () => {
+    await renderScreen(props => (
+      <>
+        <PatientThreadScreen {...props} />
+        <PatientThreadScreen {...props} />
+      </>
+    ));
+    await screen.findAllByText('How can we help?');
+    const [first, second] = screen.getAllByLabelText('Write a message');
+
+    fireEvent.changeText(second, 'About my sleep');
+
+    expect(first).toHaveDisplayValue('About my sleep');
   });
 
   test('states the limit when the text is too long', async () => {

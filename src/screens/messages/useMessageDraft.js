@@ -1,33 +1,26 @@
 import { useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
 
-import {
-  localValueChanged,
-  selectLocalValue,
-} from '../../store/localValuesSlice';
+import { useLocalValue } from '../../hooks/useLocalValue';
 
 /**
  * Returns `[text, setText]` for a thread's composer. `context` is a sentence to start from. It
  * follows any saved draft, and is itself saved only once the user edits the text.
  */
-export function useMessageDraft(patientId, context) {
-  const name = `messageDraft.${patientId}`;
-  const dispatch = useDispatch();
-  const store = useStore();
-  const [text, setText] = useState(() => {
-    const savedText = selectLocalValue(store.getState(), name) ?? '';
-    const sentence = context?.trim() ?? '';
-    return savedText.includes(sentence)
+export function useMessageDraft(patientId, context = '') {
+  const [savedText = '', saveText] = useLocalValue(`messageDraft.${patientId}`);
+  const [isEdited, setIsEdited] = useState(false);
+  const sentence = context.trim();
+  const text =
+    isEdited || savedText.includes(sentence)
       ? savedText
       : joinParagraphs(savedText, `${sentence} `);
-  });
 
-  function saveText(newText) {
-    setText(newText);
-    dispatch(localValueChanged({ name, value: newText || undefined }));
+  function setText(newText) {
+    setIsEdited(true);
+    saveText(newText || undefined);
   }
 
-  return [text, saveText];
+  return [text, setText];
 }
 
 export function joinParagraphs(...paragraphs) {

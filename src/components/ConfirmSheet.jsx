@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '../hooks/useAction';
-import { useIsOffline } from '../hooks/useIsOffline';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { spacing } from '../theme/tokens';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
+import { OfflineBanner } from './OfflineBanner';
 import { Sheet } from './Sheet';
 import { Stack } from './Stack';
 
@@ -25,7 +24,6 @@ export function ConfirmSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const [errorMessage, setErrorMessage] = useState(null);
 
   function closeSheet() {
@@ -44,13 +42,7 @@ export function ConfirmSheet({
   return (
     <Sheet onClose={closeSheet} {...sheetProps}>
       {children}
-      {isOffline && requiresConnection && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('offline.title')}
-        />
-      )}
+      {requiresConnection && <OfflineBanner />}
       <ErrorBanner message={errorMessage} />
       <Stack gap="sm" style={styles.actions}>
         <Button

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 export const CRISIS_NUMBER = '988';
 const MIN_TEXT_WIDTH = 120;
+// A narrower phone needs the smallest buttons to keep each sentence on one line.
+const MIN_WIDTH_FOR_WIDE_BUTTONS = 360;
 
 export function CrisisBanner() {
   const { t } = useTranslation();
@@ -17,7 +19,7 @@ export function CrisisBanner() {
   const styles = useStyles();
 
   return (
-    <Row wrap style={styles.banner}>
+    <Row wrap gap="xs" style={styles.banner}>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="captionBold" color="info">
           {t('crisis.title')}
@@ -44,13 +46,14 @@ export function CrisisBanner() {
 
 function CrisisButton({ verb, label, scheme }) {
   const openUrl = useOpenUrl();
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_WIDE_BUTTONS;
   const styles = useStyles();
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
-      style={styles.button}
+      style={[styles.button, isWide && styles.wideButton]}
     >
       <Text variant="captionBold" color="info" align="center">
         {`${verb}\n${CRISIS_NUMBER}`}
@@ -69,10 +72,11 @@ const useStyles = createStyleHook(colors => ({
   text: { flexGrow: 1, flexShrink: 1 },
   button: {
     justifyContent: 'center',
-    minWidth: 60,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.input,
     backgroundColor: colors.surface,
   },
+  wideButton: { minWidth: 60 },
 }));

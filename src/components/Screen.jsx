@@ -20,7 +20,6 @@ export function Screen({
   isTab,
   header,
   headerAction,
-  onBack,
   toolbar,
   footer,
   isFooterPlain,
@@ -43,7 +42,7 @@ export function Screen({
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {background}
-      {header ?? <Header title={title} action={headerAction} onBack={onBack} />}
+      {header ?? <Header title={title} action={headerAction} />}
       <ConnectionNotice query={query} />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {isScrollable ? (

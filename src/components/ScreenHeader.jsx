@@ -8,19 +8,18 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** The header of a stack screen: Back, a centered title and an optional `action` element. */
-export function ScreenHeader({ title, action, onBack }) {
+export function ScreenHeader({ title, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasBackButton = Boolean(onBack) || navigation.canGoBack();
 
   return (
     <Row gap="xs" style={styles.header}>
       <View style={styles.side}>
-        {hasBackButton && (
+        {navigation.canGoBack() && (
           <IconButton
             icon="chevron-left"
             label={t('actions.back')}
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
       </View>

@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSubmit } from '../../hooks/useSubmit';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { OfflineBanner } from '../OfflineBanner';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
 import { FormError } from './FormError';
@@ -24,7 +23,6 @@ export function ReasonSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const form = useForm({ defaultValues: { [field.name]: '' } });
 
   const [submit, isSubmitting] = useSubmit(form, async values => {
@@ -36,13 +34,7 @@ export function ReasonSheet({
   return (
     <Sheet onClose={onClose} {...sheetProps}>
       <FormTextField form={form} multiline {...field} />
-      {isOffline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('offline.title')}
-        />
-      )}
+      <OfflineBanner />
       <FormError form={form} />
       <Stack gap="sm">
         <Button

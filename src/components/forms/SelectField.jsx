@@ -34,6 +34,7 @@ export function SelectField({
         aria-label={
           selectedOption ? `${label}, ${selectedOption.label}` : label
         }
+        accessibilityHint={error ?? hint}
         onPress={openSheet}
         style={[inputStyles.box, styles.box, error && inputStyles.invalid]}
       >

@@ -44,6 +44,10 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // The default blurs the field, which closes the keyboard on the way to the next one.
+          submitBehavior={
+            inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

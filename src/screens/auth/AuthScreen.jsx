@@ -10,16 +10,9 @@ import { Screen } from '../../components/Screen';
 import { spacing } from '../../theme/tokens';
 
 /** One step of signing in, on a card. `alternative` is the `{ label, onPress }` of a link below it. */
-export function AuthScreen({
-  icon,
-  title,
-  subtitle,
-  alternative,
-  onBack,
-  children,
-}) {
+export function AuthScreen({ icon, title, subtitle, alternative, children }) {
   return (
-    <Screen background={<MeshBackground />} onBack={onBack}>
+    <Screen background={<MeshBackground />}>
       <Card style={styles.card}>
         {icon && <IconTile icon={icon} />}
         <Headline title={title} subtitle={subtitle} />

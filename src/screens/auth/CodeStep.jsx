@@ -6,6 +6,7 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { AuthScreen } from './AuthScreen';
 import { CodeInput } from './CodeInput';
@@ -21,6 +22,7 @@ export function CodeStep({
   ...screenProps
 }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const [submitCode, isSubmitting] = useAction(onSubmit, setError);
@@ -28,7 +30,7 @@ export function CodeStep({
   function changeCode(newCode) {
     setCode(newCode);
     setError(null);
-    if (newCode.length === CODE_LENGTH) {
+    if (newCode.length === CODE_LENGTH && !isOffline) {
       submitCode(newCode);
     }
   }

@@ -34,7 +34,6 @@ export function CredentialsForm({
         form={form}
         textContentType="username"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

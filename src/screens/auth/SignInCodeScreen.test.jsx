@@ -7,9 +7,10 @@ import { SignInCodeScreen } from './SignInCodeScreen';
 
 const VERIFY_ROUTE = 'POST /auth/code/verify';
 
-function renderCodeScreen() {
+function renderCodeScreen(options) {
   return renderSignedOutScreen(SignInCodeScreen, {
     params: { email: 'maya@example.com', isPasswordReset: false },
+    ...options,
   });
 }
 
@@ -21,6 +22,14 @@ test('signs in as soon as the code is complete', async () => {
   await fillField('6-digit code', '482 913');
 
   await expectSignedIn();
+});
+
+test('does not send a complete code while offline', async () => {
+  await renderCodeScreen({ isOffline: true });
+
+  await fillField('6-digit code', '482913');
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).not.toBeBusy();
 });
 
 test('disables Sign in for an incomplete code', async () => {

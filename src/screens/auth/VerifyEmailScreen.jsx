@@ -6,6 +6,7 @@ import {
   useRequestVerificationCodeMutation,
   useVerifyEmailMutation,
 } from '../../api/accountApi';
+import { useBackOverride } from '../../hooks/useBackOverride';
 import { useToast } from '../../hooks/useToast';
 import { useUser } from '../../hooks/useUser';
 import { CodeStep } from './CodeStep';
@@ -24,8 +25,9 @@ export function VerifyEmailScreen({ navigation }) {
     },
   });
   const [requestVerificationCode] = useRequestVerificationCodeMutation();
-  const [verifyEmail] = useVerifyEmailMutation();
+  const [verifyEmail, { isLoading, isSuccess }] = useVerifyEmailMutation();
   const editEmail = () => setPendingEmail(null);
+  useBackOverride(pendingEmail !== null && !isLoading && !isSuccess, editEmail);
 
   async function sendCode() {
     const values = form.getValues();
@@ -48,7 +50,6 @@ export function VerifyEmailScreen({ navigation }) {
       submitLabel={t('auth:verifyEmail.submit')}
       onSubmit={verifyCode}
       onResend={sendCode}
-      onBack={editEmail}
       alternative={{ label: t('auth:verifyEmail.edit'), onPress: editEmail }}
     />
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
@@ -8,6 +8,7 @@ import {
   waitForRequest,
 } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
+import { navigationContainer } from '../../navigation/navigationContainer';
 import { VerifyEmailPrompt } from './VerifyEmailPrompt';
 import { VerifyEmailScreen } from './VerifyEmailScreen';
 
@@ -27,6 +28,19 @@ test('the prompt disappears once the email is verified', async () => {
     expect(
       screen.queryByText('Verify your email', { includeHiddenElements: true }),
     ).not.toBeOnTheScreen(),
+  );
+});
+
+test('the hardware Back button returns from the code to the address', async () => {
+  await renderScreen(VerifyEmailScreen, { user });
+  await fillField('Email', 'maya.reyes@example.com');
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+
+  await act(async () => navigationContainer.goBack());
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+    'maya.reyes@example.com',
   );
 });
 

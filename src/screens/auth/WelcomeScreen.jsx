@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 // A short phone gives up decoration so that the crisis lines fit without scrolling.
@@ -62,6 +63,7 @@ export function WelcomeScreen({ navigation }) {
       footer={footer}
       isFooterPlain
     >
+      <UnsentAnswerBanner />
       {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
       <Text
         role="heading"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveAssessmentAnswersMutation } from '../../api/assessmentApi';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/useToast';
@@ -39,6 +40,7 @@ export function AnswerSheet({ question, savedIds, onClose }) {
         selectedIds={selectedIds}
         onChange={setSelectedIds}
       />
+      <OfflineBanner />
       <ErrorBanner message={errorMessage} />
       <Button
         label={t('actions.save')}

@@ -51,6 +51,9 @@ module.exports = defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-background-networking',
+        // Each context would start two omnibox renderers. This flag replaces Playwright's
+        // own, so it repeats the entries that the tests rely on.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding,DestroyProfileOnBrowserClose',
         '--disable-gpu',
         '--font-render-hinting=none',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

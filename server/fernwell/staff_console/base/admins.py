@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern
 
-from fernwell.staff_console.base.lists import BoundedPaginator, Tab, TabFilter
+from fernwell.staff_console.base.lists import DeferredJoinPaginator, Tab, TabFilter
 from fernwell.staff_console.base.requests import get_actor
 from fernwell.staff_console.formats import build_url_name
 from fernwell.staff_console.services.catalog import delete_catalog_entry, save_catalog_entry
@@ -27,7 +27,7 @@ class ConsoleAdmin(admin.ModelAdmin):
     actions = None
     list_filter: ClassVar[list[Any]] = [TabFilter]
     list_per_page = 50
-    paginator = BoundedPaginator
+    paginator = DeferredJoinPaginator
     show_facets = admin.ShowFacets.NEVER
     show_full_result_count = False
     sortable_by = ()

@@ -1,4 +1,4 @@
-"""The filters and the paginator that list pages share."""
+"""The filters and the paginators that list pages share."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -8,7 +8,7 @@ from typing import Any
 from django import forms
 from django.contrib.admin import SimpleListFilter
 from django.contrib.admin.options import IncorrectLookupParameters
-from django.core.paginator import Paginator
+from django.core.paginator import Page, Paginator
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
@@ -76,10 +76,20 @@ class DayFilter(SimpleListFilter):
         return queryset.filter(**{f"{self.field_name}__gte": start, f"{self.field_name}__lt": end})
 
 
-class BoundedPaginator(Paginator):
-    """Stops counting at MAX_COUNTED_ROWS, because an exact count reads the whole table."""
+class DeferredJoinPaginator(Paginator):
+    """Selects a page's ids first, so that joins and subqueries run only for the rows shown."""
 
     object_list: Any
+
+    def page(self, number: int | float | str) -> Page:
+        page: Any = super().page(number)
+        row_ids = list(page.object_list.values_list("pk", flat=True))
+        page.object_list = self.object_list.filter(pk__in=row_ids)
+        return page
+
+
+class BoundedPaginator(DeferredJoinPaginator):
+    """Stops counting at MAX_COUNTED_ROWS, for a table that grows to millions of rows."""
 
     @cached_property
     def count(self) -> int:

@@ -8,7 +8,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path
-from django.views.decorators.http import require_POST, require_safe
+from django.views.decorators.http import require_safe
 
 from fernwell.accounts.models import User
 from fernwell.audit.services import record_audit_event
@@ -40,7 +40,7 @@ class RecordAdmin(ConsoleAdmin):
 
     def get_urls(self) -> list[URLPattern]:
         detail_view = self.admin_site.admin_view(require_safe(self.show_record))
-        action_view = self.admin_site.admin_view(require_POST(self.submit_action))
+        action_view = self.admin_site.admin_view(self.submit_action)
         return [
             path("<uuid:record_id>/", detail_view, name=build_url_name(self.model, "detail")),
             *(
@@ -65,6 +65,9 @@ class RecordAdmin(ConsoleAdmin):
         self, request: HttpRequest, record_id: UUID, form_class: type[ActionForm]
     ) -> HttpResponse:
         record = get_object_or_404(self.get_queryset(request), pk=record_id)
+        # Signing in after a timeout returns here with GET, which must neither act nor fail.
+        if request.method != "POST":
+            return redirect(build_record_url(record))
         form = form_class(request.POST, record=record, query=request.GET)
         if form.is_valid():
             try:

@@ -11,7 +11,7 @@ from fernwell.clinicians.models import Clinician, Payer
 from fernwell.prescriptions.models import Drug
 from fernwell.records.models import EducationMaterial
 from fernwell.staff_console.base.admins import ConsoleAdmin
-from fernwell.staff_console.base.lists import DayFilter, Tab, TabFilter
+from fernwell.staff_console.base.lists import BoundedPaginator, DayFilter, Tab, TabFilter
 from fernwell.staff_console.formats import format_instant
 from fernwell.staff_console.pages.audit_labels import describe_action, search_actions
 from fernwell.staff_console.selectors import search_patients, search_workforce
@@ -41,6 +41,7 @@ class AuditEventAdmin(ConsoleAdmin):
     list_display = ["format_time", "format_actor", "format_action", "format_patient"]
     list_display_links = None
     list_filter = [TabFilter, EventDayFilter]
+    paginator = BoundedPaginator
     ordering = ["-created_at"]
     search_help_text = "Name, email or what happened"
 

@@ -5,7 +5,7 @@ from django import forms
 from django.contrib import admin
 from django.http import HttpRequest
 
-from fernwell.prescriptions.models import Drug, Medication
+from fernwell.prescriptions.models import DeaSchedule, Drug, Medication
 from fernwell.staff_console.base.admins import CatalogAdmin, UniqueNameForm
 from fernwell.staff_console.formats import render_link
 
@@ -51,7 +51,10 @@ class DrugAdmin(CatalogAdmin):
     search_help_text = "Generic or brand name"
 
     def has_delete_permission(self, request: HttpRequest, obj: Drug | None = None) -> bool:
-        return obj is not None and not Medication.objects.filter(drug=obj).exists()
+        # Prescribing recognizes a typed controlled name only while its drug is on this list.
+        if obj is None or obj.dea_schedule != DeaSchedule.NONE:
+            return False
+        return not Medication.objects.filter(drug=obj).exists()
 
     @admin.display(description="Label on DailyMed")
     def render_label_link(self, drug: Drug) -> str:

@@ -53,11 +53,14 @@ class SafetyAlertAdmin(PatientRecordAdmin):
     list_display = ["format_patient", "format_clinician", "format_answered_at", "render_status"]
     related_fields = ("patient__profile__assigned_clinician",)
     action_forms = [AcknowledgeForm]
+    detail_template = "staff_console/safety_alert.html"
     read_action = "safety_alert.read"
 
     def get_record_context(self, request: HttpRequest, record: SafetyAlert) -> dict[str, Any]:
+        open_alerts = get_all_open_safety_alerts().filter(patient=record.patient)
         return {
             "title": "Safety alert",
+            "other_open_alerts": open_alerts.exclude(id=record.id),
             "status": self.render_status(record),
             "facts": {
                 "Thoughts of self-harm": ANSWER_LABELS[record.kind][record.answer],

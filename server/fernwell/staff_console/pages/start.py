@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import cached_property
 from typing import Any
 
-from django.db.models import Model, QuerySet
+from django.db.models import Count, Model, QuerySet, Window
 from django.http import HttpRequest, HttpResponse
 from django.views.generic import TemplateView
 
@@ -37,12 +37,17 @@ class Queue:
     build_item: Callable[[Any], WorkItem]
 
     @cached_property
+    def preview_rows(self) -> list[Any]:
+        """The window counts the whole queue, which saves a second scan."""
+        return list(self.rows.annotate(queue_size=Window(Count("*")))[:PREVIEW_ROW_COUNT])
+
+    @property
     def row_count(self) -> int:
-        return self.rows.count()
+        return self.preview_rows[0].queue_size if self.preview_rows else 0
 
     @property
     def preview_items(self) -> list[WorkItem]:
-        return [self.build_item(row) for row in self.rows[:PREVIEW_ROW_COUNT]]
+        return [self.build_item(row) for row in self.preview_rows]
 
     @property
     def list_url(self) -> str:

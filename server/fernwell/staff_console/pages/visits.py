@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from fernwell.dashboard.staff.selectors import get_unheld_visits
 from fernwell.scheduling.models import Appointment
-from fernwell.staff_console.base.lists import DayFilter, Tab, TabFilter
+from fernwell.staff_console.base.lists import BoundedPaginator, DayFilter, Tab, TabFilter
 from fernwell.staff_console.base.records import PatientRecordAdmin
 from fernwell.staff_console.formats import format_instant, render_pill
 from fernwell.staff_console.pages.visit_actions import CancelForm, MoveForm, RebookForm
@@ -61,8 +61,9 @@ class AppointmentAdmin(PatientRecordAdmin):
     }
     list_display = ["format_patient", "format_start", "clinician", "type", "render_status"]
     list_filter = [TabFilter, VisitDayFilter]
+    paginator = BoundedPaginator
     related_fields = ("patient__profile", "clinician")
-    action_forms = [MoveForm, RebookForm, CancelForm]
+    action_forms = [CancelForm, MoveForm, RebookForm]
     read_action = "appointment.read"
 
     def get_record_context(self, request: HttpRequest, record: Appointment) -> dict[str, Any]:

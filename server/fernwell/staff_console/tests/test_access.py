@@ -112,8 +112,10 @@ def test_list_cannot_be_filtered_by_a_clinical_column(console):
     assert response.status_code == 400
 
 
-def test_action_rejects_get(console):
-    assert console.get(f"{build_record_url(create_stuck_order())}void/").status_code == 405
+def test_get_of_an_action_shows_the_unchanged_record(console):
+    response = console.get(f"{build_record_url(create_stuck_order())}void/", follow=True)
+
+    assert response.context["record"].status == "approved"
 
 
 def test_action_requires_a_csrf_token(staff_member):

@@ -66,6 +66,14 @@ def test_drug_label_is_read_from_a_pasted_link(console):
     assert Drug.objects.get(name="Vilazodone").label_set_id == set_id
 
 
+def test_controlled_drug_cannot_be_deleted(console):
+    drug = Drug.objects.create(name="Zaleplon", dea_schedule="IV", label_set_id=uuid.uuid4())
+
+    response = console.post(f"/staff/prescriptions/drug/{drug.id}/delete/", {"post": "yes"})
+
+    assert response.status_code == 403
+
+
 def test_uploaded_pdf_joins_the_library(console):
     content = build_blank_pdf(page_count=2)
 

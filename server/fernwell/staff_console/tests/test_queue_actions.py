@@ -9,6 +9,7 @@ from fernwell.messaging.selectors import get_threads_awaiting_reply
 from fernwell.messaging.tests.factories import create_message
 from fernwell.patients.services.insurance import save_insurance
 from fernwell.patients.tests.factories import PatientFactory
+from fernwell.staff_console.formats import build_record_url
 from fernwell.staff_console.tests.clients import RecordPage
 from fernwell.staff_console.tests.factories import create_stuck_order
 
@@ -94,6 +95,12 @@ def test_staff_acknowledge_an_alert_with_a_note(console, staff_member):
 
     alert.refresh_from_db()
     assert (alert.acknowledged_by, alert.note) == (staff_member, "Called her.")
+
+
+def test_alert_links_to_the_other_open_alerts_of_its_patient(console, patient):
+    alert, other_alert = SafetyAlertFactory.create_batch(2, patient=patient)
+
+    assert build_record_url(other_alert) in RecordPage(console, alert).text
 
 
 def test_refusal_is_explained_and_keeps_the_typed_text(console):

@@ -8,6 +8,7 @@ from fernwell.accounts.tests.factories import UserFactory
 from fernwell.check_ins.tests.factories import SafetyAlertFactory
 from fernwell.dashboard.staff.selectors import get_unheld_visits
 from fernwell.messaging.tests.factories import create_message
+from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.tests.factories import AppointmentFactory
 from fernwell.staff_console.formats import build_list_url
 from fernwell.staff_console.tests.clients import RecordPage
@@ -36,6 +37,12 @@ def test_each_kind_of_work_is_in_its_queue(console):
     queues = console.get("/staff/").context["waiting_queues"]
 
     assert {queue.title: queue.rows.get() for queue in queues} == records
+
+
+def test_total_includes_rows_beyond_the_preview(console):
+    PatientFactory.create_batch(5)
+
+    assert "5 things are waiting" in console.get("/staff/").text
 
 
 def test_empty_practice_gets_the_setup_steps(console):

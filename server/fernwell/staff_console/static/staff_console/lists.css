@@ -76,6 +76,10 @@
   text-decoration: none;
 }
 
+.results .field-format_time {
+  white-space: nowrap;
+}
+
 .pagination {
   display: flex;
   flex-wrap: wrap;

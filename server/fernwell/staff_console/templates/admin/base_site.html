@@ -23,7 +23,7 @@
   <div class="workspace">
     <nav class="account" aria-label="Your account">
       <span>{{ request.user.email }}</span>
-      <a href="{% url 'admin:time_zone' %}">Times in {{ time_zone_label }}</a>
+      <a href="{% url 'admin:time_zone' %}">Time zone: {{ time_zone_label }}</a>
       <a href="{% url 'admin:password_change' %}">Change password</a>
       <form method="post" action="{% url 'admin:logout' %}">{% csrf_token %}<button>Sign out</button></form>
     </nav>

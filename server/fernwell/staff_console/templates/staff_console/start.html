@@ -62,7 +62,7 @@
 
 {% if empty_queues %}
   <section class="card stack">
-    <h2>Nothing waiting in</h2>
+    <h2>All clear</h2>
     <ul class="empty-queues">
       {% for queue in empty_queues %}
         <li>{% include "staff_console/includes/icon.html" with name="check" %}{{ queue.title }}</li>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useGetOpenSafetyAlertsQuery } from '../api/safetyAlertsApi';
 import { useOfflineSubscriptions } from '../hooks/useOfflineSubscriptions';
 import { usePendingRefillCount } from '../hooks/usePendingRefillCount';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
@@ -44,13 +45,19 @@ export function PatientTabs() {
 }
 
 export function ClinicianTabs() {
+  const { data: openAlerts = [] } = useGetOpenSafetyAlertsQuery();
   const pendingRefillCount = usePendingRefillCount();
   const unreadMessageCount = useUnreadMessageCount();
 
   return (
     <Tabs
       tabs={[
-        { name: 'Schedule', component: ScheduleScreen, icon: 'calendar-month' },
+        {
+          name: 'Schedule',
+          component: ScheduleScreen,
+          icon: 'calendar-month',
+          tabBarBadge: openAlerts.length,
+        },
         {
           name: 'RefillQueue',
           component: RefillQueueScreen,

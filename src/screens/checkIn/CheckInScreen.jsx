@@ -20,6 +20,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { DosesCard } from './DosesCard';
 import { DueCheckIns } from './DueCheckIns';
 import { MoodCard } from './MoodCard';
+import { UnsentAnswerBanner } from './UnsentAnswerBanner';
 
 const CLOCK_INTERVAL_MS = 60000;
 
@@ -57,6 +58,7 @@ export function CheckInScreen({ route }) {
       query={statusQuery}
       onRefresh={refetchQueries}
     >
+      <UnsentAnswerBanner />
       {isDoseReminder && doses}
       <MoodCard
         date={today}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { UnsentAnswerBanner } from './UnsentAnswerBanner';
 
 const ICONS = {
   weekly: 'clipboard-check-outline',
@@ -11,28 +10,26 @@ const ICONS = {
   gad7: 'weather-windy',
 };
 
-/** A row for each kind in `due`, below the notice of an unsent self-harm answer. */
+/** A row for each kind in `due`. */
 export function DueCheckIns({ due }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
+  if (due.length === 0) {
+    return null;
+  }
   return (
-    <>
-      <UnsentAnswerBanner />
-      {due.length > 0 && (
-        <ListCard>
-          {due.map(kind => (
-            <ListRow
-              key={kind}
-              icon={ICONS[kind]}
-              title={t(`checkIn:kinds.${kind}.title`)}
-              tone="info"
-              subtitle={t(`checkIn:kinds.${kind}.due`)}
-              onPress={() => navigation.navigate('CheckInForm', { kind })}
-            />
-          ))}
-        </ListCard>
-      )}
-    </>
+    <ListCard>
+      {due.map(kind => (
+        <ListRow
+          key={kind}
+          icon={ICONS[kind]}
+          title={t(`checkIn:kinds.${kind}.title`)}
+          tone="info"
+          subtitle={t(`checkIn:kinds.${kind}.due`)}
+          onPress={() => navigation.navigate('CheckInForm', { kind })}
+        />
+      ))}
+    </ListCard>
   );
 }

@@ -12,6 +12,7 @@ import { TextLink } from '../../components/TextLink';
 import { radius } from '../../theme/tokens';
 import { VerifyEmailPrompt } from '../auth/VerifyEmailPrompt';
 import { DueCheckIns } from '../checkIn/DueCheckIns';
+import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 import { CoverageNotice } from '../onboarding/CoverageNotice';
 import { PlanCard } from '../records/PlanCard';
 import { BookingPrompt } from './BookingPrompt';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       header={<HomeHeader name={homeQuery.data?.name} />}
       query={homeQuery}
     >
+      <UnsentAnswerBanner />
       {/* The crisis lines never wait for the server. */}
       {!homeQuery.data && <CrisisBanner />}
       <QueryState query={homeQuery} skeleton={skeleton}>

@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildSafetyAlert } from '../../test/factories/checkIns';
+import { buildClinicianUser } from '../../test/factories/session';
+import { inMemoryServer } from '../../test/inMemoryServer';
+import { renderScreen } from '../../test/renderScreen';
+import { queueSafetyAnswer } from '../store/safetyAnswerQueue';
+import { ClinicianTabs, PatientTabs } from './tabs';
+
+jest.useFakeTimers();
+
+test('the Schedule tab counts the open safety alerts', async () => {
+  inMemoryServer.setResponse('GET /safety-alerts', [buildSafetyAlert()]);
+
+  await renderScreen(ClinicianTabs, { user: buildClinicianUser() });
+
+  expect(
+    await screen.findByRole('tab', { name: /^Schedule, 1/ }),
+  ).toBeOnTheScreen();
+});
+
+test('Home reports an unsent self-harm answer even if it fails to load', async () => {
+  inMemoryServer.failNextRequest('GET /home');
+  const { store } = await renderScreen(PatientTabs);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  act(() =>
+    store.dispatch(
+      queueSafetyAnswer({ attemptId: 'attempt-1', kind: 'weekly', answer: 1 }),
+    ),
+  );
+
+  expect(
+    await screen.findByText('Your answer is not sent yet'),
+  ).toBeOnTheScreen();
+});

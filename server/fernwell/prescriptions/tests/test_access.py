@@ -84,3 +84,28 @@ def test_reading_medication_chart_is_audited():
     create_client(medication.prescriber.user).get(f"/patients/{medication.patient_id}/medications")
 
     assert AuditEvent.objects.get(patient_id=medication.patient_id).action == "medications.read"
+
+
+@pytest.mark.parametrize(
+    ("path", "is_sent"),
+    [
+        ("/refills", False),
+        ("/refills/{0.id}", False),
+        ("/refills/pending", False),
+        ("/refills/decided", True),
+    ],
+)
+def test_clinician_reading_a_request_is_audited(path, is_sent):
+    refill_request = RefillRequestFactory(is_sent=is_sent)
+    actor = refill_request.medication.prescriber.user
+
+    create_client(actor).get(path.format(refill_request))
+
+    event = AuditEvent.objects.get(action="refill.read", patient_id=refill_request.patient_id)
+    assert (event.actor_id, event.target_id) == (actor.id, refill_request.id)
+
+
+def test_patient_reading_their_own_requests_is_not_audited():
+    create_client(RefillRequestFactory().patient).get("/refills")
+
+    assert not AuditEvent.objects.filter(action="refill.read").exists()

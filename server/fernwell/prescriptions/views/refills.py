@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -27,14 +28,23 @@ from fernwell.prescriptions.serializers.refills import (
     RefillDetailSerializer,
     RefillRequestSerializer,
 )
+from fernwell.prescriptions.services.read_audit import audit_refill_reads
 from fernwell.prescriptions.services.refills import decide_refill, request_refill
+
+
+class AuditedRefillListView(ListAPIView):
+    request: AuthenticatedRequest
+
+    def paginate_queryset(self, queryset: Any) -> Any:
+        page = super().paginate_queryset(queryset)
+        audit_refill_reads(actor=self.request.user, refill_requests=page or [])
+        return page
 
 
 @extend_schema_view(
     get=extend_schema(operation_id="list_refills", summary="List refill requests, newest first")
 )
-class RefillListView(ListAPIView):
-    request: AuthenticatedRequest
+class RefillListView(AuditedRefillListView):
     serializer_class = RefillRequestSerializer
     pagination_class = HistoryPagination
 
@@ -72,6 +82,7 @@ class RefillDetailView(APIView):
     def get(self, request: AuthenticatedRequest, refill_id: UUID) -> Response:
         refill_requests = get_visible_refill_requests(user=request.user)
         refill_request = get_object_or_404(refill_requests, id=refill_id)
+        audit_refill_reads(actor=request.user, refill_requests=[refill_request])
         return Response(RefillDetailSerializer(refill_request).data)
 
     @extend_schema(
@@ -100,6 +111,7 @@ class PendingRefillListView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         refill_requests = get_refill_queue(clinician=request.user.clinician)
+        audit_refill_reads(actor=request.user, refill_requests=refill_requests)
         return Response(PendingRefillSerializer(refill_requests, many=True).data)
 
 
@@ -112,8 +124,7 @@ class DecisionPagination(HistoryPagination):
         operation_id="list_decided_refills", summary="List decided requests, latest decision first"
     )
 )
-class DecidedRefillListView(ListAPIView):
-    request: AuthenticatedRequest
+class DecidedRefillListView(AuditedRefillListView):
     permission_classes = [IsClinician]
     serializer_class = RefillDetailSerializer
     pagination_class = DecisionPagination

@@ -1,4 +1,3 @@
-import re
 from datetime import datetime, timedelta
 
 from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
@@ -8,37 +7,16 @@ from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.prescriptions.models import (
     OVERDUE_REQUEST_AGE,
-    DeaSchedule,
-    Drug,
     Medication,
     MedicationChange,
     RefillRequest,
 )
+from fernwell.records.selectors import build_access_filter
 from fernwell.scheduling.models import Appointment
 
 # Far longer than an SMTP exchange, so an older attempt has ended without a recorded outcome.
 ATTEMPT_TIMEOUT = timedelta(minutes=5)
 STUCK_ORDER_AGE = timedelta(minutes=30)
-
-
-def split_words(text: str) -> list[str]:
-    return re.findall(r"[a-z]+", text.lower())
-
-
-def find_controlled_drug(*, typed_name: str) -> Drug | None:
-    """Find a controlled drug whose generic or brand name is one of the words of typed_name."""
-    typed_words = set(split_words(typed_name))
-    for drug in Drug.objects.exclude(dea_schedule=DeaSchedule.NONE):
-        first_words = split_words(drug.name)[:1] + split_words(drug.label_title)[:1]
-        if typed_words.intersection(first_words):
-            return drug
-    return None
-
-
-def build_access_filter(*, user: User) -> Q:
-    if user.role == User.Role.CLINICIAN:
-        return Q(patient__profile__assigned_clinician__user=user)
-    return Q(patient=user)
 
 
 def get_visible_medications(*, user: User) -> QuerySet[Medication]:

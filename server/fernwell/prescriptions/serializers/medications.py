@@ -22,6 +22,8 @@ class DoseField(serializers.CharField):
         dose = " ".join(super().to_internal_value(data).split())
         if not re.search(r"[A-Za-z%]", dose):
             self.fail("missing_unit")
+        # On a fax, ".5 mg" is easily read as "5 mg".
+        dose = re.sub(r"(?<!\w)\.(\d)", r"0.\1", dose)
         return re.sub(r"(\d)([A-Za-z])", r"\1 \2", dose)
 
 

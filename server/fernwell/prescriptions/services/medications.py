@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
+from fernwell.prescriptions.controlled_names import find_dea_schedule
 from fernwell.prescriptions.errors import (
     DeaScheduleMismatchError,
     MedicationAlreadyActiveError,
@@ -12,7 +13,7 @@ from fernwell.prescriptions.errors import (
     RefillAlreadyOpenError,
 )
 from fernwell.prescriptions.models import Drug, Medication, MedicationChange, RefillRequest
-from fernwell.prescriptions.selectors import find_controlled_drug, find_unsent_refill_request
+from fernwell.prescriptions.selectors import find_unsent_refill_request
 from fernwell.prescriptions.services.locks import lock_active_medication, lock_medication
 from fernwell.prescriptions.services.transitions import (
     add_history_entry,
@@ -43,10 +44,10 @@ def start_medication(
     send_to_pharmacy: bool = False,
     is_sent_externally: bool = False,
 ) -> Medication:
-    controlled_drug = find_controlled_drug(typed_name=name)
-    if controlled_drug and controlled_drug.dea_schedule != dea_schedule:
+    expected_schedule = find_dea_schedule(typed_name=name)
+    if expected_schedule and expected_schedule != dea_schedule:
         raise DeaScheduleMismatchError(
-            f"Expected dea_schedule={controlled_drug.dea_schedule}, received {dea_schedule}."
+            f"Expected dea_schedule={expected_schedule}, received {dea_schedule}."
         )
     drug = Drug.objects.filter(name__iexact=name).first()
     medication = Medication(

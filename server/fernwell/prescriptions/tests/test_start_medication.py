@@ -45,7 +45,9 @@ def test_typed_drug_must_state_its_schedule(patient):
     assert response.json()["fields"] == {"deaSchedule": ["invalid_choice"]}
 
 
-@pytest.mark.parametrize("name", ["Lorazepam", "clonazepam ODT", "Adderall", "VYVANSE chewable"])
+@pytest.mark.parametrize(
+    "name", ["Lorazepam", "clonazepam ODT", "Adderall", "VYVANSE chewable", "Ativan", "Xanax XR"]
+)
 def test_known_controlled_drug_cannot_be_declared_uncontrolled(patient, name):
     response = post_medication(patient, name=name, deaSchedule="none")
 
@@ -67,6 +69,11 @@ def test_schedule_limits_refills(patient, schedule, refills_left, expected_statu
 @pytest.mark.parametrize("dose", ["37.5mg", " 37.5   mg ", "37.5\u00a0mg"])
 def test_dose_is_stored_with_one_space_before_its_unit(patient, dose):
     assert post_medication(patient, dose=dose).json()["dose"] == "37.5 mg"
+
+
+@pytest.mark.parametrize(("dose", "expected"), [(".5mg", "0.5 mg"), ("1/.5 mg", "1/0.5 mg")])
+def test_dose_below_one_gets_a_leading_zero(patient, dose, expected):
+    assert post_medication(patient, dose=dose).json()["dose"] == expected
 
 
 def test_dose_requires_a_unit(patient):

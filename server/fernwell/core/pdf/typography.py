@@ -47,8 +47,21 @@ HEADING = ParagraphStyle(
 )
 TITLE = ParagraphStyle("title", SUBHEADING, fontSize=24, leading=30, spaceAfter=6)
 
-# The font lacks the modifier letters U+02BB and U+02BC, which occur in Hawaiian names.
-MODIFIER_LETTER_SUBSTITUTES = {"\u02bb": "‘", "\u02bc": "’"}
+# The font lacks these characters, which occur in Hawaiian names and in pasted text.
+SUBSTITUTES = {
+    "\N{MODIFIER LETTER TURNED COMMA}": "‘",
+    "\N{MODIFIER LETTER APOSTROPHE}": "’",
+    "\N{HYPHEN}": "-",
+    "\N{PRIME}": "'",
+    "\N{DOUBLE PRIME}": '"',
+    "\N{WHITE BULLET}": "•",
+    "\N{BLACK SMALL SQUARE}": "•",
+    "\N{BLACK CIRCLE}": "•",
+    # The leading space keeps "1⅓" from becoming "11/3".
+    "⅓": " 1/3",
+    "⅔": " 2/3",
+    "⅛": " 1/8",
+}
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Mn"}
 
 
@@ -71,7 +84,13 @@ def get_drawable_text(character: str) -> str:
     base_letter = unicodedata.normalize("NFD", character)[0]
     if character.isalpha() and has_glyph(base_letter):
         return base_letter
-    return MODIFIER_LETTER_SUBSTITUTES.get(character, f"[U+{ord(character):04X}]")
+    return SUBSTITUTES.get(character) or f"[{describe_character(character)}]"
+
+
+def describe_character(character: str) -> str:
+    """Return the Unicode name of a symbol or emoji, and the code point of anything else."""
+    is_symbol = unicodedata.category(character).startswith("S")
+    return unicodedata.name(character).lower() if is_symbol else f"U+{ord(character):04X}"
 
 
 def has_glyph(character: str) -> bool:

@@ -9,9 +9,14 @@ function getOrigin(url) {
   return url.match(/^https?:\/\/[^/?#]+/i)?.[0].toLowerCase();
 }
 
-/** Shows the site at `url`. A link to any other origin goes to `onPressLink`. */
+/**
+ * Shows the site at `url`, and any HTTPS origin that it redirects to before its first page loads,
+ * such as a sign-in provider. A link to any other origin goes to `onPressLink`.
+ */
 export function PortalView({ url, onLoad, onError, onPressLink }) {
   const webViewRef = useRef(null);
+  const allowedOriginsRef = useRef(new Set([getOrigin(url)]));
+  const hasLoadedRef = useRef(false);
   const [canGoBack, setCanGoBack] = useState(false);
 
   useEffect(() => {
@@ -29,12 +34,23 @@ export function PortalView({ url, onLoad, onError, onPressLink }) {
   }, [canGoBack]);
 
   function shouldLoadRequest(request) {
-    const isAllowed =
-      request.isTopFrame === false || getOrigin(request.url) === getOrigin(url);
+    if (request.isTopFrame === false) {
+      return true;
+    }
+    const origin = getOrigin(request.url);
+    if (!hasLoadedRef.current && origin?.startsWith('https:')) {
+      allowedOriginsRef.current.add(origin);
+    }
+    const isAllowed = allowedOriginsRef.current.has(origin);
     if (!isAllowed) {
       onPressLink(request.url);
     }
     return isAllowed;
+  }
+
+  function handleLoad() {
+    hasLoadedRef.current = true;
+    onLoad();
   }
 
   function handleHttpError({ nativeEvent: { statusCode } }) {
@@ -55,7 +71,7 @@ export function PortalView({ url, onLoad, onError, onPressLink }) {
       allowsBackForwardNavigationGestures
       onShouldStartLoadWithRequest={shouldLoadRequest}
       onNavigationStateChange={state => setCanGoBack(state.canGoBack)}
-      onLoad={onLoad}
+      onLoad={handleLoad}
       onError={onError}
       onHttpError={handleHttpError}
       onRenderProcessGone={onError}

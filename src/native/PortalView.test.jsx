@@ -6,7 +6,11 @@ import { PortalView } from './PortalView';
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
 function renderPortal() {
-  const handlers = { onError: jest.fn(), onPressLink: jest.fn() };
+  const handlers = {
+    onLoad: jest.fn(),
+    onError: jest.fn(),
+    onPressLink: jest.fn(),
+  };
   render(<PortalView url="https://portal.example/home" {...handlers} />);
   return { ...handlers, webViewProps: WebView.mock.lastCall[0] };
 }
@@ -26,9 +30,29 @@ test.each([
   'tel:5185550142',
 ])('%s leaves the web view', url => {
   const { webViewProps, onPressLink } = renderPortal();
+  webViewProps.onLoad();
 
   expect(webViewProps.onShouldStartLoadWithRequest({ url })).toBe(false);
   expect(onPressLink).toHaveBeenCalledWith(url);
+});
+
+test.each([
+  ['https://sign-in.example/', true],
+  ['http://sign-in.example/', false],
+])('a first redirect to %s loads in the web view: %s', (url, expected) => {
+  const { webViewProps } = renderPortal();
+
+  expect(webViewProps.onShouldStartLoadWithRequest({ url })).toBe(expected);
+});
+
+test('the origin of a first redirect stays in the web view', () => {
+  const { webViewProps } = renderPortal();
+  const request = { url: 'https://sign-in.example/' };
+  webViewProps.onShouldStartLoadWithRequest(request);
+
+  webViewProps.onLoad();
+
+  expect(webViewProps.onShouldStartLoadWithRequest(request)).toBe(true);
 });
 
 test.each([

@@ -27,4 +27,5 @@ urlpatterns = [
     path("patients/<uuid:patient_id>/labs", labs.ChartLabResultListView.as_view()),
     path("patients/<uuid:patient_id>/documents", chart_documents.ChartDocumentListView.as_view()),
     path("patients/<uuid:patient_id>/education", chart_documents.ChartEducationView.as_view()),
+    path("education/<uuid:material_id>/file", chart_documents.EducationMaterialFileView.as_view()),
 ]

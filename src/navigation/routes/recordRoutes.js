@@ -5,6 +5,7 @@ import { AddendumScreen } from '../../screens/clinician/chart/notes/AddendumScre
 import { VisitNoteScreen } from '../../screens/clinician/chart/notes/VisitNoteScreen';
 import { ChartDocumentScreen } from '../../screens/clinician/chart/records/ChartDocumentScreen';
 import { ChartLabResultScreen } from '../../screens/clinician/chart/records/ChartLabResultScreen';
+import { EducationPreviewScreen } from '../../screens/clinician/chart/records/EducationPreviewScreen';
 import { PostLabResultScreen } from '../../screens/clinician/chart/records/PostLabResultScreen';
 import { ShareEducationScreen } from '../../screens/clinician/chart/records/ShareEducationScreen';
 import { UploadDocumentScreen } from '../../screens/clinician/chart/records/UploadDocumentScreen';
@@ -31,6 +32,7 @@ export const recordRoutes = {
     { name: 'ChartLabResult', component: ChartLabResultScreen },
     { name: 'EditAllergies', component: EditAllergiesScreen },
     { name: 'EditPlan', component: EditPlanScreen },
+    { name: 'EducationPreview', component: EducationPreviewScreen },
     { name: 'PostLabResult', component: PostLabResultScreen },
     { name: 'ShareEducation', component: ShareEducationScreen },
     { name: 'UploadDocument', component: UploadDocumentScreen },

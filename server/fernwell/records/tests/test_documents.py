@@ -103,6 +103,20 @@ def test_library_marks_what_the_patient_has(patient, clinician_client):
     assert [material["isShared"] for material in materials] == [True, False]
 
 
+def test_clinician_previews_a_library_material(clinician_client):
+    material = EducationMaterialFactory(title="Sleep guide")
+
+    response = clinician_client.get(f"/education/{material.id}/file")
+
+    assert "Sleep guide" in extract_pdf_text(response.content)
+
+
+def test_patient_cannot_preview_a_library_material(patient_client):
+    material = EducationMaterialFactory()
+
+    assert patient_client.get(f"/education/{material.id}/file").status_code == 403
+
+
 def test_archived_material_cannot_be_shared(patient, clinician_client):
     material = EducationMaterialFactory(is_archived=True)
 

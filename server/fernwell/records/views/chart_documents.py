@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -11,6 +12,7 @@ from rest_framework.views import APIView
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician
 from fernwell.core.pagination import HistoryPagination
+from fernwell.core.pdf.responses import PDF_RESPONSES, build_pdf_response
 from fernwell.core.serializers import validate_input
 from fernwell.records import selectors
 from fernwell.records.models import Document
@@ -88,6 +90,20 @@ class ChartEducationView(APIView):
             patient=patient, clinician=request.user.clinician, material=material
         )
         return Response(ChartDocumentSerializer(document).data, status=201)
+
+
+class EducationMaterialFileView(APIView):
+    permission_classes = [IsClinician]
+
+    @extend_schema(
+        operation_id="download_education_material",
+        summary="Download a PDF from the practice's library",
+        responses=PDF_RESPONSES,
+    )
+    def get(self, request: AuthenticatedRequest, material_id: UUID) -> HttpResponse:
+        material = get_object_or_404(selectors.get_education_library(), id=material_id)
+        with material.file.open() as file:
+            return build_pdf_response(content=file.read(), file_name="education.pdf")
 
 
 class DocumentRetractionView(APIView):

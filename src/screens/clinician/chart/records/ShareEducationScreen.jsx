@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  useGetEducationMaterialsQuery,
-  useShareEducationMaterialMutation,
-} from '../../../../api/chartApi';
+import { useGetEducationMaterialsQuery } from '../../../../api/chartApi';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
@@ -14,9 +11,7 @@ import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { SkeletonRows } from '../../../../components/Skeleton';
-import { useAction } from '../../../../hooks/useAction';
-import { useToast } from '../../../../hooks/useToast';
-import { getFirstName } from '../../../../utils/names';
+import { Text } from '../../../../components/Text';
 import { PatientRow } from '../../patients/PatientRow';
 
 export function ShareEducationScreen({ navigation, route }) {
@@ -51,15 +46,23 @@ export function ShareEducationScreen({ navigation, route }) {
               />
             </EmptyState>
           ) : (
-            <ListCard>
-              {materials.map(material => (
-                <MaterialRow
-                  key={material.id}
-                  material={material}
-                  patient={patient}
-                />
-              ))}
-            </ListCard>
+            <>
+              <Text color="textSecondary">{t('chart:education.hint')}</Text>
+              <ListCard>
+                {materials.map(material => (
+                  <MaterialRow
+                    key={material.id}
+                    material={material}
+                    onPress={() =>
+                      navigation.navigate('EducationPreview', {
+                        material,
+                        patient,
+                      })
+                    }
+                  />
+                ))}
+              </ListCard>
+            </>
           )
         }
       </QueryState>
@@ -67,17 +70,8 @@ export function ShareEducationScreen({ navigation, route }) {
   );
 }
 
-function MaterialRow({ material, patient }) {
+function MaterialRow({ material, onPress }) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const [shareEducationMaterial] = useShareEducationMaterialMutation();
-  const [shareMaterial, isSharing] = useAction(async () => {
-    await shareEducationMaterial({
-      patientId: patient.id,
-      materialId: material.id,
-    }).unwrap();
-    showToast(t('chart:records.shared', { name: getFirstName(patient.name) }));
-  });
 
   return (
     <ListRow
@@ -86,26 +80,15 @@ function MaterialRow({ material, patient }) {
       title={material.title}
       subtitle={t('records:documents.pageCount', { count: material.pageCount })}
       trailing={
-        material.isShared ? (
+        material.isShared && (
           <Pill
             label={t('chart:education.shared')}
             icon="check"
             tone="success"
           />
-        ) : (
-          <Button
-            label={t('chart:education.share')}
-            aria-label={t('chart:education.shareTitle', {
-              title: material.title,
-            })}
-            variant="tonal"
-            isCompact
-            isLoading={isSharing}
-            requiresConnection
-            onPress={shareMaterial}
-          />
         )
       }
+      onPress={onPress}
     />
   );
 }

@@ -13,18 +13,22 @@ const renderLibrary = () =>
     params: { patient: buildChartPatient() },
   });
 
-test('shares the chosen material', async () => {
-  inMemoryServer.setResponse('GET /patients/{patientId}/education', [
-    { id: 'material-1', title: 'Sleep guide', pageCount: 1, isShared: false },
-  ]);
-  await renderLibrary();
+test('a material opens its preview', async () => {
+  const material = {
+    id: 'material-1',
+    title: 'Sleep guide',
+    pageCount: 1,
+    isShared: false,
+  };
+  inMemoryServer.setResponse('GET /patients/{patientId}/education', [material]);
+  const { onNavigate } = await renderLibrary();
 
-  await pressButton('Share Sleep guide');
+  await pressButton(/Sleep guide/);
 
-  await screen.findByText('Shared with Maya');
-  expect(
-    inMemoryServer.getRequests('POST /patients/{patientId}/education')[0].body,
-  ).toEqual({ materialId: 'material-1' });
+  expect(onNavigate).toHaveBeenCalledWith('EducationPreview', {
+    material,
+    patient: buildChartPatient(),
+  });
 });
 
 test('an empty library offers an upload', async () => {

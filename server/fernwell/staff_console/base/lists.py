@@ -81,7 +81,7 @@ class DeferredJoinPaginator(Paginator):
 
     object_list: Any
 
-    def page(self, number: int | float | str) -> Page:
+    def page(self, number: int | str) -> Page:
         page: Any = super().page(number)
         row_ids = list(page.object_list.values_list("pk", flat=True))
         page.object_list = self.object_list.filter(pk__in=row_ids)

@@ -10,16 +10,28 @@ import { sessionRestored } from './sessionSlice';
 // Every keystroke in a note is stored on the phone as `{ body, nextSteps, revision }`.
 // That draft is removed once the server has the same text.
 const DRAFT_PREFIX = 'noteDraft:';
+const ADDENDUM_PREFIX = 'addendumDraft:';
 const CONFLICT_STATUS = 409;
 
 // Requests go one at a time, so that older text can never arrive after newer text.
 const enqueueRequest = createSerialQueue();
 
-export const getAddendumName = id => `addendumDraft:${id}`;
+export const getAddendumName = id => ADDENDUM_PREFIX + id;
 export const getMergeNoticeName = id => `noteMergeNotice:${id}`;
 
 export const selectNoteDraft = (state, id) =>
   selectLocalValue(state, DRAFT_PREFIX + id);
+
+const selectNoteIds = (state, prefix) =>
+  Object.keys(state.localValues)
+    .filter(name => name.startsWith(prefix) && selectLocalValue(state, name))
+    .map(name => name.slice(prefix.length));
+
+/** Whether a note or an addendum has text that exists only on this phone. */
+export const selectHasUnsentNoteText = state =>
+  [DRAFT_PREFIX, ADDENDUM_PREFIX].some(
+    prefix => selectNoteIds(state, prefix).length > 0,
+  );
 
 const setNoteDraft = (id, value) =>
   localValueChanged({ name: DRAFT_PREFIX + id, value });
@@ -57,6 +69,14 @@ export const saveNoteDraft = id => (dispatch, getState) =>
       setNoteDraft(id, hasNewerText ? { ...draft, revision } : undefined),
     );
   });
+
+/** Sends every draft. One that fails stays on the phone. */
+export const saveNoteDrafts = () => async (dispatch, getState) => {
+  if (!selectIsOffline(getState())) {
+    const ids = selectNoteIds(getState(), DRAFT_PREFIX);
+    await Promise.allSettled(ids.map(id => dispatch(saveNoteDraft(id))));
+  }
+};
 
 /** Signs exactly the given text. Rejects with the API error. */
 export const signNoteDraft =
@@ -130,14 +150,6 @@ const reconcileNoteDraft = id => async (dispatch, getState) => {
 export function startNoteDraftSync(listenerMiddleware) {
   listenerMiddleware.startListening({
     matcher: isAnyOf(sessionRestored, connectivityChanged),
-    async effect(action, { dispatch, getState }) {
-      if (selectIsOffline(getState())) {
-        return;
-      }
-      const ids = Object.keys(getState().localValues)
-        .filter(name => name.startsWith(DRAFT_PREFIX))
-        .map(name => name.slice(DRAFT_PREFIX.length));
-      await Promise.allSettled(ids.map(id => dispatch(saveNoteDraft(id))));
-    },
+    effect: (action, { dispatch }) => dispatch(saveNoteDrafts()),
   });
 }

@@ -1,4 +1,5 @@
 import { api } from '../api/api';
+import { saveNoteDrafts } from './noteDrafts';
 import { readOfflineCache } from './offlineCache';
 import { sendSafetyAnswers } from './safetyAnswerQueue';
 import {
@@ -79,6 +80,7 @@ export const signOut =
   () =>
   async (dispatch, getState, { httpClient }) => {
     await dispatch(sendSafetyAnswers());
+    await dispatch(saveNoteDrafts());
     await Promise.allSettled([
       httpClient.request({
         method: 'POST',

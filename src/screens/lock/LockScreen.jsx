@@ -20,6 +20,7 @@ import { unlockApp } from '../../store/lockThunks';
 import { signOut } from '../../store/sessionThunks';
 import { spacing } from '../../theme/tokens';
 import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
+import { UnsentNoteBanner } from '../clinician/chart/notes/UnsentNoteBanner';
 
 export function LockScreen() {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ function SignOutConfirmation({ onCancel }) {
       message={t('settings:signOut.message')}
     >
       <UnsentAnswerBanner />
+      <UnsentNoteBanner />
       <Button
         label={t('settings:signOut.confirm')}
         variant="danger"

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { signOut } from '../../store/sessionThunks';
 import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
+import { UnsentNoteBanner } from '../clinician/chart/notes/UnsentNoteBanner';
 
 export function SignOutButton() {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function SignOutButton() {
         onClose={() => setIsConfirming(false)}
       >
         <UnsentAnswerBanner />
+        <UnsentNoteBanner />
       </ConfirmSheet>
     </>
   );

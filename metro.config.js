@@ -32,9 +32,9 @@ module.exports = mergeConfig(defaultConfig, {
   // Babel inlines this address, and Metro's transform cache does not track the environment.
   cacheVersion: process.env.FERNWELL_API_URL ?? 'development',
   resolver: {
+    // Metro's watcher crashes when a directory vanishes as it starts to watch it.
     blockList: [
-      /[\\/]server[\\/]\.(venv|\w+_cache)[\\/]/,
-      /[\\/]test-results[\\/]/,
+      /\/(\.hypothesis|\.venv|\.\w+_cache|__pycache__|test-results)(\/|$)/,
     ],
     platforms: [...defaultConfig.resolver.platforms, 'web'],
     resolveRequest,

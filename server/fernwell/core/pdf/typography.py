@@ -57,10 +57,10 @@ SUBSTITUTES = {
     "\N{WHITE BULLET}": "•",
     "\N{BLACK SMALL SQUARE}": "•",
     "\N{BLACK CIRCLE}": "•",
-    # The leading space keeps "1⅓" from becoming "11/3".
-    "⅓": " 1/3",
-    "⅔": " 2/3",
-    "⅛": " 1/8",
+    # The parentheses keep "1⅓" from being read as "11/3".
+    "⅓": "(1/3)",
+    "⅔": "(2/3)",
+    "⅛": "(1/8)",
 }
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Mn"}
 

@@ -34,7 +34,7 @@ def test_markup_is_printed_literally(text):
         ("10:00\u202fAM", "10:00 AM"),
         ("zero\u200bwidth", "zerowidth"),
         ("5 ≮ 3", "5 [not less-than] 3"),
-        ("1⅓ tablets", "1 1/3 tablets"),
+        ("1⅓ tablets", "1(1/3) tablets"),
         ("D’Arcy\u2010Núñez", "D’Arcy-Núñez"),
         ("Better 🙂", "Better [slightly smiling face]"),
     ],

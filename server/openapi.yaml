@@ -1405,6 +1405,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /education/{materialId}/file:
+    get:
+      operationId: downloadEducationMaterial
+      summary: Download a PDF from the practice's library
+      parameters:
+      - in: path
+        name: materialId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - education
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /formulary:
     get:
       operationId: getFormulary
@@ -7292,6 +7321,9 @@ components:
           - phq9
           type: string
           x-spec-enum-id: e417f9ae08dca3e1
+        answer:
+          type: integer
+          description: The answer that opened the alert.
         answeredAt:
           type: string
           format: date-time
@@ -7301,9 +7333,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/AlertEmergencyContact'
           nullable: true
-        answer:
-          type: integer
-          description: The highest answer that the patient selected.
         submittedAnswer:
           type: integer
           nullable: true
@@ -7355,10 +7384,14 @@ components:
           - phq9
           type: string
           x-spec-enum-id: e417f9ae08dca3e1
+        answer:
+          type: integer
+          description: The answer that opened the alert.
         answeredAt:
           type: string
           format: date-time
       required:
+      - answer
       - answeredAt
       - id
       - kind

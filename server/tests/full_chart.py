@@ -38,11 +38,18 @@ class FullChart:
     def ids(self):
         return self.private_ids | self.directory_ids
 
+    @property
+    def private_values(self):
+        return [PRIVATE_TEXT, self.patient.email, *self.private_ids.values()]
+
 
 def create_full_chart():
     clinician = ClinicianFactory()
     patient = PatientFactory(
-        clinician=clinician, profile__legal_name=PRIVATE_TEXT, profile__allergies=PRIVATE_TEXT
+        clinician=clinician,
+        profile__legal_name=PRIVATE_TEXT,
+        profile__allergies=PRIVATE_TEXT,
+        insurance__member_id=PRIVATE_TEXT,
     )
     appointment = JoinableAppointmentFactory(
         patient=patient, clinician=clinician, status="in_progress"

@@ -9,7 +9,6 @@ from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.models import Medication
 from fernwell.records.models import Addendum, Document, LabResult, TreatmentPlan, VisitNote
-from tests.full_chart import PRIVATE_TEXT
 from tests.operations import OPERATIONS
 
 pytestmark = pytest.mark.django_db
@@ -48,7 +47,7 @@ def original_rows(chart):
 def find_leaks(operation, response, chart):
     """Return the private values in the response, and each private path that it did not refuse."""
     body = response.getvalue().decode(errors="ignore")
-    leaks = [value for value in [PRIVATE_TEXT, *chart.private_ids.values()] if value in body]
+    leaks = [value for value in chart.private_values if value in body]
     is_private_path = any(f"{{{name}}}" in operation.path for name in chart.private_ids)
     if is_private_path and response.status_code not in (401, 403, 404):
         leaks.append(f"status {response.status_code}")
@@ -70,6 +69,20 @@ def test_outsider_changes_no_row_through_any_route(chart, original_rows, outside
 
     current_rows = read_rows(apps.get_models())
     assert {key: current_rows.get(key) for key in original_rows} == original_rows
+
+
+def test_only_the_expected_routes_answer_without_sign_in(chart):
+    open_paths = {
+        operation.path
+        for operation in OPERATIONS
+        if b"not_authenticated" not in operation.send_request(APIClient(), chart.ids).getvalue()
+    }
+
+    assert {path for path in open_paths if not path.startswith("/auth/")} == {
+        "/clinicians/{clinicianId}/photo",
+        "/health",
+        "/practice",
+    }
 
 
 @pytest.mark.parametrize("operation", READS_BY_ID, ids=str)

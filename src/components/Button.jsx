@@ -107,5 +107,5 @@ const useStyles = createStyleHook(colors => ({
   danger: { backgroundColor: colors.dangerContainer },
   onHero: { backgroundColor: colors.onGradient },
   disabled: { backgroundColor: colors.surfaceMuted },
-  disabledOnHero: { backgroundColor: colors.onGradientShade },
+  disabledOnHero: { backgroundColor: colors.onGradientShade, opacity: 0.8 },
 }));

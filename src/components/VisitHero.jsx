@@ -19,7 +19,7 @@ export function VisitHero({ overline, start, subtitle, children }) {
           <Text role="heading" variant="title" color="onGradient">
             {`${formatRelativeWeekday(start)}, ${formatTime(start)}\u00a0`}
             <Text variant="captionBold" color="onGradient">
-              {toLocal(start).zoneAbbr()}
+              {`\u00a0${toLocal(start).zoneAbbr()}`}
             </Text>
           </Text>
           <Text color="onGradient">{subtitle}</Text>

@@ -18,7 +18,7 @@ const MIN_TILE_WIDTH = 130;
 export function StatusTiles({ latestRefill, labResults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatFromNow } = useTimeFormat();
+  const { formatRelativeDay } = useTimeFormat();
   const { unreadCount, lastPostedAt } = labResults;
 
   return (
@@ -46,7 +46,7 @@ export function StatusTiles({ latestRefill, labResults }) {
         title={t('home:labs.title')}
         subtitle={
           lastPostedAt
-            ? t('home:labs.posted', { fromNow: formatFromNow(lastPostedAt) })
+            ? t('home:labs.posted', { day: formatRelativeDay(lastPostedAt) })
             : t('home:labs.none')
         }
         status={

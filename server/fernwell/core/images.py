@@ -55,8 +55,12 @@ def _decode_photo(upload: File, max_edge_pixels: int) -> Image.Image:
     with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
-        image.thumbnail((max_edge_pixels, max_edge_pixels))
-        return _apply_orientation(image).convert("RGBA")
+        # Pillow's conversion clips 16-bit gray to white instead of scaling it.
+        photo = (
+            image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
+        )
+        photo.thumbnail((max_edge_pixels, max_edge_pixels))
+        return _apply_orientation(photo).convert("RGBA")
 
 
 def _apply_orientation(image: Image.Image) -> Image.Image:

@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from django.core.files.base import ContentFile
 from PIL import ExifTags, Image
@@ -85,3 +87,10 @@ def test_truncated_photo_is_refused(image_format):
 
     with pytest.raises(InvalidPhotoError):
         convert_and_open(ContentFile(content[: len(content) // 2]))
+
+
+def test_16_bit_grayscale_scan_keeps_its_gray():
+    scan = BytesIO()
+    Image.new("I;16", (120, 80), 128 * 256).save(scan, "PNG")
+
+    assert convert_and_open(ContentFile(scan.getvalue())).getpixel((0, 0)) == (128, 128, 128)

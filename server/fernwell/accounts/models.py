@@ -27,6 +27,11 @@ class User(BaseModel, AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="inactive_users", fields=["role"], condition=models.Q(is_active=False)
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="user_email_is_lowercase", condition=models.Q(email=Lower("email"))

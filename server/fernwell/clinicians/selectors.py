@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.db.models.functions import Lower
 
+from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician, Payer
 
 
@@ -11,7 +12,11 @@ def get_payers() -> QuerySet[Payer]:
 
 
 def get_licensed_clinicians(*, state: str) -> QuerySet[Clinician]:
-    return Clinician.objects.filter(user__is_active=True, licensed_states__contains=[state])
+    # Excluding the few inactive users is cheaper than joining every clinician to their user.
+    inactive_users = User.objects.filter(role=User.Role.CLINICIAN, is_active=False)
+    return Clinician.objects.filter(licensed_states__contains=[state]).exclude(
+        user__in=inactive_users
+    )
 
 
 def get_in_network_clinicians(*, state: str, payer_id: UUID | None) -> QuerySet[Clinician]:

@@ -78,6 +78,13 @@ class Migration(migrations.Migration):
                 ("time_zone", models.CharField(default="America/New_York", max_length=64)),
             ],
             options={
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("is_active", False)),
+                        fields=["role"],
+                        name="inactive_users",
+                    )
+                ],
                 "constraints": [
                     models.CheckConstraint(
                         condition=models.Q(

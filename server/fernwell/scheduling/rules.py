@@ -11,9 +11,12 @@ from fernwell.scheduling.models import Appointment, Slot, VisitType
 
 
 def require_bookable_clinician(*, profile: PatientProfile, clinician: Clinician) -> None:
-    insurance = Insurance.objects.filter(patient_id=profile.user_id).first()
-    if insurance is None:
-        raise errors.OnboardingIncompleteError(f"patient_id={profile.user_id} has no insurance.")
+    try:
+        insurance = Insurance.objects.get(patient_id=profile.user_id)
+    except Insurance.DoesNotExist:
+        raise errors.OnboardingIncompleteError(
+            f"patient_id={profile.user_id} has no insurance."
+        ) from None
     if insurance.verified == Insurance.Verification.REJECTED:
         raise errors.InsuranceRejectedError(f"insurance_id={insurance.id} is rejected.")
 

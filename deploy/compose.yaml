@@ -1,5 +1,5 @@
-# Never built or started: Docker was not available. `npm run check:deployment` reads the commands
-# and environments of the five server services from this file and runs them without containers.
+# Never built or started, because Docker was not available; `docker compose config` accepts it.
+# `npm run check:deployment` reads the server's commands from here and runs them without containers.
 name: fernwell
 
 x-server: &server

@@ -12,6 +12,7 @@ from evidence.deployment.proxy_checks import (
     check_client_address,
     check_console,
     check_health_probes,
+    check_upload_limit,
 )
 from evidence.event_socket import is_message_announced, open_event_socket
 from evidence.logs import check_logs
@@ -42,6 +43,7 @@ def main() -> None:
         if uses_s3:
             check_bucket(cluster)
         check_console(cluster)
+        check_upload_limit(team.patient)
         check_client_address(cluster)
         pin_to_separate_instances(cluster, team)
         check_notification(team)

@@ -10,6 +10,7 @@ from evidence.api_client import ApiClient
 from evidence.assertions import assert_equal
 from evidence.cluster.cluster import Cluster
 from evidence.cluster.ports import LOOPBACK_ADDRESS
+from fernwell.core.size_limits import MAX_MULTIPART_BYTES
 
 SECOND_CLIENT_ADDRESS = "127.0.0.2"
 PUBLIC_REQUESTS_PER_MINUTE = 300
@@ -49,6 +50,16 @@ def check_console(cluster: Cluster) -> None:
     )
     assert_equal(
         response.status_code, HTTPStatus.OK, description="A console form passes the CSRF check"
+    )
+
+
+def check_upload_limit(patient: ApiClient) -> None:
+    url = f"{patient.url}/insurance/card-front"
+    response = patient.http.put(url, files={"file": bytes(MAX_MULTIPART_BYTES)})
+    assert_equal(
+        response.json()["code"],
+        "upload_too_large",
+        description="nginx refuses an oversized upload with the API's error code",
     )
 
 

@@ -71,6 +71,7 @@ export function MessageList({
       renderItem={renderRow}
       ListFooterComponent={<OlderMessagesFooter query={query} />}
       onEndReached={fetchOlderMessages}
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -5,6 +5,7 @@ const {
   pressButton,
   setAirplaneMode,
 } = require('./support/phone');
+const { PASSWORD, signInWithPassword } = require('./support/signIn');
 
 let clinician;
 let patient;
@@ -82,21 +83,65 @@ test('check 9: tapping a result notification launches the app on that result', a
   ).toBeVisible();
 });
 
-test('a notification for another patient opens "not available"', async ({
-  arrange,
-  openApp,
-}) => {
-  const result = await arrange('notifications.post_result', {
-    patientId: patient.id,
-  });
-  const otherPatient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
-  const page = await openApp(otherPatient);
+test.describe('after one patient signs out and another signs in', () => {
+  let page;
+  let nextPatient;
 
-  await launchFromNotification(page, { type: 'lab', id: result.id });
+  test.beforeEach(async ({ arrange, openApp }) => {
+    nextPatient = await arrange('accounts.create_patient', {
+      name: 'Noah Bennett',
+      password: PASSWORD,
+    });
+    await arrange('notifications.send_message', {
+      patientId: patient.id,
+      senderEmail: clinician.email,
+      body: 'Your lithium level looks good.',
+    });
+    page = await openApp(patient);
+    await page.getByRole('button', { name: /^Messages/ }).click();
+    await getVisibleText(page, 'Your lithium level looks good.').waitFor();
+    await page.getByLabel('Write a message').fill('Can I stop lithium?');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Sign out');
+    await pressButton(page, 'Sign out now');
+    await signInWithPassword(page, nextPatient.email, PASSWORD);
+    await getVisibleText(page, 'Noah').waitFor();
+  });
 
-  await expect(getVisibleText(page, 'This is not available')).toBeVisible();
+  test('only the second patient is notified', async ({ arrange }) => {
+    await arrange('notifications.send_message', {
+      patientId: patient.id,
+      senderEmail: clinician.email,
+      body: 'Let’s talk first.',
+    });
+    await arrange('notifications.post_result', { patientId: nextPatient.id });
+
+    await expect
+      .poll(() => getDisplayedTitles(page))
+      .toEqual(['You have a new result']);
+  });
+
+  test('the first patient’s notification opens "not available"', async ({
+    arrange,
+  }) => {
+    const result = await arrange('notifications.post_result', {
+      patientId: patient.id,
+    });
+
+    await launchFromNotification(page, { type: 'lab', id: result.id });
+
+    await expect(getVisibleText(page, 'This is not available')).toBeVisible();
+  });
+
+  test('the phone keeps no record or draft of the first patient', async () => {
+    const memoryAndStorage = await page.evaluate(() =>
+      JSON.stringify([window.preview.store.getState(), localStorage]),
+    );
+
+    expect(memoryAndStorage).toContain(nextPatient.id);
+    expect(memoryAndStorage).not.toMatch(new RegExp(`lithium|${patient.id}`));
+  });
 });
 
 test('notifications created while disconnected arrive once each, in order', async ({

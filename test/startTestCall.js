@@ -22,6 +22,7 @@ export function startTestCall(
       refreshAccessToken: async () => 'refreshed',
     },
     access: { callId: 'call-1', iceServers: [] },
+    hasMicrophone: true,
     isMicrophoneOn: true,
     isCameraOn: true,
     ...callOptions,

@@ -8,13 +8,14 @@ import { createSignallingChannel } from './signallingChannel';
 /**
  * Returns one participant's side of a video call, which runs from `start` until `leave` or
  * the server's end event. `access` is the response of GET /appointments/:id/call, and exactly
- * one of the two participants has `isOfferer`.
+ * one of the two participants has `isOfferer`. `hasMicrophone` is the permission.
  */
 export function createCall({
   services,
   httpClient,
   access,
   isOfferer,
+  hasMicrophone,
   isMicrophoneOn,
   isCameraOn,
 }) {
@@ -27,6 +28,7 @@ export function createCall({
   const localMedia = createLocalMedia({
     services,
     store,
+    hasMicrophone,
     onChange: () => session.publishLocalMedia(),
   });
   const channel = createSignallingChannel({

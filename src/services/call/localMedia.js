@@ -6,7 +6,7 @@ const VIDEO_CONSTRAINTS = { width: 960, height: 540, frameRate: 24 };
  * Controls this phone's microphone, camera and audio route, and calls `onChange` whenever the
  * peer has to know. `setMicrophoneOn` and `setCameraOn` resolve to the state that was reached.
  */
-export function createLocalMedia({ services, store, onChange }) {
+export function createLocalMedia({ services, store, hasMicrophone, onChange }) {
   const { webrtc, callAudio } = services;
   let isCameraPaused = false;
   let isStopped = false;
@@ -39,14 +39,19 @@ export function createLocalMedia({ services, store, onChange }) {
     }
   }
 
+  async function openMicrophone() {
+    const isOpen = await microphone.start(true);
+    if (!isOpen) {
+      updateMedia({ isMicrophoneOn: false });
+    }
+    return isOpen;
+  }
+
   async function setMicrophoneOn(isMicrophoneOn) {
     updateMedia({ isMicrophoneOn });
     const isStreamNeeded =
       isMicrophoneOn && !isStopped && !store.getState().audioStream;
-    if (isStreamNeeded && !(await microphone.start(true))) {
-      return setMicrophoneOn(false);
-    }
-    return isMicrophoneOn;
+    return isStreamNeeded ? openMicrophone() : isMicrophoneOn;
   }
 
   async function setCameraOn(isCameraOn) {
@@ -87,17 +92,21 @@ export function createLocalMedia({ services, store, onChange }) {
       },
     },
     async start() {
-      const { isMicrophoneOn, isCameraOn } = store.getState();
       callAudio.start();
       await Promise.all([
-        setMicrophoneOn(isMicrophoneOn),
-        setCameraOn(isCameraOn),
+        // Opened even when muted, since only an open microphone keeps a background call alive.
+        hasMicrophone && openMicrophone(),
+        setCameraOn(store.getState().isCameraOn),
       ]);
     },
     /** Both platforms stop capture in the background, which the peer would see as a frozen frame. */
     pauseCamera() {
-      isCameraPaused ||= store.getState().isCameraOn;
-      setCameraOn(false);
+      // Android's permission prompt also backgrounds the app. Pausing a camera that is still
+      // waiting for it would repeat the prompt on every resume.
+      if (store.getState().videoStream) {
+        isCameraPaused = true;
+        setCameraOn(false);
+      }
     },
     resumeCamera() {
       if (isCameraPaused) {

@@ -132,6 +132,21 @@ test('only a microphone that opened is kept alive in the background', async () =
   expect(patient.callAudio.keepMicrophoneAlive).not.toHaveBeenCalled();
 });
 
+test('joining muted sends a disabled track', async () => {
+  const { patient } = await connectBoth({ isMicrophoneOn: false });
+
+  expect(getSentTrack(patient, 'audio').enabled).toBe(false);
+});
+
+test('joining without the microphone permission does not request it again', async () => {
+  const { patient } = await connectBoth({
+    hasMicrophone: false,
+    isMicrophoneOn: false,
+  });
+
+  expect(patient.webrtc.streams).toMatchObject([{ track: { kind: 'video' } }]);
+});
+
 test('audio-only stops video in both directions', async () => {
   const { patient, clinician } = await connectBoth();
 
@@ -172,3 +187,20 @@ test.each([true, false])(
     expect(patient.call.getState().isCameraOn).toBe(isCameraOn);
   },
 );
+
+test('a refused camera prompt is not repeated when it returns the app to the foreground', async () => {
+  const { patient } = await connectBoth({ isCameraOn: false });
+  const [, setAppState] = AppState.addEventListener.mock.lastCall;
+  jest
+    .spyOn(patient.webrtc, 'getUserMedia')
+    .mockImplementationOnce(async () => {
+      setAppState('background');
+      setAppState('active');
+      throw new Error('Permission denied.');
+    });
+
+  await patient.call.setCameraOn(true);
+  await flushEvents();
+
+  expect(patient.webrtc.getUserMedia).toHaveBeenCalledTimes(1);
+});

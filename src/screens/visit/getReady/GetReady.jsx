@@ -54,7 +54,7 @@ export function GetReady({ room, isEarly }) {
       footer={
         <JoinFooter
           room={room}
-          devices={devices}
+          devices={{ ...devices, hasMicrophone }}
           label={
             deniedDevice && !isEarly
               ? t(`visit:permission.joinWithout.${deniedDevice}`)

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStartBooking } from '../../hooks/useStartBooking';
+import { useVisitFormat } from '../appointments/useVisitFormat';
 import { CareTeamButton } from './CareTeamButton';
 import { useParticipants } from './useParticipants';
 
@@ -14,6 +15,8 @@ const REASON_ICONS = {
   visit_cancelled: 'calendar-remove-outline',
   visit_missed: 'account-clock-outline',
   join_too_late: 'clock-outline',
+  // A call that was already entered is too early only after its visit has moved.
+  join_too_early: 'calendar-clock-outline',
   joined_elsewhere: 'cellphone-link',
   left: 'phone-hangup-outline',
   other: 'video-off-outline',
@@ -24,6 +27,7 @@ const REJOINABLE_REASONS = ['left', 'joined_elsewhere', 'other'];
 export function CallEnded({ appointment, reason, onRejoin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatVisitTime } = useVisitFormat();
   const { role, peer } = useParticipants(appointment);
   const knownReason = reason in REASON_ICONS ? reason : 'other';
   const title = t(`visit:ended.${knownReason}.title`, { context: role });
@@ -39,18 +43,27 @@ export function CallEnded({ appointment, reason, onRejoin }) {
         />
       );
     }
-    if (role === 'clinician') {
-      return (
-        <ClinicianNextSteps
-          appointment={appointment}
-          isCompleted={reason === 'visit_completed'}
-        />
+    if (reason === 'visit_completed') {
+      return role === 'clinician' ? (
+        <ClinicianNextSteps appointment={appointment} />
+      ) : (
+        <BookFollowUpButton />
       );
     }
-    return reason === 'visit_completed' ? (
-      <BookFollowUpButton />
-    ) : (
-      <CareTeamButton appointment={appointment} topic="notHeld" />
+    const needsCareTeam = role === 'patient' && reason !== 'join_too_early';
+    return (
+      <>
+        {needsCareTeam && (
+          <CareTeamButton appointment={appointment} topic="notHeld" />
+        )}
+        <Button
+          label={t('visit:ended.viewVisit')}
+          variant={needsCareTeam ? 'tonal' : 'primary'}
+          onPress={() =>
+            navigation.popTo('AppointmentDetail', { id: appointment.id })
+          }
+        />
+      </>
     );
   }
 
@@ -74,6 +87,7 @@ export function CallEnded({ appointment, reason, onRejoin }) {
         message={t(`visit:ended.${knownReason}.message`, {
           context: role,
           name: peer.shortName,
+          time: formatVisitTime(appointment.start),
         })}
       />
     </Screen>
@@ -93,18 +107,10 @@ function BookFollowUpButton() {
   );
 }
 
-function ClinicianNextSteps({ appointment: { id, patientId }, isCompleted }) {
+function ClinicianNextSteps({ appointment: { id, patientId } }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
 
-  if (!isCompleted) {
-    return (
-      <Button
-        label={t('visit:ended.viewVisit')}
-        onPress={() => navigate('AppointmentDetail', { id }, { pop: true })}
-      />
-    );
-  }
   return (
     <>
       <Button

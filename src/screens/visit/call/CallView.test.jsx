@@ -103,6 +103,16 @@ test('can be rejoined after leaving', async () => {
   ).toBeEnabled();
 });
 
+test('tells a waiting patient that the visit was moved', async () => {
+  const { services } = await renderWaitingCall();
+
+  await act(() =>
+    services.signalling.sockets[0].receive('end', { reason: 'join_too_early' }),
+  );
+
+  expect(screen.getByText(/^The new time is .*[AP]M/)).toBeOnTheScreen();
+});
+
 test('does not offer the care team before careTeamOfferAt', async () => {
   await renderWaitingCall({ room: { careTeamOfferAt: addMinutes(1) } });
 

@@ -51,6 +51,18 @@ test.each([
   },
 );
 
+test('leads a patient from a cancelled visit to its details', async () => {
+  const { onNavigate } = await renderVisitRoom({
+    room: { appointment: { status: 'cancelled' } },
+  });
+
+  await pressButton('View visit');
+
+  expect(onNavigate).toHaveBeenCalledWith('AppointmentDetail', {
+    id: 'appointment-1',
+  });
+});
+
 test('shows why joining failed', async () => {
   inMemoryServer.failNextRequest('GET /appointments/{appointmentId}/call');
   await renderVisitRoom();
@@ -60,7 +72,17 @@ test('shows why joining failed', async () => {
   expect(await screen.findByText(/We can’t reach Fernwell/)).toBeOnTheScreen();
 });
 
-test('opens only the devices that were left on', async () => {
+test('a call that was joined muted is kept alive in the background', async () => {
+  const { services } = await renderVisitRoom();
+  await pressButton('Mute');
+
+  await pressButton('Join visit');
+  await screen.findByText('Waiting for Dr. Okafor');
+
+  expect(services.callAudio.keepMicrophoneAlive).toHaveBeenCalled();
+});
+
+test('does not open a camera that was turned off', async () => {
   const { services } = await renderVisitRoom();
   await pressButton('Turn camera off');
 

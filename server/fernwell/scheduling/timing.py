@@ -18,6 +18,7 @@ REMINDER_LEAD_TIMES = {
     NotificationKind.VISIT_SOON: timedelta(minutes=15),
 }
 EARLIER_OPENING_ALERT_INTERVAL = timedelta(hours=24)
+EARLIER_OPENING_LEAD_TIME = timedelta(hours=2)
 
 BOOKING_HORIZON = timedelta(days=90)
 SLOT_PAGE_DURATION = timedelta(days=14)

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from django.db import transaction
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
@@ -5,7 +8,7 @@ from django.utils import timezone
 from fernwell.accounts.models import User
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic, publish_changes
-from fernwell.notifications.services import notify_user
+from fernwell.notifications.services import notify_user, withdraw_notifications
 from fernwell.scheduling.models import Appointment, Slot
 from fernwell.scheduling.rules import require_changeable
 from fernwell.scheduling.services.locks import lock_appointment
@@ -17,8 +20,11 @@ def set_earlier_opening_alert(*, appointment: Appointment, is_enabled: bool) -> 
     appointment = lock_appointment(appointment=appointment)
     if is_enabled:
         require_changeable(appointment=appointment, actor=appointment.patient)
+    else:
+        appointment.earlier_opening_start = None
+        withdraw_notifications(target_id=appointment.id, kinds=[NotificationKind.EARLIER_OPENING])
     appointment.is_earlier_opening_alert_enabled = is_enabled
-    appointment.save(update_fields=["is_earlier_opening_alert_enabled"])
+    appointment.save(update_fields=["is_earlier_opening_alert_enabled", "earlier_opening_start"])
     publish_changes(user_ids=[appointment.patient_id], topics=[Topic.APPOINTMENTS])
     return appointment
 
@@ -53,3 +59,15 @@ def send_earlier_opening_alerts(*, slot: Slot, vacated_by: User) -> None:
             kind=NotificationKind.EARLIER_OPENING,
             target_id=appointment.id,
         )
+
+
+def withdraw_earlier_opening_alerts(*, clinician_id: UUID, slot_starts: list[datetime]) -> None:
+    """Withdraw the alerts for slot_starts, which can no longer be booked.
+
+    earlier_opening_start is kept, so an alert that was already delivered opens an explanation.
+    """
+    alerted_appointments = Appointment.objects.filter(
+        clinician_id=clinician_id, start__gt=timezone.now(), earlier_opening_start__in=slot_starts
+    )
+    for appointment_id in alerted_appointments.values_list("id", flat=True):
+        withdraw_notifications(target_id=appointment_id, kinds=[NotificationKind.EARLIER_OPENING])

@@ -10,8 +10,11 @@ from fernwell.clinicians.models import Clinician
 from fernwell.scheduling.local_time import convert_to_utc, get_local_date
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Slot, WeeklyHours
 from fernwell.scheduling.selectors import get_current_time_off
+from fernwell.scheduling.services.earlier_openings import withdraw_earlier_opening_alerts
 from fernwell.scheduling.services.locks import lock_clinician
 from fernwell.scheduling.timing import BOOKING_HORIZON
+
+MAX_SLOT_DURATION = timedelta(minutes=max(VISIT_DURATION_MINUTES.values()))
 
 
 class SlotInterval(NamedTuple):
@@ -36,12 +39,17 @@ def regenerate_slots(
     end = end or start + BOOKING_HORIZON
 
     expected_intervals = set(_generate_intervals(clinician, start, end))
-    slots = Slot.objects.filter(clinician=clinician, start__lt=end, end__gt=start)
+    # The lower bound on start is implied, but without it the index scan reads every past slot.
+    slots = Slot.objects.filter(
+        clinician=clinician, start__gt=start - MAX_SLOT_DURATION, start__lt=end, end__gt=start
+    )
     rows = slots.values_list("id", "visit_type", "start", "end", named=True)
     slot_ids = {SlotInterval(row.visit_type, row.start, row.end): row.id for row in rows}
 
-    _delete_unbooked_slots(
-        [slot_ids[interval] for interval in slot_ids.keys() - expected_intervals]
+    obsolete_intervals = slot_ids.keys() - expected_intervals
+    _delete_unbooked_slots([slot_ids[interval] for interval in obsolete_intervals])
+    withdraw_earlier_opening_alerts(
+        clinician_id=clinician_id, slot_starts=[interval.start for interval in obsolete_intervals]
     )
     missing_intervals = expected_intervals - slot_ids.keys()
     # The exclusion constraint skips each new slot that would overlap a booked one.

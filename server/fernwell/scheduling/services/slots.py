@@ -4,8 +4,12 @@ from fernwell.accounts.models import User
 from fernwell.scheduling.errors import SlotTakenError
 from fernwell.scheduling.models import Slot
 from fernwell.scheduling.selectors import build_open_slot_filter
-from fernwell.scheduling.services.earlier_openings import send_earlier_opening_alerts
+from fernwell.scheduling.services.earlier_openings import (
+    send_earlier_opening_alerts,
+    withdraw_earlier_opening_alerts,
+)
 from fernwell.scheduling.services.slot_generation import regenerate_slots
+from fernwell.scheduling.timing import EARLIER_OPENING_LEAD_TIME
 
 
 def claim_slot(*, slot: Slot, patient: User) -> None:
@@ -18,6 +22,7 @@ def claim_slot(*, slot: Slot, patient: User) -> None:
     )
     if row_count == 0:
         raise SlotTakenError(f"slot_id={slot.id} is held, booked or in the past.")
+    withdraw_earlier_opening_alerts(clinician_id=slot.clinician_id, slot_starts=[slot.start])
 
 
 def vacate_slot(*, slot: Slot, patient: User) -> None:
@@ -28,7 +33,7 @@ def vacate_slot(*, slot: Slot, patient: User) -> None:
     freed_slots = Slot.objects.filter(
         clinician_id=slot.clinician_id,
         status=Slot.Status.OPEN,
-        start__gt=timezone.now(),
+        start__gte=timezone.now() + EARLIER_OPENING_LEAD_TIME,
         start__lt=slot.end,
         end__gt=slot.start,
     )

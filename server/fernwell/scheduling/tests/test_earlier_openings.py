@@ -4,6 +4,7 @@ import pytest
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.patients.tests.factories import PatientFactory
+from fernwell.scheduling.services.availability import set_weekly_hours
 from fernwell.scheduling.services.cancellation import cancel_appointment
 from fernwell.scheduling.services.earlier_openings import set_earlier_opening_alert
 from fernwell.scheduling.tests.scenarios import (
@@ -35,6 +36,13 @@ def put_alert(appointment, user=None):
 @pytest.fixture
 def later_visit(clinician):
     return book_with_alert(clinician, "2027-02-22T10:00Z")
+
+
+@pytest.fixture
+def alerted_visit(clinician, later_visit):
+    """Has been offered 2027-02-08 at 10:00 UTC."""
+    free_slot(clinician, "2027-02-08T10:00Z")
+    return later_visit
 
 
 def test_patient_turns_the_alert_on(evaluation):
@@ -115,3 +123,48 @@ def test_patient_is_alerted_at_most_once_a_day(
     free_slot(clinician, "2027-02-08T11:00Z")
 
     assert len(get_notification_kinds(later_visit.patient)) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_kinds"),
+    [("2027-02-08T08:00Z", ["earlier_opening"]), ("2027-02-08T08:01Z", [])],
+)
+def test_opening_is_offered_at_least_two_hours_ahead(
+    clinician, later_visit, clock, now, expected_kinds
+):
+    clock.move_to(now)
+
+    free_slot(clinician, "2027-02-08T10:00Z")
+
+    assert get_notification_kinds(later_visit.patient) == expected_kinds
+
+
+def test_alert_is_withdrawn_when_its_slot_is_booked(clinician, alerted_visit):
+    book_visit(clinician, "2027-02-08T10:00Z")
+
+    assert get_notification_kinds(alerted_visit.patient) == []
+
+
+def test_alert_remains_when_another_slot_is_booked(clinician, alerted_visit):
+    book_visit(clinician, "2027-02-08T11:00Z")
+
+    assert get_notification_kinds(alerted_visit.patient) == ["earlier_opening"]
+
+
+def test_alert_is_withdrawn_when_new_hours_remove_its_slot(clinician, alerted_visit):
+    set_weekly_hours(clinician=clinician, blocks=[build_block(11, 12)])
+
+    assert get_notification_kinds(alerted_visit.patient) == []
+
+
+def test_turning_the_alert_off_withdraws_its_notification(alerted_visit):
+    set_earlier_opening_alert(appointment=alerted_visit, is_enabled=False)
+
+    assert get_notification_kinds(alerted_visit.patient) == []
+
+
+def test_turning_the_alert_off_clears_the_offered_time(alerted_visit):
+    appointment = set_earlier_opening_alert(appointment=alerted_visit, is_enabled=False)
+
+    appointment.refresh_from_db()
+    assert appointment.earlier_opening_start is None

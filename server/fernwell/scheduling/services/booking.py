@@ -76,7 +76,9 @@ def reschedule_appointment(
     appointment.slot = slot
     appointment.start = slot.start
     appointment.next_reminder_at = get_next_reminder_time(start=slot.start, now=timezone.now())
-    appointment.patient_joined_at = None
+    # A waiting patient stays in the call if the new time can already be joined.
+    if not appointment.is_joinable(now=timezone.now()):
+        appointment.patient_joined_at = None
     appointment.earlier_opening_start = None
     appointment.save()
     vacate_slot(slot=previous_slot, patient=appointment.patient)

@@ -3,6 +3,7 @@ import pytest
 from fernwell.accounts.tests.clients import create_client
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.services.cancellation import cancel_appointment
+from fernwell.scheduling.services.visits import record_patient_join
 from fernwell.scheduling.tasks import send_due_reminders
 from fernwell.scheduling.tests.factories import SlotFactory
 from fernwell.scheduling.tests.scenarios import (
@@ -105,3 +106,18 @@ def test_visit_cannot_move_to_a_slot_of_another_type(clinician, evaluation):
 
 def test_patient_cannot_move_the_visit_of_another(evaluation, new_slot):
     assert post_reschedule(evaluation, new_slot, user=PatientFactory()).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("new_start", "is_no_show_possible"),
+    [("2027-02-08T11:00Z", False), ("2027-02-15T09:00Z", True)],
+)
+def test_join_counts_after_a_move_only_inside_the_new_join_window(
+    clinician, evaluation, clock, new_start, is_no_show_possible
+):
+    clock.move_to("2027-02-08T10:55Z")
+    record_patient_join(appointment=evaluation)
+
+    appointment = move_visit(evaluation, new_start, clinician.user)
+
+    assert (appointment.no_show_opens_at is not None) == is_no_show_possible

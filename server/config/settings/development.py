@@ -1,4 +1,5 @@
 import os
+import warnings
 from pathlib import Path
 
 import environ
@@ -15,6 +16,9 @@ STAFF_SECOND_FACTOR_REQUIRED = False
 
 # Serve static files from the source tree, also in tests, where DEBUG is off.
 WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
+
+# Only in development does uvicorn serve files, which it buffers with a warning each time.
+warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume synchronous")
 
 # The browser preview is the only cross-origin client.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

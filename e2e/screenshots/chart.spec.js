@@ -66,6 +66,8 @@ test('chart records and their forms', async ({ arrange, openApp }) => {
   await pressButton(page, 'Upload');
   await openCard(page, 'Share education');
   await captureWithText(page, 'Settling a wave', 'chart-education');
+  await openCard(page, 'Settling a wave');
+  await captureWithText(page, 'Page 1 of', 'chart-education-preview');
 });
 
 test('chart of a new patient with a long name', async ({
@@ -101,4 +103,9 @@ test('chart of a new patient with a long name', async ({
   await setAirplaneMode(page, true);
   await noteField.fill('Worry has eased. Still waking at night.');
   await captureWithText(page, 'Saved on this phone', 'chart-note-offline');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, 'only on this phone', 'chart-note-sign-out');
 });

@@ -1,6 +1,7 @@
 const { captureScreen } = require('../support/captureScreen');
-const { test } = require('../support/fixtures');
+const { expect, test } = require('../support/fixtures');
 const {
+  getVisibleText,
   navigateTo,
   openTab,
   pressButton,
@@ -95,4 +96,45 @@ test('records that are long or retracted', async ({ arrange, openApp }) => {
   );
   await openCard(page, 'Comprehensive');
   await captureWithText(page, 'Usual range', 'records-lab-text');
+});
+
+async function createAssignedPatient(arrange) {
+  const clinician = await arrange('people.create_clinician');
+  return arrange('people.create_patient', { clinicianId: clinician.id });
+}
+
+test('the last of 500 lab results', async ({ arrange, openApp }) => {
+  const patient = await createAssignedPatient(arrange);
+  await arrange('records.create_weekly_lab_results', {
+    patientId: patient.id,
+    resultCount: 500,
+  });
+  const page = await openApp(patient);
+  await openTab(page, 'Records');
+  await openTab(page, 'Labs');
+  await getVisibleText(page, /^1 ng\/mL/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10000);
+    await expect(getVisibleText(page, '500 ng/mL')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ intervals: [0] });
+  await captureScreen(page, 'records-labs-500');
+});
+
+test('a note of 5,000 characters', async ({ arrange, openApp }) => {
+  const patient = await createAssignedPatient(arrange);
+  const paragraph = 'Worry has eased since the last visit. '.repeat(11);
+  await arrange('records.create_signed_note', {
+    patientId: patient.id,
+    body: `${paragraph}\n\n`.repeat(12).trim(),
+  });
+  const page = await openApp(patient);
+  await openTab(page, 'Records');
+  await openCard(page, 'Worry has eased');
+  await getVisibleText(page, 'Open PDF').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'records-summary-long');
+  await openCard(page, 'Open PDF');
+  await captureWithText(page, 'Page 1 of', 'records-summary-pdf-long');
 });

@@ -3,14 +3,19 @@ from typing import Any
 from django.contrib import admin
 from django.http import HttpRequest
 
-from fernwell.accounts.models import User
 from fernwell.prescriptions.models import RefillRequest
 from fernwell.prescriptions.selectors import get_overdue_refill_requests, get_stuck_orders
-from fernwell.prescriptions.services.stuck_orders import mark_order_sent, void_order
-from fernwell.staff_console.base.actions import ActionForm
 from fernwell.staff_console.base.lists import Tab
 from fernwell.staff_console.base.records import PatientRecordAdmin
 from fernwell.staff_console.formats import format_instant, render_phone_link, render_pill
+from fernwell.staff_console.pages.refill_actions import (
+    ConfirmFilledForm,
+    ConfirmUnfilledForm,
+    MarkSentForm,
+    VoidForm,
+    is_stuck,
+    is_withdrawn,
+)
 
 DECIDED_STATUS_PILLS: dict[str, str] = {
     RefillRequest.Status.APPROVED: render_pill("Not sent yet", "warning"),
@@ -18,40 +23,6 @@ DECIDED_STATUS_PILLS: dict[str, str] = {
     RefillRequest.Status.NEEDS_VISIT: render_pill("Needs a visit", "neutral"),
     RefillRequest.Status.SENT: render_pill("Sent", "success"),
 }
-
-
-def is_stuck(order: RefillRequest) -> bool:
-    return get_stuck_orders().filter(id=order.id).exists()
-
-
-class MarkSentForm(ActionForm):
-    slug = "mark-sent"
-    title = "The pharmacy has it"
-    description = "The patient is told that their refill was sent."
-    submit_label = "Mark as sent"
-    is_primary = True
-
-    def is_available(self) -> bool:
-        return is_stuck(self.record)
-
-    def perform_action(self, *, actor: User) -> str:
-        mark_order_sent(order=self.record, actor=actor)
-        return "Order marked as sent."
-
-
-class VoidForm(ActionForm):
-    slug = "void"
-    title = "It never arrived"
-    description = "The patient is told, keeps the refill, and can request it again."
-    submit_label = "Void order"
-    is_destructive = True
-
-    def is_available(self) -> bool:
-        return is_stuck(self.record)
-
-    def perform_action(self, *, actor: User) -> str:
-        void_order(order=self.record, actor=actor)
-        return "Order voided."
 
 
 class RefillRequestAdmin(PatientRecordAdmin):
@@ -66,7 +37,7 @@ class RefillRequestAdmin(PatientRecordAdmin):
     }
     list_display = ["format_patient", "format_clinician", "format_created_at", "render_status"]
     related_fields = ("patient__profile__assigned_clinician",)
-    action_forms = [MarkSentForm, VoidForm]
+    action_forms = [MarkSentForm, VoidForm, ConfirmUnfilledForm, ConfirmFilledForm]
     read_action = "refill.read"
 
     def get_record_context(self, request: HttpRequest, record: RefillRequest) -> dict[str, Any]:
@@ -107,11 +78,9 @@ def describe_next_step(refill: RefillRequest) -> str:
             "Only the patient’s clinician can decide this request. "
             "Remind them, or transfer the patient if they’re away."
         )
-    if not is_stuck(refill):
-        return ""
-    if refill.status == RefillRequest.Status.DENIED:
+    if is_withdrawn(refill):
         return (
             "The clinician changed or stopped this medication after the order went out. "
             "Call the pharmacy and tell them not to fill it."
         )
-    return "Call the pharmacy and ask whether they have this order."
+    return "Call the pharmacy and ask whether they have this order." if is_stuck(refill) else ""

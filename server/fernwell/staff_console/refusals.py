@@ -24,6 +24,7 @@ MESSAGE_BY_CODE = {
     "invalid_credentials": "That email and password don’t match a staff account.",
     "invalid_pdf": "That file isn’t a PDF that we can open.",
     "invalid_photo": "Choose a JPEG, PNG, HEIC or WebP photo.",
+    "invitation_not_sent": "We couldn’t email the invitation. Check the address and send it again.",
     "onboarding_incomplete": "The patient hasn’t added their details and insurance yet.",
     "order_not_resolvable": "This order has just been sent or voided, or is being sent right now.",
     "other_clinician_assigned": "The patient now has a different clinician.",

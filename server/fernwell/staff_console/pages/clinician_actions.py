@@ -2,7 +2,24 @@ from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.scheduling.services.transfers import deactivate_clinician
 from fernwell.staff_console.base.actions import ActionForm
+from fernwell.staff_console.emails import send_invitation_email
 from fernwell.staff_console.services.clinicians import reactivate_clinician, remove_clinician_photo
+
+
+class InviteForm(ActionForm):
+    record: Clinician
+
+    slug = "invite"
+    title = "Send the invitation again"
+    description = "The email explains how to sign in to the app and set their hours."
+    submit_label = "Send invitation"
+
+    def is_available(self) -> bool:
+        return self.record.user.is_active
+
+    def perform_action(self, *, actor: User) -> str:
+        send_invitation_email(clinician=self.record)
+        return f"We emailed an invitation to {self.record.user.email}."
 
 
 class DeactivateForm(ActionForm):

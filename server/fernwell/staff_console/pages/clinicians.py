@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.contrib import admin, messages
+from django.db import transaction
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.defaultfilters import pluralize
@@ -14,6 +15,8 @@ from fernwell.patients.selectors import get_assigned_patients
 from fernwell.staff_console.base.lists import Tab
 from fernwell.staff_console.base.records import RecordAdmin
 from fernwell.staff_console.base.requests import get_actor
+from fernwell.staff_console.emails import send_invitation_email
+from fernwell.staff_console.errors import InvitationNotSentError
 from fernwell.staff_console.fields import format_time_zone
 from fernwell.staff_console.formats import (
     build_list_url,
@@ -23,10 +26,12 @@ from fernwell.staff_console.formats import (
 )
 from fernwell.staff_console.pages.clinician_actions import (
     DeactivateForm,
+    InviteForm,
     ReactivateForm,
     RemovePhotoForm,
 )
 from fernwell.staff_console.pages.clinician_form import ClinicianForm, NewClinicianForm
+from fernwell.staff_console.refusals import describe_refusal
 from fernwell.staff_console.services.clinicians import update_clinician
 
 
@@ -53,7 +58,7 @@ class ClinicianAdmin(RecordAdmin):
     related_fields = ("user",)
     search_fields = ["name__unaccent", "user__email"]
     search_help_text = "Name or email"
-    action_forms = [ReactivateForm, RemovePhotoForm, DeactivateForm]
+    action_forms = [InviteForm, ReactivateForm, RemovePhotoForm, DeactivateForm]
     detail_template = "staff_console/clinician.html"
 
     def get_form(
@@ -94,7 +99,7 @@ class ClinicianAdmin(RecordAdmin):
     def response_add(
         self, request: HttpRequest, obj: Any, post_url_continue: Any = None
     ) -> HttpResponse:
-        messages.success(request, f"{obj} was added.")
+        transaction.on_commit(lambda: invite_new_clinician(request, obj))
         return redirect(build_record_url(obj))
 
     def response_change(self, request: HttpRequest, obj: Any) -> HttpResponse:
@@ -108,10 +113,12 @@ class ClinicianAdmin(RecordAdmin):
             "notice": describe_next_step(record),
             "photo_url": ClinicianSummarySerializer(record).data["photo_url"],
             "facts": {
-                "Email": record.user.email,
+                "Email": render_link(record.user.email, f"mailto:{record.user.email}"),
                 "NPI": record.npi,
                 "Time zone": format_time_zone(record.user.time_zone),
-                "Licensed in": ", ".join(US_STATES[code] for code in record.licensed_states),
+                "Licensed in": ", ".join(
+                    sorted(US_STATES[code] for code in record.licensed_states)
+                ),
                 "In network with": ", ".join(map(str, record.payers.order_by("name"))),
                 "Specialties": ", ".join(str(Specialty(name).label) for name in record.specialties),
                 "Languages": ", ".join(
@@ -142,11 +149,20 @@ class ClinicianAdmin(RecordAdmin):
         return render_pill("Current patients only", "info")
 
 
+def invite_new_clinician(request: HttpRequest, clinician: Clinician) -> None:
+    try:
+        send_invitation_email(clinician=clinician)
+    except InvitationNotSentError as error:
+        messages.warning(request, f"{clinician} was added. {describe_refusal(error)}")
+    else:
+        messages.success(request, f"{clinician} was added and invited by email.")
+
+
 def describe_next_step(clinician: Clinician) -> str:
     if not clinician.user.is_active or clinician.weekly_hours.exists():
         return ""
     return (
-        f"Patients can’t book {clinician.short_name} yet. Ask them to sign in to the Fernwell app "
+        f"Patients can’t book {clinician.short_name} yet. They need to sign in to the app "
         f"with a code sent to {clinician.user.email}, and set their hours."
     )
 

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
@@ -33,12 +35,50 @@ def submit_form(console, clinician=None, **overrides):
     return console.post(f"/staff/clinicians/clinician/{view_path}/", fields, follow=True)
 
 
+@pytest.fixture
+def unreachable_mail_server():
+    with patch("fernwell.staff_console.emails.send_mail", side_effect=ConnectionRefusedError):
+        yield
+
+
 def test_staff_add_a_clinician(console):
     submit_form(console)
 
     clinician = Clinician.objects.get(user__email="varga@example.com", payers__name="Cigna")
     assert (clinician.npi, clinician.licensed_states) == ("1234567893", ["NJ", "TX"])
     assert clinician.user.time_zone == "America/Chicago"
+
+
+def test_new_clinician_is_invited(console, mailoutbox, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks(execute=True):
+        submit_form(console)
+
+    [invitation] = mailoutbox
+    assert invitation.to == ["varga@example.com"]
+    assert "Email me a code instead" in invitation.body
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.usefixtures("unreachable_mail_server")
+def test_clinician_is_added_with_a_warning_when_the_invitation_fails(console):
+    response = submit_form(console)
+
+    assert "Dr. Ines Varga was added. We couldn’t email the invitation." in response.text
+
+
+def test_staff_send_the_invitation_again(console, mailoutbox):
+    clinician = ClinicianFactory()
+
+    RecordPage(console, clinician).submit_action("invite")
+
+    assert [email.to for email in mailoutbox] == [[clinician.user.email]]
+
+
+@pytest.mark.usefixtures("unreachable_mail_server")
+def test_failure_to_send_the_invitation_again_is_explained(console):
+    response = RecordPage(console, ClinicianFactory()).submit_action("invite")
+
+    assert "We couldn’t email the invitation." in response.text
 
 
 def test_uploaded_photo_is_served_to_the_app(console, client):

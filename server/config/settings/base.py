@@ -57,6 +57,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "fernwell.core.middleware.forbid_caching",
+    "fernwell.staff_console.middleware.render_console_errors",
     "fernwell.core.middleware.limit_body_size",
     # These serve the staff console. They are lazy, so an API request gets no query or cookie.
     "django.contrib.sessions.middleware.SessionMiddleware",

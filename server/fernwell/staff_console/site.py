@@ -10,8 +10,10 @@ from django.http import Http404, HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from django.urls import path
 from django.utils import timezone
+from django.views.generic import TemplateView
 
 from fernwell.staff_console.base.admins import ConsoleAdmin
+from fernwell.staff_console.base.drafts import save_draft
 from fernwell.staff_console.base.requests import find_staff_user, get_actor
 from fernwell.staff_console.fields import format_time_zone
 from fernwell.staff_console.formats import build_list_url
@@ -41,7 +43,7 @@ class StaffSite(admin.AdminSite):
         return is_verified(request) or not settings.STAFF_SECOND_FACTOR_REQUIRED
 
     def admin_view(self, view: Any, cacheable: bool = False) -> Any:
-        """Also renew the idle timeout, and render in the staff member's time zone."""
+        """Also renew the idle timeout, use the staff member's time zone and save a draft."""
 
         @wraps(view)
         def render_view(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
@@ -55,13 +57,24 @@ class StaffSite(admin.AdminSite):
                     response = self.render_unavailable(request, status=403)
                 return response.render() if isinstance(response, TemplateResponse) else response
 
-        return super().admin_view(render_view)
+        protected_view = super().admin_view(render_view)
+
+        @wraps(protected_view)
+        def handle_request(request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+            if request.method == "POST" and not self.has_permission(request):
+                save_draft(request)
+            return protected_view(request, *args, **kwargs)
+
+        return handle_request
 
     def get_urls(self) -> list[Any]:
         admin_urls = super().get_urls()
+        too_large_view = TemplateView.as_view(template_name="staff_console/upload_too_large.html")
         return [
             path("verify/", SecondFactorView.as_view(), name="verify"),
             path("time-zone/", self.admin_view(TimeZoneView.as_view(site=self)), name="time_zone"),
+            # The reverse proxy redirects here when it refuses an upload itself.
+            path("upload-too-large/", self.admin_view(too_large_view)),
             *(url for url in admin_urls if getattr(url, "name", None) not in UNUSED_URL_NAMES),
         ]
 

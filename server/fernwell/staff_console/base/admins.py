@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.urls import URLPattern
 
+from fernwell.staff_console.base.drafts import has_draft, restore_draft
 from fernwell.staff_console.base.lists import DeferredJoinPaginator, Tab, TabFilter
 from fernwell.staff_console.base.requests import get_actor
 from fernwell.staff_console.formats import build_url_name
@@ -42,6 +43,13 @@ class ConsoleAdmin(admin.ModelAdmin):
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
         return super().changelist_view(request, {"title": self.title})
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        if has_draft(request):
+            restore_draft(request, context["adminform"].form)
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
         """By default a query string can filter on any column, which would reveal its content."""

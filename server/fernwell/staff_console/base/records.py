@@ -15,6 +15,7 @@ from fernwell.audit.services import record_audit_event
 from fernwell.core.errors import DomainError
 from fernwell.staff_console.base.actions import ActionForm
 from fernwell.staff_console.base.admins import ConsoleAdmin
+from fernwell.staff_console.base.drafts import has_draft, restore_draft
 from fernwell.staff_console.base.requests import get_actor
 from fernwell.staff_console.formats import (
     build_record_url,
@@ -65,9 +66,8 @@ class RecordAdmin(ConsoleAdmin):
         self, request: HttpRequest, record_id: UUID, form_class: type[ActionForm]
     ) -> HttpResponse:
         record = get_object_or_404(self.get_queryset(request), pk=record_id)
-        # Signing in after a timeout returns here with GET, which must neither act nor fail.
         if request.method != "POST":
-            return redirect(build_record_url(record))
+            return self.resume_action(request, record, form_class)
         form = form_class(request.POST, record=record, query=request.GET)
         if form.is_valid():
             try:
@@ -82,18 +82,29 @@ class RecordAdmin(ConsoleAdmin):
         # A service can change the instance before its transaction rolls back.
         return self.render_record(request, self.get_queryset(request).get(pk=record_id), form)
 
+    def resume_action(
+        self, request: HttpRequest, record: Any, form_class: type[ActionForm]
+    ) -> HttpResponse:
+        """Signing in after a timeout returns to the action's URL with GET, which must not act."""
+        if not has_draft(request):
+            return redirect(build_record_url(record))
+        form = form_class(record=record, query=request.GET)
+        restore_draft(request, form)
+        return self.render_record(request, record, form)
+
     def render_record(
-        self, request: HttpRequest, record: Any, failed_form: ActionForm | None = None
+        self, request: HttpRequest, record: Any, active_form: ActionForm | None = None
     ) -> TemplateResponse:
         forms = [form_class(record=record, query=request.GET) for form_class in self.action_forms]
         forms_by_slug = {form.slug: form for form in forms if form.is_available()}
-        if failed_form is not None:
-            forms_by_slug[failed_form.slug] = failed_form
+        if active_form is not None:
+            forms_by_slug[active_form.slug] = active_form
         context = {
             **self.admin_site.each_context(request),
             **self.get_record_context(request, record),
             "record": record,
             "action_forms": list(forms_by_slug.values()),
+            "active_form": active_form,
         }
         return TemplateResponse(request, self.detail_template, context)
 
@@ -121,10 +132,10 @@ class PatientRecordAdmin(RecordAdmin):
         return super().changelist_view(request)
 
     def render_record(
-        self, request: HttpRequest, record: Any, failed_form: ActionForm | None = None
+        self, request: HttpRequest, record: Any, active_form: ActionForm | None = None
     ) -> TemplateResponse:
         self.audit_read(request, record, action=self.read_action)
-        response = super().render_record(request, record, failed_form)
+        response = super().render_record(request, record, active_form)
         response.context_data = {
             "patient": self.get_patient(record),
             **(response.context_data or {}),

@@ -1,6 +1,9 @@
 {% extends "staff_console/signed_out.html" %}
 
 {% block content %}
+{% if request.session.draft %}
+  <p class="notice warning">You were signed out before that was saved. Sign in to carry on with what you entered.</p>
+{% endif %}
 <form class="stack" method="post">
   {% include "staff_console/includes/form_fields.html" %}
   <button class="button primary">Sign in</button>

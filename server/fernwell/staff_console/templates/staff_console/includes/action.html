@@ -1,5 +1,5 @@
 {% load staff_console %}
-<details class="card action"{% if form.is_primary or form.is_bound %} open{% endif %}>
+<details class="card action"{% if form.is_primary or form is active_form %} open{% endif %}>
   <summary><h2>{{ form.title }}</h2>{% include "staff_console/includes/icon.html" with name="expand" %}</summary>
   <div class="stack">
     <p class="secondary">{{ form.description }}</p>

@@ -20,7 +20,7 @@
   <fieldset class="slots">
     <legend>{{ day.grouper }}</legend>
     {% for slot in day.list %}
-      <label><input type="radio" name="slot" value="{{ slot.id }}" required>{{ slot.start|date:"g:i A" }}</label>
+      <label><input type="radio" name="slot" value="{{ slot.id }}" required{% if slot.id|stringformat:"s" == form.slot.value %} checked{% endif %}>{{ slot.start|date:"g:i A" }}</label>
     {% endfor %}
   </fieldset>
 {% endfor %}

@@ -42,6 +42,11 @@ class TransferForm(ActionForm):
             .prefetch_related("payers")
             .order_by("name")
         )
+        if not field.queryset.exists():
+            field.help_text = (
+                f"No other clinician is licensed in {self.record.get_state_display()}. "
+                "Add the license or a new clinician under Clinicians first."
+            )
 
     def describe_clinician(self, clinician: Clinician) -> str:
         insurance = getattr(self.record.user, "insurance", None)

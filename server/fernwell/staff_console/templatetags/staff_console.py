@@ -5,7 +5,6 @@ from fernwell.staff_console import formats
 register = template.Library()
 
 register.filter(formats.build_record_url)
-register.filter(formats.format_assigned_clinician)
 register.filter(formats.format_date)
 register.filter(formats.format_instant)
 register.filter(formats.format_patient_name)

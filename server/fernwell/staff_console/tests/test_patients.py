@@ -9,7 +9,7 @@ from fernwell.patients.models import PatientProfile
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
 from fernwell.scheduling.tests.factories import AppointmentFactory
-from fernwell.staff_console.formats import build_list_url
+from fernwell.staff_console.formats import build_list_url, build_record_url
 from fernwell.staff_console.tests.clients import RecordPage
 
 pytestmark = pytest.mark.django_db
@@ -65,6 +65,14 @@ def test_transfer_during_a_visit_is_explained(console, patient, previous_clinici
     AppointmentFactory(patient=patient, clinician=previous_clinician, status="in_progress")
 
     assert "The patient is in a visit" in submit_transfer(console, patient, ClinicianFactory()).text
+
+
+def test_transfer_without_another_licensed_clinician_is_explained(console, patient):
+    assert "No other clinician is licensed in New York" in RecordPage(console, patient.profile).text
+
+
+def test_patient_summary_links_to_the_clinician(console, patient, previous_clinician):
+    assert build_record_url(previous_clinician) in RecordPage(console, patient.profile).text
 
 
 def test_out_of_network_clinician_is_labelled(console, patient):

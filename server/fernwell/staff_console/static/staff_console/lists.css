@@ -47,6 +47,7 @@
 
 .results table {
   width: 100%;
+  min-width: 44rem;
   border-collapse: collapse;
   text-align: left;
 }

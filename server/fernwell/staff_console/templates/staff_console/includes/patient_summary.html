@@ -18,7 +18,12 @@
         <div><dt>Born</dt><dd>{{ patient.profile.dob|format_date }}</dd></div>
         <div><dt>Phone</dt><dd>{{ patient.profile.phone|render_phone_link }}</dd></div>
         <div><dt>State</dt><dd>{{ patient.profile.get_state_display }}</dd></div>
-        <div><dt>Clinician</dt><dd>{{ patient|format_assigned_clinician }}</dd></div>
+        <div>
+          <dt>Clinician</dt>
+          {% with clinician=patient.profile.assigned_clinician %}
+            <dd>{% if clinician %}<a href="{{ clinician|build_record_url }}">{{ clinician }}</a>{% else %}None yet{% endif %}</dd>
+          {% endwith %}
+        </div>
       </dl>
     {% else %}
       <p class="secondary">This patient hasn’t entered their details yet.</p>

@@ -10,11 +10,12 @@ import { useToast } from '../../hooks/useToast';
 import { useUser } from '../../hooks/useUser';
 import { getLocalDate } from '../booking/slotDays';
 import { useSlotPicker } from '../booking/useSlotPicker';
+import { canPatientChangeAfterMove } from './appointmentState';
 import { SlotChoiceScreen } from './SlotChoiceScreen';
 import { useVisitFormat } from './useVisitFormat';
 
 /** `offeredStart` is the time of an earlier-opening alert, which starts out selected. */
-export function RescheduleForm({ appointment, offeredStart }) {
+export function RescheduleForm({ appointment, offeredStart, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -27,6 +28,10 @@ export function RescheduleForm({ appointment, offeredStart }) {
     canPage: true,
     initialStart: offeredStart ?? start,
   });
+  const isFinalMove =
+    isPatient &&
+    picker.selectedSlot &&
+    !canPatientChangeAfterMove(appointment, picker.selectedSlot.start, now);
 
   async function moveVisit(slot) {
     await rescheduleAppointment({
@@ -46,9 +51,14 @@ export function RescheduleForm({ appointment, offeredStart }) {
       picker={picker}
       confirmation={{
         title: t('appointments:reschedule.confirmTitle'),
-        message: t('appointments:reschedule.confirmMessage', {
-          time: formatVisitTime(start),
-        }),
+        message: t(
+          isFinalMove
+            ? 'appointments:reschedule.confirmFinalMessage'
+            : 'appointments:reschedule.confirmMessage',
+          {
+            time: formatVisitTime(start),
+          },
+        ),
         confirmLabel: t('appointments:reschedule.confirm'),
         cancelLabel: t('appointments:reschedule.keep'),
       }}

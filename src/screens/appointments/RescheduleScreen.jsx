@@ -39,6 +39,7 @@ export function RescheduleScreen({ navigation, route }) {
         key={`${id}:${offeredStart}`}
         appointment={appointment}
         offeredStart={offeredStart}
+        now={now}
       />
     );
   }

@@ -5,7 +5,7 @@ import {
   buildAppointment,
 } from '../../../test/factories/appointments';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { RescheduleScreen } from './RescheduleScreen';
 
@@ -13,12 +13,12 @@ const RESCHEDULE_ROUTE = 'POST /appointments/{appointmentId}/reschedule';
 const SLOTS_ROUTE = 'GET /clinicians/{clinicianId}/slots';
 const SLOT = { id: 'slot-1', start: addMinutes(2 * 24 * 60), durationMin: 30 };
 
-function renderReschedule(overrides) {
+function renderReschedule(overrides, slot = SLOT) {
   inMemoryServer.setResponse(
     'GET /appointments/{appointmentId}',
     buildAppointment(overrides),
   );
-  inMemoryServer.setResponse(SLOTS_ROUTE, [SLOT]);
+  inMemoryServer.setResponse(SLOTS_ROUTE, [slot]);
   return renderScreen(RescheduleScreen, { params: { id: 'appointment-1' } });
 }
 
@@ -41,6 +41,22 @@ test('names the slot that the visit moves from', async () => {
     previousSlotId: 'booked-slot-1',
   });
 });
+
+test.each([
+  [23, 1],
+  [25, 0],
+])(
+  'a time %i hours ahead shows %i warnings that only the care team can change it',
+  async (hours, expectedCount) => {
+    await renderReschedule({}, { ...SLOT, start: addMinutes(hours * 60) });
+
+    await chooseSlot();
+
+    expect(
+      screen.queryAllByText(/you’ll need to contact the care team/),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 test('returns to the picker when the slot was taken', async () => {
   await renderReschedule();

@@ -17,6 +17,16 @@ export function canPatientChange({ status, changeDeadline }, now) {
   return status === 'scheduled' && now <= Date.parse(changeDeadline);
 }
 
+/** Whether the patient could still change the visit at `now` if it began at `newStart`. */
+export function canPatientChangeAfterMove(
+  { start, changeDeadline },
+  newStart,
+  now,
+) {
+  const noticeMs = Date.parse(start) - Date.parse(changeDeadline);
+  return now <= Date.parse(newStart) - noticeMs;
+}
+
 function canMarkNoShow({ noShowOpensAt }, now) {
   return noShowOpensAt !== null && now >= Date.parse(noShowOpensAt);
 }

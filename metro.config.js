@@ -1,7 +1,5 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const { servePreview } = require('./dev/preview/middleware');
-
 // The preview's renderer. Metro generates the second specifier itself, for image assets.
 const WEB_RENDERER_MODULES = {
   'react-native': 'react-native-web',
@@ -26,6 +24,15 @@ function resolveRequest(context, moduleName, platform) {
   );
 }
 
+function enhanceMiddleware(metroMiddleware) {
+  // Loaded here so that a release bundle needs nothing from dev/.
+  const { servePreview } = require('./dev/preview/middleware');
+  return (request, response, next) =>
+    servePreview(request, response, () =>
+      metroMiddleware(request, response, next),
+    );
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
@@ -39,10 +46,5 @@ module.exports = mergeConfig(defaultConfig, {
     platforms: [...defaultConfig.resolver.platforms, 'web'],
     resolveRequest,
   },
-  server: {
-    enhanceMiddleware: metroMiddleware => (request, response, next) =>
-      servePreview(request, response, () =>
-        metroMiddleware(request, response, next),
-      ),
-  },
+  server: { enhanceMiddleware },
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { inMemoryServer } from './inMemoryServer';
@@ -14,6 +15,8 @@ jest.mock(
 );
 
 setUpTests();
+// The preset's default is a phone with 200% text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 10000 });
 axios.defaults.adapter = inMemoryServer.handleRequest;
 

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddTimeOffMutation } from '../../../api/availabilityApi';
 import { Button } from '../../../components/Button';
+import { DateTimeFields } from '../../../components/forms/DateTimeFields';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../hooks/useAction';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
@@ -13,7 +15,6 @@ import {
   getFieldErrorMessage,
 } from '../../../i18n/errorMessages';
 import { addDays, getLocalDate } from '../../booking/slotDays';
-import { DateTimeFields } from '../../../components/forms/DateTimeFields';
 
 export function TimeOffSheet({ onClose }) {
   const { t } = useTranslation();
@@ -92,6 +93,7 @@ export function TimeOffSheet({ onClose }) {
         hint={t('availability:zoneNotice', { zone: formatZoneName() })}
         error={errorMessage}
       />
+      <OfflineBanner />
       <Button
         label={t('availability:timeOff.save')}
         isLoading={isSaving}

@@ -7,7 +7,7 @@ import {
 import { buildPage } from '../../../test/factories/buildPage';
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { AppointmentsScreen } from './AppointmentsScreen';
 

@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { addMinutes } from '../../../test/factories/appointments';
 import { buildClinicianUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { BookFollowUpScreen } from './BookFollowUpScreen';
 

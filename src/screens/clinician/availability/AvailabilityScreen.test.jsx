@@ -4,7 +4,7 @@ import { buildAppointment } from '../../../../test/factories/appointments';
 import { buildTimeOff } from '../../../../test/factories/availability';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AvailabilityScreen } from './AvailabilityScreen';
 

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/factories/appointments';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 

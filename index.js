@@ -1,19 +1,25 @@
 // Installs crypto.getRandomValues, which the offline cache's cipher requires.
 import 'react-native-get-random-values';
 
+import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
-import { registerBackgroundTasks } from './src/native/backgroundTasks';
+import {
+  registerHeadlessTasks,
+  scheduleBackgroundFetch,
+} from './src/native/backgroundTasks';
 import { nativeServices } from './src/native/nativeServices';
 import { createStore } from './src/store/createStore';
 
 const store = createStore(nativeServices);
 
 function Fernwell() {
+  useEffect(() => scheduleBackgroundFetch(store), []);
+
   return <App services={nativeServices} store={store} />;
 }
 
-registerBackgroundTasks(store);
+registerHeadlessTasks(store);
 AppRegistry.registerComponent(appName, () => Fernwell);

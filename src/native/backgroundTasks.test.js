@@ -1,6 +1,9 @@
 import BackgroundFetch from 'react-native-background-fetch';
 
-import { registerBackgroundTasks } from './backgroundTasks';
+import {
+  registerHeadlessTasks,
+  scheduleBackgroundFetch,
+} from './backgroundTasks';
 
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(async () => 2),
@@ -18,7 +21,11 @@ const runHeadlessTask = event =>
 
 beforeEach(() => {
   jest.clearAllMocks();
-  registerBackgroundTasks(store);
+  registerHeadlessTasks(store);
+});
+
+test('a headless start does not reschedule the job that started it', () => {
+  expect(BackgroundFetch.configure).not.toHaveBeenCalled();
 });
 
 test('a headless task syncs and finishes', async () => {
@@ -37,6 +44,7 @@ test('a headless timeout finishes without another sync', async () => {
 
 test('a task finishes even if its sync fails', async () => {
   store.dispatch.mockRejectedValueOnce(new Error('Scheduling failed.'));
+  scheduleBackgroundFetch(store);
   const [, onEvent] = BackgroundFetch.configure.mock.lastCall;
 
   await expect(onEvent('fetch')).rejects.toThrow('Scheduling failed.');

@@ -11,6 +11,8 @@ const PICKER_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
+const IOS_DISMISSAL_DURATION_MS = 600;
+
 export const imagePicker = {
   /**
    * `source` is "camera" or "library". Resolves to `{ uri, file }`, where `file` is a FormData
@@ -18,9 +20,7 @@ export const imagePicker = {
    */
   async pickPhoto(source) {
     const { didCancel, errorCode, assets } =
-      source === 'camera'
-        ? await takePhoto()
-        : await launchImageLibrary(PICKER_OPTIONS);
+      source === 'camera' ? await takePhoto() : await choosePhoto();
     if (didCancel) {
       return null;
     }
@@ -38,6 +38,18 @@ export const imagePicker = {
     ]);
   },
 };
+
+async function choosePhoto() {
+  const response = await launchImageLibrary(PICKER_OPTIONS);
+  // The library responds while its picker is still closing, and iOS ignores the dismissal of
+  // the sheet beneath until that ends.
+  if (Platform.OS === 'ios' && response.assets) {
+    await new Promise(resolve =>
+      setTimeout(resolve, IOS_DISMISSAL_DURATION_MS),
+    );
+  }
+  return response;
+}
 
 async function takePhoto() {
   // Android refuses the camera intent of an app that declares CAMERA without holding it.

@@ -11,6 +11,7 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('react-native-blob-util', () => ({ fs: { unlink: jest.fn() } }));
 
 afterEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   jest.clearAllMocks();
 });
@@ -25,6 +26,19 @@ test('a picked photo becomes a JPEG form part', async () => {
     uri,
     file: { uri, name: 'photo.jpg', type: 'image/jpeg' },
   });
+});
+
+test('iOS withholds a library photo while the picker is closing', async () => {
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///tmp/card.jpg' }],
+  });
+  const onResolve = jest.fn();
+
+  imagePicker.pickPhoto('library').then(onResolve);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onResolve).not.toHaveBeenCalled();
 });
 
 test('cancelling resolves to null', async () => {

@@ -43,4 +43,4 @@ def test_signature_time_is_in_the_patients_time_zone():
 def test_labels_are_in_the_patients_language():
     note = VisitNoteFactory(appointment__patient=PatientFactory(language="es"))
 
-    assert "Resumen de la consulta" in download_summary_text(note)
+    assert "Resumen de la cita" in download_summary_text(note)

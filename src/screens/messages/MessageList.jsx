@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { SkeletonBlock } from '../../components/Skeleton';
@@ -69,6 +69,7 @@ export function MessageList({
       data={rows}
       keyExtractor={message => message.id ?? message.idempotencyKey}
       renderItem={renderRow}
+      ItemSeparatorComponent={RowSeparator}
       ListFooterComponent={<OlderMessagesFooter query={query} />}
       onEndReached={fetchOlderMessages}
       onEndReachedThreshold={1}
@@ -77,6 +78,11 @@ export function MessageList({
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** FlatList measures a separator with its row, but leaves `gap` out of its total length. */
+function RowSeparator() {
+  return <View style={styles.separator} />;
 }
 
 /** onEndReached does not fire again after a failed or skipped fetch, so a button offers it too. */
@@ -112,8 +118,8 @@ export function SkeletonBubbles() {
 }
 
 const styles = StyleSheet.create({
+  separator: { height: spacing.md },
   content: {
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

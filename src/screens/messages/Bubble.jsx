@@ -5,6 +5,9 @@ import { Text } from '../../components/Text';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, spacing } from '../../theme/tokens';
 
+// Android draws an Svg into a bitmap of its full size, and crashes on a very large one.
+const MAX_GRADIENT_BODY_LENGTH = 400;
+
 /** `variant`: own, received or failed. */
 export function Bubble({ body, variant }) {
   const styles = useStyles();
@@ -12,7 +15,7 @@ export function Bubble({ body, variant }) {
 
   return (
     <View style={[styles.bubble, styles[variant]]}>
-      {isOwn && <GradientLayer />}
+      {isOwn && body.length <= MAX_GRADIENT_BODY_LENGTH && <GradientLayer />}
       <Text selectable color={isOwn ? 'onGradient' : 'text'}>
         {body}
       </Text>
@@ -29,7 +32,10 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  own: { borderBottomRightRadius: spacing.xs },
+  own: {
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.gradientEnd,
+  },
   received: {
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,10 @@ import { Bubble } from './Bubble';
 
 const AVATAR_SIZE = 32;
 
-export function MessageRow({ message, patientName }) {
+/** Memoized because the list renders again on each keystroke in the composer. */
+export const MessageRow = memo(MessageRowContent);
+
+function MessageRowContent({ message, patientName }) {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
   const user = useUser();

@@ -1,8 +1,7 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
-const { test, expect } = require('../support/fixtures');
+const { test } = require('../support/fixtures');
 const {
-  getVisibleText,
   navigateTo,
   openTab,
   pressButton,
@@ -15,11 +14,6 @@ const {
   PASSWORD,
   pressRow,
 } = require('../support/signIn');
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('welcome, sign-up and sign-in', async ({ openApp }) => {
   const page = await openApp();

@@ -1,4 +1,4 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
 const {
   getVisibleText,
@@ -7,7 +7,7 @@ const {
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-const { captureWithText, openCard } = require('../support/records');
+const { openCard } = require('../support/records');
 
 async function openDemoPatients({ arrange, openApp }) {
   const { clinician } = await arrange('demo.load_demo');

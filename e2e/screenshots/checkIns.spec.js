@@ -138,7 +138,7 @@ test('questionnaire in Spanish', async ({ arrange, openApp }) => {
       language: 'es',
     }),
   );
-  await openTab(page, 'Cómo voy');
+  await openTab(page, 'Chequeo');
   await navigateTo(page, 'CheckInForm', { kind: 'gad7' });
   await answerQuestions(page, 6, 'Continuar');
   await selectAnswer(page, 'A menudo');

@@ -1,4 +1,4 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
 const {
@@ -12,16 +12,10 @@ const {
   selectOption,
 } = require('../support/onboardingSteps');
 const {
-  getVisibleText,
   navigateTo,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-
-async function captureWhenShown(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
 
 function selectFirstTime(page) {
   return page.getByRole('radio', { name: /:\d\d/ }).first().click();
@@ -39,7 +33,7 @@ test('assessment', async ({ arrange, openApp }) => {
   await pressButton(page, 'Continue');
   await answerAssessment(page, ['A few months']);
   await setAirplaneMode(page, true);
-  await captureWhenShown(
+  await captureWithText(
     page,
     'You’re offline',
     'onboarding-assessment-offline',
@@ -51,7 +45,7 @@ test('details and insurance', async ({ arrange, openApp }) => {
     await arrange('onboarding.create_patient_at_step', { step: 'details' }),
   );
   await pressButton(page, 'Continue');
-  await captureWhenShown(
+  await captureWithText(
     page,
     'We need your consent',
     'onboarding-details-errors',
@@ -68,16 +62,16 @@ test('details and insurance', async ({ arrange, openApp }) => {
   await pressButton(page, 'Close');
   await fillInsurance(page, { payerName: 'Aetna' });
   await addCardFront(page);
-  await captureWhenShown(page, 'Front added', 'onboarding-insurance');
+  await captureWithText(page, 'Front added', 'onboarding-insurance');
   await pressButton(page, 'Add back');
   await captureScreen(page, 'onboarding-insurance-photo-source');
   await pressButton(page, 'Close');
   await selectOption(page, 'Insurance company', 'My insurer isn’t listed');
   await fillField(page, 'Insurer’s name', 'Hudson Valley Mutual');
   await pressButton(page, 'See my matches');
-  await captureWhenShown(page, 'No matches yet', 'booking-no-matches-payer');
+  await captureWithText(page, 'No matches yet', 'booking-no-matches-payer');
   await navigateTo(page, 'Insurance', { isEditing: true });
-  await captureWhenShown(page, 'Front added', 'onboarding-insurance-editing');
+  await captureWithText(page, 'Front added', 'onboarding-insurance-editing');
 });
 
 test('no matches and preferences', async ({ arrange, openApp }) => {
@@ -87,9 +81,9 @@ test('no matches and preferences', async ({ arrange, openApp }) => {
       state: 'WY',
     }),
   );
-  await captureWhenShown(page, 'No matches yet', 'booking-no-matches-state');
+  await captureWithText(page, 'No matches yet', 'booking-no-matches-state');
   await pressButton(page, 'Edit preferences');
-  await captureWhenShown(page, 'Your answers', 'onboarding-preferences');
+  await captureWithText(page, 'Your answers', 'onboarding-preferences');
   await page.getByRole('button', { name: 'Goals' }).click();
   await captureScreen(page, 'onboarding-preferences-answer');
 });
@@ -101,12 +95,12 @@ test('matches and booking', async ({ arrange, openApp }) => {
       isEmailVerified: false,
     }),
   );
-  await captureWhenShown(page, 'clinicians fit you', 'booking-matches');
+  await captureWithText(page, 'clinicians fit you', 'booking-matches');
   await openMatch(page, 'Priya Natarajan');
   await selectFirstTime(page);
   await captureScreen(page, 'booking-clinician');
   await page.getByRole('button', { name: 'Continue with' }).click();
-  await captureWhenShown(page, 'What to expect', 'booking-confirm');
+  await captureWithText(page, 'What to expect', 'booking-confirm');
   const otherPatient = await arrange('onboarding.create_insured_patient', {
     payerName: 'Cigna',
   });
@@ -120,11 +114,11 @@ test('matches and booking', async ({ arrange, openApp }) => {
     { times: 1 },
   );
   await pressButton(page, 'Confirm');
-  await captureWhenShown(page, 'Slot taken', 'booking-slot-taken');
+  await captureWithText(page, 'Slot taken', 'booking-slot-taken');
   await selectFirstTime(page);
   await page.getByRole('button', { name: 'Continue with' }).click();
   await pressButton(page, 'Confirm');
-  await captureWhenShown(page, 'You’re booked', 'booking-done');
+  await captureWithText(page, 'You’re booked', 'booking-done');
 });
 
 test('matches that are loading or failed', async ({ arrange, openApp }) => {
@@ -133,10 +127,10 @@ test('matches that are loading or failed', async ({ arrange, openApp }) => {
   );
   await page.route(`${API_URL}/matches`, () => {});
   await page.reload();
-  await captureWhenShown(page, 'Your matches', 'booking-matches-loading');
+  await captureWithText(page, 'Your matches', 'booking-matches-loading');
   await page.route(`${API_URL}/matches`, route => route.abort());
   await page.reload();
-  await captureWhenShown(page, 'Retry', 'booking-matches-error');
+  await captureWithText(page, 'Retry', 'booking-matches-error');
 });
 
 test('Spanish, with a long name, no openings and rejected insurance', async ({
@@ -156,9 +150,9 @@ test('Spanish, with a long name, no openings and rejected insurance', async ({
       rejectionReason: 'El plan terminó en mayo.',
     }),
   );
-  await captureWhenShown(page, clinicianName, 'booking-matches-rejected');
+  await captureWithText(page, clinicianName, 'booking-matches-rejected');
   await openMatch(page, clinicianName);
-  await captureWhenShown(page, 'No hay horarios', 'booking-clinician-empty');
+  await captureWithText(page, 'No hay horarios', 'booking-clinician-empty');
 });
 
 test('follow-up', async ({ arrange, openApp }) => {

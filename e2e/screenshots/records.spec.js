@@ -1,4 +1,4 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 const {
   getVisibleText,
@@ -7,7 +7,7 @@ const {
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-const { captureWithText, openCard } = require('../support/records');
+const { openCard } = require('../support/records');
 
 test('records of the demo patient', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');

@@ -6,7 +6,6 @@ const {
   navigateTo,
   openTab,
   pressButton,
-  setAirplaneMode,
 } = require('../support/phone');
 
 const LONG_PATIENT_NAME =
@@ -96,8 +95,7 @@ test('appointments in other states', async ({ arrange, openApp }) => {
   await page.reload();
   await openTab(page, 'Appointments');
   await waitForText(page, 'Details');
-  await setAirplaneMode(page, true);
-  await captureScreen(page, 'appointments-list-offline');
+  await captureScreen(page, 'appointments-list-long-name');
 });
 
 test('appointment loading and error', async ({ arrange, openApp }) => {

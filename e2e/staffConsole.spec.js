@@ -20,14 +20,15 @@ const {
   openSection,
   searchList,
   signInToConsole,
+  submitSignIn,
 } = require('./support/staffConsole');
+
+let staffAccount;
 
 // In this file, `page` is the staff member's browser.
 test.beforeEach(async ({ arrange, page }) => {
-  await signInToConsole(
-    page,
-    await arrange('staff_console.create_staff_account'),
-  );
+  staffAccount = await arrange('staff_console.create_staff_account');
+  await signInToConsole(page, staffAccount);
 });
 
 function createSuffix() {
@@ -58,19 +59,19 @@ async function addClinician(page, { name, email, payerName }) {
   await page.getByLabel('NPI').fill('1234 567 893');
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Gender').selectOption('Female');
-  await page
-    .getByLabel('Photo')
-    .setInputFiles({
-      name: 'portrait.png',
-      mimeType: 'image/png',
-      buffer: await page.screenshot(),
-    });
+  await page.getByLabel('Photo').setInputFiles({
+    name: 'portrait.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
   await page.getByLabel('Bio').fill('I help adults with anxiety.');
   for (const choice of ['Anxiety', 'English', payerName, 'New York']) {
     await page.getByRole('checkbox', { name: choice }).check();
   }
   await pressButton(page, 'Save');
-  await expect(page.getByRole('status')).toHaveText(`Dr. ${name} was added.`);
+  await expect(page.getByRole('status')).toHaveText(
+    `Dr. ${name} was added and invited by email.`,
+  );
 }
 
 async function signInAndSetHours(clinicianPage, email) {
@@ -168,6 +169,23 @@ test('a reply from staff reaches the patient’s open conversation', async ({
   await pressButton(page, 'Send');
 
   await expect(getVisibleText(patientPage, 'Yes, we do.')).toBeVisible();
+});
+
+test('a reply submitted after the session ended is restored at sign-in', async ({
+  arrange,
+  page,
+}) => {
+  const { patient } = await createAssignedPatient(arrange);
+  const messageField = page.getByRole('textbox', { name: 'Message' });
+  await openRecord(page, 'Patients', patient.name);
+  await expandAction(page, 'Send a message');
+  await messageField.fill('Your receipt is in the portal.');
+  await page.context().clearCookies({ name: 'sessionid' });
+
+  await pressButton(page, 'Send');
+  await submitSignIn(page, staffAccount);
+
+  await expect(messageField).toHaveValue('Your receipt is in the portal.');
 });
 
 test('a cancellation three hours ahead reaches the patient’s open visit', async ({

@@ -1,9 +1,8 @@
 const path = require('node:path');
 
-const { AxeBuilder } = require('@axe-core/playwright');
-
 const accounts = require('../../dev/accounts.json');
 const { ROOT_DIRECTORY } = require('../support/environment');
+const { findViolations } = require('../support/findViolations');
 const { test, expect } = require('../support/fixtures');
 const { pressButton } = require('../support/phone');
 const {
@@ -15,6 +14,7 @@ const {
   openSection,
   searchList,
   signInToConsole,
+  submitSignIn,
 } = require('../support/staffConsole');
 
 const STAFF_LOGIN = accounts.find(({ role }) => role === 'staff');
@@ -32,14 +32,8 @@ async function capturePage(page, name) {
       fullPage: true,
     });
   }
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
   expect
-    .soft(
-      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-      `Accessibility of ${name}`,
-    )
+    .soft(await findViolations(page), `Accessibility of ${name}`)
     .toEqual([]);
 }
 
@@ -64,13 +58,11 @@ test('console: sign-in and account', async ({ arrange, page }) => {
 
   await page.goto(`${CONSOLE_URL}verify/`);
   await capturePage(page, 'authenticator-setup');
-  await page
-    .getByLabel('6-digit code')
-    .fill(
-      await arrange('staff_console.generate_authenticator_code', {
-        email: login.email,
-      }),
-    );
+  await page.getByLabel('6-digit code').fill(
+    await arrange('staff_console.generate_authenticator_code', {
+      email: login.email,
+    }),
+  );
   await pressButton(page, 'Continue');
 
   await page.getByRole('link', { name: 'Time zone' }).click();
@@ -79,6 +71,9 @@ test('console: sign-in and account', async ({ arrange, page }) => {
   await capturePage(page, 'password');
   await page.goto(`${CONSOLE_URL}missing/`);
   await capturePage(page, 'not-found');
+  await page.goto(`${CONSOLE_URL}upload-too-large/`);
+  await capturePage(page, 'upload-too-large');
+  await followLink(page, 'Go to Work waiting');
 
   await pressButton(page, 'Sign out');
   await signInToConsole(page, login);
@@ -108,6 +103,16 @@ test.describe('console with the demo practice', () => {
     await openSection(page, 'Refills');
     await followLink(page, 'Over two days old');
     await captureLink(page, 'Grace Whitfield', 'refill-overdue');
+  });
+
+  test('session timeout', async ({ page }) => {
+    await followLink(page, 'Noor Rahman');
+    await page.getByLabel('What was done').fill('Reached Noor by phone.');
+    await page.context().clearCookies({ name: 'sessionid' });
+    await pressButton(page, 'Acknowledge alert');
+    await capturePage(page, 'sign-in-after-timeout');
+    await submitSignIn(page, STAFF_LOGIN);
+    await capturePage(page, 'alert-restored');
   });
 
   test('visits and patients', async ({ page }) => {

@@ -9,8 +9,12 @@ async function openConsole(page) {
   await page.goto(CONSOLE_URL);
 }
 
-async function signInToConsole(page, { email, password }) {
+async function signInToConsole(page, account) {
   await openConsole(page);
+  await submitSignIn(page, account);
+}
+
+async function submitSignIn(page, { email, password }) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await pressButton(page, 'Sign in');
@@ -51,4 +55,5 @@ module.exports = {
   openSection,
   searchList,
   signInToConsole,
+  submitSignIn,
 };

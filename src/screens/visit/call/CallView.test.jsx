@@ -153,6 +153,21 @@ describe('for a clinician', () => {
     expect(screen.getByText('Ana Reyes (518) 555-0123')).toBeOnTheScreen();
   });
 
+  test('replaces the patient sheet with the confirmation of an outcome', async () => {
+    await renderConnectedCall({
+      user,
+      room: { appointment: { status: 'in_progress' } },
+    });
+    await pressButton('Patient');
+
+    await pressButton('End visit');
+    await screen.findByRole('heading', { name: 'End this visit?' });
+
+    expect(
+      screen.queryByRole('button', { name: 'Call (518) 555-0117' }),
+    ).toBeNull();
+  });
+
   test('ending the visit closes the call without an end event from the socket', async () => {
     await renderConnectedCall({
       user,

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { formatPhoneNumber } from '../../../utils/formatPhoneNumber';
@@ -20,14 +21,34 @@ import {
 import { LicenseNotice } from '../LicenseNotice';
 import { PatientLocationRow } from '../PatientLocationRow';
 
+// iOS cannot present a modal while it is dismissing another.
+const SHEET_SWITCH_DELAY_MS = 100;
+
 /** What a clinician needs if the call drops or the patient is at risk, and the ways to close the visit. */
 export function PatientInfoSheet({ room, onClose }) {
   const { t } = useTranslation();
   const now = useNow(CLOCK_INTERVAL_MS);
   const [selectedOutcome, setSelectedOutcome] = useState(null);
+  const shownOutcome = useDebouncedValue(
+    selectedOutcome,
+    SHEET_SWITCH_DELAY_MS,
+  );
   const { appointment, location, patientPhone } = room;
   const { name, age } = appointment.patient;
 
+  if (shownOutcome !== selectedOutcome) {
+    return null;
+  }
+  // The sheets are not nested: iOS leaves the outer modal open when a call's end closes both.
+  if (shownOutcome) {
+    return (
+      <VisitOutcomeSheet
+        appointment={appointment}
+        outcome={shownOutcome}
+        onClose={() => setSelectedOutcome(null)}
+      />
+    );
+  }
   return (
     <Sheet
       isVisible
@@ -63,13 +84,6 @@ export function PatientInfoSheet({ room, onClose }) {
           onPress={() => setSelectedOutcome(outcome)}
         />
       ))}
-      {selectedOutcome && (
-        <VisitOutcomeSheet
-          appointment={appointment}
-          outcome={selectedOutcome}
-          onClose={() => setSelectedOutcome(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,14 +1,9 @@
 /** @import { DeviceSession, User } from './schema' */
 import { updateSessionUser } from '../store/sessionThunks';
 import { api, CACHE_TAGS } from './api';
+import { dispatchOnSuccess } from './endpointOptions';
 
-/** Copies the user in a response to the session. The caller of the endpoint handles a failure. */
-async function storeReturnedUser(argument, { dispatch, queryFulfilled }) {
-  const [result] = await Promise.allSettled([queryFulfilled]);
-  if (result.status === 'fulfilled') {
-    dispatch(updateSessionUser(result.value.data));
-  }
-}
+const storeReturnedUser = dispatchOnSuccess(updateSessionUser);
 
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({

@@ -7,3 +7,8 @@ export function isOutageError(error) {
 export function isNotAvailableError(error) {
   return error?.status === 404 || error?.status === 403;
 }
+
+/** Returns the data of a query result. Cached data outranks an outage, but not a 403 or 404. */
+export function getAvailableData({ currentData, error }) {
+  return isNotAvailableError(error) ? undefined : currentData;
+}

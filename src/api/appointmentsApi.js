@@ -1,16 +1,11 @@
 /** @import { Appointment, PaginatedAppointmentList } from './schema' */
 import { api } from './api';
-import { PAGINATED, PERSISTED } from './endpointOptions';
+import { dispatchOnSuccess, PAGINATED, PERSISTED } from './endpointOptions';
 
 /** Shows a mutation's response on the detail screen without waiting for the refetch. */
-function cacheAppointment(_, { dispatch, queryFulfilled }) {
-  queryFulfilled.then(
-    ({ data }) =>
-      dispatch(api.util.updateQueryData('getAppointment', data.id, () => data)),
-    // The caller of the mutation handles its failure.
-    () => {},
-  );
-}
+const cacheAppointment = dispatchOnSuccess(appointment =>
+  api.util.updateQueryData('getAppointment', appointment.id, () => appointment),
+);
 
 // Closing an evaluation can clear the patient's assigned clinician.
 const APPOINTMENT_CHANGE = {

@@ -1,20 +1,11 @@
 /** @import { Assessment, AssessmentQuestion } from './schema' */
 import { api } from './api';
-import { PERSISTED } from './endpointOptions';
+import { dispatchOnSuccess, PERSISTED } from './endpointOptions';
 
 /** Caches a mutation's response at once, so that no screen shows older answers before a refetch. */
-async function cacheAssessment(answers, { dispatch, queryFulfilled }) {
-  const [{ value: response }] = await Promise.allSettled([queryFulfilled]);
-  if (response) {
-    dispatch(
-      assessmentApi.util.updateQueryData(
-        'getAssessment',
-        undefined,
-        () => response.data,
-      ),
-    );
-  }
-}
+const cacheAssessment = dispatchOnSuccess(assessment =>
+  api.util.updateQueryData('getAssessment', undefined, () => assessment),
+);
 
 export const assessmentApi = api.injectEndpoints({
   endpoints: build => ({

@@ -1,20 +1,11 @@
 /** @import { CallAccess, VisitLocation, VisitRoom } from './schema' */
 import { api } from './api';
+import { dispatchOnSuccess } from './endpointOptions';
 
 /** Join sends the cached location, so it cannot wait for the live update's refetch. */
-function cacheLocation({ id }, { dispatch, queryFulfilled }) {
-  queryFulfilled.then(
-    ({ data: location }) =>
-      dispatch(
-        api.util.updateQueryData('getVisitRoom', id, room => ({
-          ...room,
-          location,
-        })),
-      ),
-    // The caller of the mutation handles its failure.
-    () => {},
-  );
-}
+const cacheLocation = dispatchOnSuccess((location, { id }) =>
+  api.util.updateQueryData('getVisitRoom', id, room => ({ ...room, location })),
+);
 
 export const visitsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isNotAvailableError } from '../../api/apiErrors';
+import { getAvailableData } from '../../api/apiErrors';
 import {
   useGetThreadQuery,
   useResolveThreadMutation,
@@ -21,9 +21,9 @@ export function ClinicianThreadScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { patientId } = route.params;
   const threadQuery = useGetThreadQuery(patientId);
-  const thread = threadQuery.currentData;
+  const thread = getAvailableData(threadQuery);
 
-  if (!thread || isNotAvailableError(threadQuery.error)) {
+  if (!thread) {
     return (
       <Screen title={t('messages:title')} query={threadQuery}>
         <QueryState query={threadQuery} skeleton={<SkeletonBubbles />} />

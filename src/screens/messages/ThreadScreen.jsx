@@ -11,9 +11,10 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../hooks/useUser';
 import { addToOutbox, removeFromOutbox } from '../../store/messageOutbox';
+import { joinParagraphs } from '../../utils/mergeText';
 import { Composer } from './Composer';
 import { MessageList, SkeletonBubbles } from './MessageList';
-import { joinParagraphs, useMessageDraft } from './useMessageDraft';
+import { useMessageDraft } from './useMessageDraft';
 import { useReadReceipt } from './useReadReceipt';
 import { useUnsentMessages } from './useUnsentMessages';
 
@@ -47,7 +48,7 @@ export function ThreadScreen({
   }
 
   function editUnsentMessage(message) {
-    setDraft(joinParagraphs(message.body, draft));
+    setDraft(joinParagraphs([message.body, draft]));
     dispatch(removeFromOutbox(message));
   }
 

@@ -1,22 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useLocalValue } from '../../hooks/useLocalValue';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import {
-  localValueChanged,
-  selectLocalValue,
-} from '../../store/localValuesSlice';
-
-const WAS_ANSWERED = 'wasNotificationSheetAnswered';
 
 /** Gives the reason before the system's prompt, once for each sign-in. */
 export function PermissionSheet({ role }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { isMissing, requestPermission } = useNotificationPermission();
-  const wasAnswered = useSelector(state =>
-    selectLocalValue(state, WAS_ANSWERED),
+  const [wasAnswered, setWasAnswered] = useLocalValue(
+    'wasNotificationSheetAnswered',
   );
 
   return (
@@ -29,9 +22,7 @@ export function PermissionSheet({ role }) {
       cancelLabel={t('notifications:permission.decline')}
       requiresConnection={false}
       onConfirm={requestPermission}
-      onClose={() =>
-        dispatch(localValueChanged({ name: WAS_ANSWERED, value: true }))
-      }
+      onClose={() => setWasAnswered(true)}
     />
   );
 }

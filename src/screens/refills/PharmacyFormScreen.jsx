@@ -57,7 +57,7 @@ export function PharmacyFormScreen({ navigation, route }) {
     }
   });
 
-  const getFieldProps = (name, nextName) => ({
+  const buildFieldProps = (name, nextName) => ({
     form,
     name,
     label: t(`refills:pharmacies.fields.${name}`),
@@ -66,7 +66,6 @@ export function PharmacyFormScreen({ navigation, route }) {
     // Autofill would offer the patient's own address and number.
     autoComplete: 'off',
     enterKeyHint: 'next',
-    submitBehavior: 'submit',
     onSubmitEditing: () => form.setFocus(nextName),
   });
 
@@ -89,10 +88,16 @@ export function PharmacyFormScreen({ navigation, route }) {
         icon="lightbulb-outline"
         message={t('refills:pharmacies.formHint')}
       />
-      <FormTextField {...getFieldProps('name', 'street')} maxLength={120} />
-      <FormTextField {...getFieldProps('street', 'locality')} maxLength={140} />
-      <FormTextField {...getFieldProps('locality', 'phone')} maxLength={140} />
-      <FormTextField {...getFieldProps('phone', 'npi')} inputMode="tel" />
+      <FormTextField {...buildFieldProps('name', 'street')} maxLength={120} />
+      <FormTextField
+        {...buildFieldProps('street', 'locality')}
+        maxLength={140}
+      />
+      <FormTextField
+        {...buildFieldProps('locality', 'phone')}
+        maxLength={140}
+      />
+      <FormTextField {...buildFieldProps('phone', 'npi')} inputMode="tel" />
       <FormTextField
         form={form}
         name="npi"

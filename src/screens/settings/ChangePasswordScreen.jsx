@@ -53,7 +53,6 @@ export function ChangePasswordScreen({ navigation }) {
           label={t('auth:fields.currentPassword')}
           hint={t('settings:password.forgotten')}
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
       )}

@@ -23,7 +23,7 @@ export function createEventSocket({
   let refusedToken;
   let isClosed = false;
 
-  // The socket waits for one thing at a time: a response, the next ping or the next attempt.
+  // One timer is pending at a time: the response timeout, the next ping or the next attempt.
   function setTimer(callback, delayMs) {
     clearTimeout(timer);
     timer = isClosed ? null : setTimeout(callback, delayMs);

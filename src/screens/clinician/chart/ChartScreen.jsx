@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api } from '../../../api/api';
-import { isNotAvailableError } from '../../../api/apiErrors';
+import { getAvailableData } from '../../../api/apiErrors';
 import { useGetChartQuery } from '../../../api/chartApi';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
@@ -29,9 +29,7 @@ export function ChartScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const chartQuery = useGetChartQuery(patientId);
   const [tab, setTab] = useState('summary');
-  const chart = isNotAvailableError(chartQuery.error)
-    ? undefined
-    : chartQuery.currentData;
+  const chart = getAvailableData(chartQuery);
 
   function refreshChart() {
     dispatch(api.util.invalidateTags(TAB_TAGS));

@@ -10,6 +10,7 @@ import { TextLink } from '../../../components/TextLink';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { formatPhoneNumber } from '../../../utils/formatPhoneNumber';
 import { AllergiesRow } from '../medications/AllergiesRow';
+import { ReportedMedicationsRow } from '../medications/ReportedMedicationsRow';
 
 export function NextVisitCard({ patientId, visits: [nextVisit, laterVisit] }) {
   const { t } = useTranslation();
@@ -79,11 +80,6 @@ export function PatientCard({ patient }) {
   const navigation = useNavigation();
   const { formatDate } = useTimeFormat();
   const { allergies, currentMedications, dob, phone } = patient;
-  const noMedications = t(
-    currentMedications === null
-      ? 'medications:notRecorded'
-      : 'medications:none',
-  );
 
   return (
     <Card>
@@ -98,10 +94,7 @@ export function PatientCard({ patient }) {
         }
       />
       <AllergiesRow allergies={allergies} />
-      <DetailRow
-        label={t('medications:reportedMedications')}
-        value={currentMedications || noMedications}
-      />
+      <ReportedMedicationsRow text={currentMedications} />
       <DetailRow label={t('chart:details.dob')} value={formatDate(dob)} />
       <DetailRow
         label={t('chart:details.phone')}

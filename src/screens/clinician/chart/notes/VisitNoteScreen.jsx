@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isNotAvailableError } from '../../../../api/apiErrors';
+import { getAvailableData } from '../../../../api/apiErrors';
 import { useGetNoteQuery } from '../../../../api/notesApi';
 import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
@@ -11,9 +11,9 @@ import { SignedNoteView } from './SignedNoteView';
 export function VisitNoteScreen({ route }) {
   const { t } = useTranslation();
   const noteQuery = useGetNoteQuery(route.params.appointmentId);
-  const note = noteQuery.currentData;
+  const note = getAvailableData(noteQuery);
 
-  if (!note || isNotAvailableError(noteQuery.error)) {
+  if (!note) {
     return (
       <Screen title={t('chart:editor.title')}>
         <QueryState query={noteQuery} skeleton={<DetailSkeleton />} />

@@ -1,3 +1,5 @@
+import { buildClinicianSummary, buildPatientSummary } from './people';
+
 const MINUTE_MS = 60 * 1000;
 
 /** Returns the ISO instant that lies `minutes` after `instant`, which defaults to now. */
@@ -19,15 +21,8 @@ export function buildAppointment({
     clinicianId: 'clinician-1',
     slotId: 'booked-slot-1',
     callId: 'call-1',
-    patient: { id: 'patient-1', name: 'Maya Reyes', age: 32, state: 'NY' },
-    clinician: {
-      id: 'clinician-1',
-      name: 'Amara Okafor',
-      credential: 'MD',
-      displayName: 'Dr. Amara Okafor',
-      shortName: 'Dr. Okafor',
-      photoUrl: null,
-    },
+    patient: buildPatientSummary(),
+    clinician: buildClinicianSummary(),
     isPatientAssigned: true,
     type: 'follow_up',
     status: 'scheduled',
@@ -63,7 +58,7 @@ export function buildScheduleEntry(overrides) {
 
 export function buildScheduleSummary(overrides) {
   return {
-    clinician: buildAppointment().clinician,
+    clinician: buildClinicianSummary(),
     hasWeeklyHours: true,
     todayVisitCount: 0,
     pendingRefillCount: 0,

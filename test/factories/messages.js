@@ -1,3 +1,5 @@
+import { buildClinicianSummary, buildPatientSummary } from './people';
+
 export function buildMessage(overrides) {
   return {
     id: 'message-1',
@@ -19,14 +21,7 @@ export function buildClinicianMessage(overrides) {
     body: 'It usually settles.',
     senderId: 'clinician-user-1',
     senderRole: 'clinician',
-    clinician: {
-      id: 'clinician-1',
-      name: 'Amara Okafor',
-      credential: 'MD',
-      displayName: 'Dr. Amara Okafor',
-      shortName: 'Dr. Okafor',
-      photoUrl: null,
-    },
+    clinician: buildClinicianSummary(),
     createdAt: '2027-01-06T13:40:00Z',
     ...overrides,
   });
@@ -35,7 +30,7 @@ export function buildClinicianMessage(overrides) {
 export function buildThread(overrides) {
   return {
     id: 'patient-1',
-    patient: { id: 'patient-1', name: 'Maya Reyes', age: 32, state: 'NY' },
+    patient: buildPatientSummary(),
     awaitingReplySince: null,
     ...overrides,
   };

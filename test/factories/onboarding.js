@@ -1,3 +1,5 @@
+import { buildClinicianSummary } from './people';
+
 export function buildOnboarding(overrides) {
   return {
     step: 'complete',
@@ -94,12 +96,7 @@ export function buildInsurance(overrides) {
 }
 
 const CLINICIAN_PROFILE = {
-  id: 'clinician-1',
-  name: 'Amara Okafor',
-  credential: 'MD',
-  displayName: 'Dr. Amara Okafor',
-  shortName: 'Dr. Okafor',
-  photoUrl: null,
+  ...buildClinicianSummary(),
   gender: 'female',
   bio: 'I help adults whose worry keeps them up at night.',
   specialties: ['anxiety', 'sleep'],

@@ -1,6 +1,7 @@
-import { buildAppointment } from './appointments';
+import { buildClinicianSummary, buildPatientSummary } from './people';
 
-const { clinician, patient } = buildAppointment();
+const clinician = buildClinicianSummary();
+const patient = buildPatientSummary();
 const POSTED_RECORD = {
   patientId: patient.id,
   clinician,

@@ -1,11 +1,6 @@
-const PRESCRIBER = {
-  id: 'clinician-1',
-  name: 'Amara Okafor',
-  credential: 'MD',
-  displayName: 'Dr. Amara Okafor',
-  shortName: 'Dr. Okafor',
-  photoUrl: null,
-};
+import { buildClinicianSummary, buildPatientSummary } from './people';
+
+const PRESCRIBER = buildClinicianSummary();
 const DOSAGE = {
   dose: '50 mg',
   sig: '1 tablet each morning',
@@ -97,7 +92,7 @@ export function buildRefill(overrides) {
 export function buildDecidedRefill(overrides) {
   return buildRefill({
     status: 'approved',
-    patient: { id: 'patient-1', name: 'Maya Reyes', age: 32, state: 'NY' },
+    patient: buildPatientSummary(),
     decidedAt: '2026-12-02T15:00:00Z',
     decidedBy: PRESCRIBER,
     ...overrides,
@@ -106,7 +101,7 @@ export function buildDecidedRefill(overrides) {
 
 export function buildPendingRefill(overrides) {
   return buildRefill({
-    patient: buildDecidedRefill().patient,
+    patient: buildPatientSummary(),
     allergies: '',
     deaSchedule: 'none',
     refillsLeft: 2,

@@ -1,3 +1,4 @@
+import { buildPage } from '../factories/buildPage';
 import {
   buildDecidedRefill,
   buildMedication,
@@ -34,10 +35,10 @@ export const refillRoutes = {
   'POST /medications/{medicationId}/stop': buildMedication(),
   'GET /patients/{patientId}/medications': buildMedicationChart(),
   'POST /patients/{patientId}/medications': buildMedication(),
-  'GET /refills': { next: null, results: [] },
+  'GET /refills': buildPage(),
   'POST /refills': buildRefill(),
   'GET /refills/pending': [],
-  'GET /refills/decided': { next: null, results: [] },
+  'GET /refills/decided': buildPage(),
   'GET /refills/{refillId}': buildRefill(),
   'PATCH /refills/{refillId}': ({ body }) => buildDecidedRefill(body),
   'GET /pharmacies': [buildPharmacy()],

@@ -37,20 +37,28 @@ test('sends the name, language and time zone of the phone', async () => {
   });
 });
 
-test('explains a refused password and keeps it', async () => {
-  inMemoryServer.failNextRequest('POST /auth/signup', {
-    status: 400,
-    code: 'invalid_input',
-    fields: { password: ['password_too_common'] },
+describe('a refused password', () => {
+  beforeEach(async () => {
+    inMemoryServer.failNextRequest('POST /auth/signup', {
+      status: 400,
+      code: 'invalid_input',
+      fields: { password: ['password_too_common'] },
+    });
+    await renderSignedOutScreen(SignUpScreen);
+    await signUp();
   });
-  await renderSignedOutScreen(SignUpScreen);
 
-  await signUp();
+  test('is explained', async () => {
+    expect(await screen.findByText(/easy to guess/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/easy to guess/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Password')).toHaveDisplayValue(
-    'quiet-harbor-42',
-  );
+  test('stays in its field', async () => {
+    await screen.findByText(/easy to guess/);
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(
+      'quiet-harbor-42',
+    );
+  });
 });
 
 test('carries the email over to sign-in', async () => {
@@ -74,11 +82,16 @@ test('reveals the password on request', async () => {
   );
 });
 
-test('offline, disables sign-up but not the crisis line', async () => {
+test('disables sign-up while offline', async () => {
   await renderSignedOutScreen(SignUpScreen, { isOffline: true });
 
   expect(
     await screen.findByRole('button', { name: 'Create account' }),
   ).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Call 988' })).toBeEnabled();
+});
+
+test('offers the crisis line while offline', async () => {
+  await renderSignedOutScreen(SignUpScreen, { isOffline: true });
+
+  expect(await screen.findByRole('button', { name: 'Call 988' })).toBeEnabled();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCheckInStatus,
@@ -8,6 +8,7 @@ import {
   getToday,
 } from '../../../test/factories/checkIns';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CheckInScreen } from './CheckInScreen';
 
@@ -40,7 +41,7 @@ async function renderLoadedScreen(options) {
 test('one tap records the mood', async () => {
   await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
+  await pressControl('radio', 'Good');
 
   await waitFor(() =>
     expect(inMemoryServer.getRequests('PUT /mood')).toMatchObject([
@@ -53,7 +54,7 @@ test('a mood that failed to save is not shown as selected', async () => {
   inMemoryServer.failNextRequest('PUT /mood');
   await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
+  await pressControl('radio', 'Good');
 
   await screen.findByText(/Check your connection/);
   expect(screen.getByRole('radio', { name: 'Good' })).not.toBeChecked();
@@ -77,7 +78,7 @@ test('a due questionnaire opens its form', async () => {
   );
   const { onNavigate } = await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: /Anxiety check/ }));
+  await pressButton(/Anxiety check/);
 
   expect(onNavigate).toHaveBeenCalledWith('CheckInForm', { kind: 'gad7' });
 });
@@ -93,7 +94,7 @@ test('the chart describes its scores and medication changes', async () => {
 test('the chart can be shown as a list', async () => {
   await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show as a list' }));
+  await pressButton('Show as a list');
 
   expect(screen.getByText('17 of 27')).toBeOnTheScreen();
 });
@@ -102,7 +103,7 @@ test('trends load after Retry', async () => {
   inMemoryServer.failNextRequest('GET /trends', { status: 500 });
   await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Down 9 since Jan 6, 2020')).toBeOnTheScreen();
 });
@@ -110,7 +111,7 @@ test('trends load after Retry', async () => {
 test('one tap logs a dose', async () => {
   await renderLoadedScreen();
 
-  await userEvent.press(screen.getByRole('checkbox', { name: /Sertraline/ }));
+  await pressControl('checkbox', /Sertraline/);
 
   await waitFor(() =>
     expect(inMemoryServer.getRequests(LOG_ROUTE)).toMatchObject([

@@ -1,7 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMedicationDoses } from '../../../test/factories/checkIns';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { DoseTimesScreen } from './DoseTimesScreen';
 
@@ -10,9 +15,7 @@ const CHANGE_ROUTE = 'PUT /dose-times/{doseTimeId}';
 async function openSheet(buttonName) {
   inMemoryServer.setResponse('GET /dose-schedule', [buildMedicationDoses()]);
   await renderScreen(DoseTimesScreen);
-  await userEvent.press(
-    await screen.findByRole('button', { name: buttonName }),
-  );
+  await pressButton(buttonName);
 }
 
 test('renders the empty state without medications', async () => {
@@ -24,8 +27,8 @@ test('renders the empty state without medications', async () => {
 test('adds a suggested time', async () => {
   await openSheet('Add a time for Sertraline');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Bedtime' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('radio', 'Bedtime');
+  await pressButton('Save');
 
   await screen.findByText('Reminder set for 10:00 PM');
   expect(
@@ -36,9 +39,9 @@ test('adds a suggested time', async () => {
 test('changes a time with the picker', async () => {
   await openSheet(/Change 8:00/);
 
-  await userEvent.press(screen.getByRole('button', { name: /^Time/ }));
-  fireEvent.changeText(screen.getByLabelText('Time'), '07:30');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton(/^Time/);
+  await fillField('Time', '07:30');
+  await pressButton('Save');
 
   await screen.findByText('Reminder set for 7:30 AM');
   expect(inMemoryServer.getRequests(CHANGE_ROUTE)).toMatchObject([
@@ -53,7 +56,7 @@ test('a refused time shows the reason in the sheet', async () => {
   });
   await openSheet(/Change 8:00/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(
     await screen.findByText('You already have a reminder at that time.'),
@@ -63,7 +66,7 @@ test('a refused time shows the reason in the sheet', async () => {
 test('removes a time after confirmation', async () => {
   await openSheet(/Remove 8:00/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+  await pressButton('Remove');
 
   await screen.findByText('Reminder removed');
   expect(

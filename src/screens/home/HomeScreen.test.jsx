@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   addMinutes,
@@ -7,6 +7,7 @@ import {
 import { buildHome } from '../../../test/factories/home';
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
@@ -53,7 +54,7 @@ test('Join opens the visit room', async () => {
   const nextVisit = buildAppointment({ start: addMinutes(5) });
   const { onNavigate } = await renderHome({ nextVisit });
 
-  await userEvent.press(await findButton('Join visit'));
+  await pressButton('Join visit');
 
   expect(onNavigate).toHaveBeenCalledWith('VisitRoom', { id: nextVisit.id });
 });
@@ -69,7 +70,7 @@ test('the unread result count is shown', async () => {
 test('the health history prompt opens its form', async () => {
   const { onNavigate } = await renderHome({ isHealthHistoryDue: true });
 
-  await userEvent.press(await findButton(/Before your evaluation/));
+  await pressButton(/Before your evaluation/);
 
   expect(onNavigate).toHaveBeenCalledWith('HealthHistory', undefined);
 });
@@ -93,7 +94,7 @@ test('Retry loads Home after a failure', async () => {
   inMemoryServer.failNextRequest('GET /home');
   await renderHome();
 
-  await userEvent.press(await findButton('Retry'));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Maya')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories/buildPage';
 import { buildMessage, buildThread } from '../../../test/factories/messages';
 import { buildClinicianUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { ClinicianThreadScreen } from './ClinicianThreadScreen';
 
@@ -38,9 +39,7 @@ test('"Mark as done" resolves the thread', async () => {
   );
   await renderThread();
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Mark as done' }),
-  );
+  await pressButton('Mark as done');
 
   expect(await screen.findByText('Marked as done')).toBeOnTheScreen();
   expect(

@@ -8,6 +8,7 @@ import {
 } from '../../../test/factories/messages';
 import { buildClinicianUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { InboxScreen } from './InboxScreen';
 
@@ -16,17 +17,15 @@ function renderInbox(threads) {
   return renderScreen(InboxScreen, { user: buildClinicianUser() });
 }
 
-test('shows that a thread is unread and needs a reply', async () => {
+test.each([
+  [{ unreadCount: 2 }, '2 new'],
+  [{ awaitingReplySince: '2027-01-05T21:12:00Z' }, 'Needs reply'],
+])('a thread with %j shows "%s"', async (fields, expectedText) => {
   await renderInbox([
-    buildThread({
-      lastMessage: buildMessage(),
-      unreadCount: 2,
-      awaitingReplySince: '2027-01-05T21:12:00Z',
-    }),
+    buildThread({ lastMessage: buildMessage(), unreadCount: 0, ...fields }),
   ]);
 
-  expect(await screen.findByText('2 new')).toBeOnTheScreen();
-  expect(screen.getByText('Needs reply')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a row opens its thread', async () => {
@@ -44,9 +43,7 @@ test('a row opens its thread', async () => {
 test('the empty state leads to the patient list', async () => {
   const { onNavigate } = await renderInbox([]);
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Find a patient' }),
-  );
+  await pressButton('Find a patient');
 
   expect(onNavigate).toHaveBeenCalledWith('Patients', undefined);
 });

@@ -13,6 +13,7 @@ import {
 } from '../../../test/factories/messages';
 import { buildNotification } from '../../../test/factories/notifications';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { PatientThreadScreen } from './PatientThreadScreen';
 
@@ -23,8 +24,6 @@ const LIST_ROUTE = 'GET /threads/{patientId}/messages';
 const SEND_ROUTE = 'POST /threads/{patientId}/messages';
 
 const getComposer = () => screen.getByLabelText('Write a message');
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderEmptyThread(options) {
   const view = await renderScreen(PatientThreadScreen, options);
@@ -48,11 +47,16 @@ describe('reading', () => {
     );
   });
 
-  test('shows who wrote each message and whether one’s own was read', async () => {
+  test('names the sender of a received message', async () => {
     await renderScreen(PatientThreadScreen);
 
     expect(await screen.findByText('Dr. Okafor · 8:40 AM')).toBeOnTheScreen();
-    expect(screen.getByText('4:12 PM · Read')).toBeOnTheScreen();
+  });
+
+  test('shows that a sent message was read', async () => {
+    await renderScreen(PatientThreadScreen);
+
+    expect(await screen.findByText('4:12 PM · Read')).toBeOnTheScreen();
   });
 
   test('marks the thread read up to its newest message', async () => {

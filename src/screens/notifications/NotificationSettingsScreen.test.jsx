@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { permissionChecked } from '../../store/notificationsSlice';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
@@ -19,13 +20,13 @@ test('a switch saves only its own preference', async () => {
   expect(request.body).toEqual({ refills: false });
 });
 
-test('a failed save is shown and restores the switch', async () => {
+test('a failed save restores the switch', async () => {
   inMemoryServer.failNextRequest('PATCH /notifications/preferences');
   await renderScreen(NotificationSettingsScreen);
 
   await userEvent.press(await findRefillsSwitch());
+  await screen.findByText(/We can’t reach Fernwell/);
 
-  expect(await screen.findByText(/We can’t reach Fernwell/)).toBeOnTheScreen();
   expect(await findRefillsSwitch()).toBeChecked();
 });
 
@@ -35,7 +36,7 @@ test('"Turn on" opens the system’s settings when its prompt is blocked', async
   services.notifier.requestPermission.mockResolvedValue(false);
   act(() => store.dispatch(permissionChecked(false)));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   expect(services.notifier.openSettings).toHaveBeenCalled();
 });

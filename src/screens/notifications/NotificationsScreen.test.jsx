@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories/buildPage';
 import { buildNotification } from '../../../test/factories/notifications';
 import { inMemoryServer } from '../../../test/inMemoryServer';
+import { pressButton, waitForRequest } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -22,16 +23,23 @@ test('shows the empty state', async () => {
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
 
-test('a row opens its target and marks it read', async () => {
+test('a row opens its target', async () => {
   setUnreadResult();
   const { onNavigate } = await renderScreen(NotificationsScreen);
 
-  await userEvent.press(await screen.findByRole('button', UNREAD_RESULT));
+  await pressButton(UNREAD_RESULT.name);
 
   expect(onNavigate).toHaveBeenCalledWith('LabResult', { id: 'lab-1' });
-  expect(inMemoryServer.getRequests('POST /notifications/read')).toMatchObject([
-    { body: { type: 'lab', id: 'lab-1' } },
-  ]);
+});
+
+test('opening a row marks its target read', async () => {
+  setUnreadResult();
+  await renderScreen(NotificationsScreen);
+
+  await pressButton(UNREAD_RESULT.name);
+
+  const { body } = await waitForRequest('POST /notifications/read');
+  expect(body).toEqual({ type: 'lab', id: 'lab-1' });
 });
 
 test('"Mark all as read" clears the unread state', async () => {
@@ -43,9 +51,7 @@ test('"Mark all as read" clears the unread state', async () => {
     buildPage([buildNotification({ readAt: '2027-01-05T15:00:00Z' })]),
   );
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Mark all as read' }),
-  );
+  await pressButton('Mark all as read');
 
   await waitFor(() =>
     expect(screen.queryByRole('button', UNREAD_RESULT)).not.toBeOnTheScreen(),

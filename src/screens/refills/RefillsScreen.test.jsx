@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPage } from '../../../test/factories/buildPage';
 import {
   buildDecidedRefill,
   buildMedication,
@@ -68,7 +69,7 @@ test('stops offering a visit once the medication is renewed', async () => {
 
 test('shows the reason for a denial in the history', async () => {
   const refill = buildDecidedRefill({ status: 'denied', reason: 'Too early.' });
-  inMemoryServer.setResponse('GET /refills', { next: null, results: [refill] });
+  inMemoryServer.setResponse('GET /refills', buildPage([refill]));
 
   await renderScreen(RefillsScreen);
 

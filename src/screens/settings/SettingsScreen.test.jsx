@@ -26,10 +26,20 @@ test.each([
   expect(onNavigate).toHaveBeenCalledWith(routeName, params);
 });
 
-test('a clinician has Availability and no patient rows', async () => {
-  await renderScreen(SettingsScreen, { user: buildClinicianUser() });
+test('a clinician’s row opens Availability', async () => {
+  const { onNavigate } = await renderScreen(SettingsScreen, {
+    user: buildClinicianUser(),
+  });
 
-  expect(await screen.findByText('Availability')).toBeOnTheScreen();
+  await pressButton(/Availability/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Availability', undefined);
+});
+
+test('a clinician has no patient rows', async () => {
+  await renderScreen(SettingsScreen, { user: buildClinicianUser() });
+  await screen.findByText('Dr. Amara Okafor');
+
   expect(
     screen.queryByText(/Insurance|Delete my account/),
   ).not.toBeOnTheScreen();

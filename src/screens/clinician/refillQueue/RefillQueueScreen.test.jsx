@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPage } from '../../../../test/factories/buildPage';
 import {
   buildDecidedRefill,
   buildPendingRefill,
@@ -111,10 +112,10 @@ test('explains a request that was decided on another device', async () => {
 });
 
 test('lists decided requests with their status', async () => {
-  inMemoryServer.setResponse('GET /refills/decided', {
-    next: null,
-    results: [buildDecidedRefill({ status: 'sent' })],
-  });
+  inMemoryServer.setResponse(
+    'GET /refills/decided',
+    buildPage([buildDecidedRefill({ status: 'sent' })]),
+  );
   await renderQueue();
 
   await pressControl('tab', 'Decided');

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSafetyAlert } from '../../../../test/factories/checkIns';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OtherAlertBanners, SafetyAlertBanners } from './SafetyAlertBanners';
 
@@ -22,7 +23,7 @@ test('a banner gives the cause, answer and age of its alert', async () => {
 test('Review opens the alert', async () => {
   const { onNavigate } = await renderBanners();
 
-  await userEvent.press(await screen.findByRole('button', { name: /Review/ }));
+  await pressButton(/Review/);
 
   expect(onNavigate).toHaveBeenCalledWith('SafetyAlert', { id: 'alert-1' });
 });

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildSafetyAlert } from '../../../../test/factories/checkIns';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SafetyAlertScreen } from './SafetyAlertScreen';
 
@@ -18,7 +19,7 @@ beforeEach(async () => {
 
 async function acknowledgeAlert(note) {
   await userEvent.paste(screen.getByLabelText('Your note'), note);
-  await userEvent.press(screen.getByRole('button', { name: 'Acknowledge' }));
+  await pressButton('Acknowledge');
 }
 
 test('says when the patient did not finish the form', () => {

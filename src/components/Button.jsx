@@ -9,6 +9,7 @@ import { GradientLayer } from './GradientLayer';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 const LABEL_COLORS = {
   primary: 'onGradient',
@@ -42,6 +43,7 @@ export function Button({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isBlockedOffline = useIsOffline() && requiresConnection;
   const isUnavailable = isDisabled || isBlockedOffline;
   const appearance = isUnavailable
@@ -68,7 +70,9 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       )}
-      {!isLoading && icon && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={20} color={labelColor} />
+      )}
       <Text
         variant={isCompact ? 'action' : 'button'}
         color={labelColor}

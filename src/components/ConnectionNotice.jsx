@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isOutageError } from '../api/apiErrors';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 import { spacing } from '../theme/tokens';
@@ -16,7 +15,6 @@ export function ConnectionNotice({ query }) {
   const isOffline = useIsOffline();
   const savedAt = query?.fulfilledTimeStamp;
   const isStale = Boolean(savedAt) && isOutageError(query.error);
-  useAnnouncement(isOffline && t('offline.title'));
 
   if (!isOffline && !isStale) {
     return null;
@@ -32,8 +30,10 @@ export function ConnectionNotice({ query }) {
   return (
     <View style={styles.notice}>
       <Banner
+        role="alert"
         tone="warning"
         icon="cloud-off-outline"
+        isPinned
         title={t(isOffline ? 'offline.title' : 'offline.unreachable')}
         message={message}
         action={

@@ -7,20 +7,20 @@ import { radius, sizes, spacing } from '../theme/tokens';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 export const CRISIS_NUMBER = '988';
-const MIN_TEXT_WIDTH = 120;
 // A narrower phone needs the smallest buttons to keep each sentence on one line.
 const MIN_WIDTH_FOR_WIDE_BUTTONS = 360;
 
 export function CrisisBanner() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
 
   return (
-    <Row wrap gap="xs" style={styles.banner}>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+    <View style={[styles.banner, isLargeText ? styles.stacked : styles.inline]}>
+      <View style={!isLargeText && styles.fill}>
         <Text variant="captionBold" color="info">
           {t('crisis.title')}
         </Text>
@@ -40,23 +40,28 @@ export function CrisisBanner() {
           scheme="sms"
         />
       </Row>
-    </Row>
+    </View>
   );
 }
 
 function CrisisButton({ verb, label, scheme }) {
   const openUrl = useOpenUrl();
   const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_WIDE_BUTTONS;
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
-      style={[styles.button, isWide && styles.wideButton]}
+      style={[
+        styles.button,
+        isWide && styles.wideButton,
+        isLargeText && styles.fill,
+      ]}
     >
       <Text variant="captionBold" color="info" align="center">
-        {`${verb}\n${CRISIS_NUMBER}`}
+        {[verb, CRISIS_NUMBER].join(isLargeText ? ' ' : '\n')}
       </Text>
     </Touchable>
   );
@@ -64,12 +69,18 @@ function CrisisButton({ verb, label, scheme }) {
 
 const useStyles = createStyleHook(colors => ({
   banner: {
-    padding: spacing.sm,
-    paddingLeft: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.infoContainer,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  stacked: { gap: spacing.sm, padding: spacing.md },
+  fill: { flex: 1 },
   button: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

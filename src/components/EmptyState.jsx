@@ -4,11 +4,14 @@ import { spacing } from '../theme/tokens';
 import { Headline } from './Headline';
 import { Illustration } from './Illustration';
 import { Stack } from './Stack';
+import { useIsShortScreen } from '../theme/useIsShortScreen';
 
 /** An illustration, a sentence and, as `children`, the next action. */
 export function EmptyState({ icon, title, message, children }) {
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <Stack gap="lg" style={styles.state}>
+    <Stack gap="lg" style={[styles.state, isShortScreen && styles.compact]}>
       <Illustration icon={icon} />
       <Headline title={title} subtitle={message} align="center" />
       {children ? <Stack gap="sm">{children}</Stack> : null}
@@ -23,4 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compact: { paddingHorizontal: 0, paddingVertical: spacing.sm },
 });

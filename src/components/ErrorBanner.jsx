@@ -1,10 +1,7 @@
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Banner } from './Banner';
 
 /** Shows and announces `message`. Renders nothing without one. */
 export function ErrorBanner({ message }) {
-  useAnnouncement(message);
-
   if (!message) {
     return null;
   }

@@ -13,9 +13,10 @@ export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  useAnnouncement(t('loadFailed'));
+  const isNotAvailable = isNotAvailableError(error);
+  useAnnouncement(t(isNotAvailable ? 'notAvailable.title' : 'loadFailed'));
 
-  if (isNotAvailableError(error)) {
+  if (isNotAvailable) {
     return (
       <EmptyState
         icon="file-hidden"

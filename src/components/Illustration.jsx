@@ -6,15 +6,27 @@ import { radius, shadows } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { FernFrond } from './FernFrond';
 import { Icon } from './Icon';
+import { useIsShortScreen } from '../theme/useIsShortScreen';
+
+const WIDTH = 200;
+const HEIGHT = 156;
+// Keeps the action under an illustration in view.
+const SHORT_SCREEN_SCALE = 0.65;
 
 /** `icon` on a tile between two fronds, for empty, error and confirmation states. */
 export function Illustration({ icon }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
 
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={200} height={156} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.illustration, size]}>
+      <Svg
+        {...size}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Circle cx={100} cy={78} r={76} fill={colors.primaryContainer} />
         <Circle cx={156} cy={20} r={11} fill={colors.sun} />
         <FernFrond
@@ -26,8 +38,8 @@ export function Illustration({ icon }) {
           transform="translate(132 146) rotate(21) scale(0.48)"
         />
       </Svg>
-      <View style={styles.tile}>
-        <Icon name={icon} size={44} color="primary" />
+      <View style={[styles.tile, { borderRadius: radius.card * scale }]}>
+        <Icon name={icon} size={44 * scale} color="primary" />
       </View>
     </View>
   );
@@ -38,16 +50,13 @@ const useStyles = createStyleHook(colors => ({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    width: 200,
-    height: 156,
   },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 88,
-    height: 100,
+    width: '44%',
+    height: '64%',
     marginBottom: 6,
-    borderRadius: radius.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },

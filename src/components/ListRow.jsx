@@ -6,13 +6,17 @@ import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 // `trailing` wraps below the text rather than squeeze it under this width.
 const MIN_TEXT_WIDTH = 110;
+const MIN_LONG_TEXT_WIDTH = 200;
+const LONG_TITLE_LENGTH = 36;
 
 /**
  * `icon` and `tone` draw a leading tile; `leading` is any other element, such as an
- * avatar. `onPress` makes the row a button with a chevron.
+ * avatar. Large text takes their space. `onPress` makes the row a button with a chevron.
+ * `trailing` wraps below the text when space is short; `accessory` stays at the right edge.
  */
 export function ListRow({
   title,
@@ -21,16 +25,20 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  accessory,
   onPress,
   hasChevron = Boolean(onPress),
   ...viewProps
 }) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const minTextWidth =
+    title.length > LONG_TITLE_LENGTH ? MIN_LONG_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Row wrap style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant="label">{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
@@ -40,6 +48,7 @@ export function ListRow({
         </View>
         {trailing}
       </Row>
+      {accessory}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );

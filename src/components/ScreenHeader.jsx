@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -29,7 +29,7 @@ export function ScreenHeader({ title, action }) {
           variant="heading"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {title}
         </Text>
@@ -43,7 +43,11 @@ export function ScreenHeader({ title, action }) {
 export function TabHeader({ title, action }) {
   return (
     <Row wrap justify="space-between" style={styles.tabHeader}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {title}
       </Text>
       {action}

@@ -14,6 +14,7 @@ export function SectionQueryState({ query, skeleton, errorTitle, children }) {
   if (query.isError && !query.isFetching) {
     return (
       <Banner
+        role="alert"
         tone="warning"
         icon="cloud-alert-outline"
         title={errorTitle}

@@ -72,7 +72,7 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.xs,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
   dot: {
     width: 7,

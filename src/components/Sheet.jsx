@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -16,6 +17,7 @@ import { radius, spacing } from '../theme/tokens';
 import { Headline } from './Headline';
 import { IconTile } from './IconTile';
 import { SlideIn } from './SlideIn';
+import { useIsShortScreen } from '../theme/useIsShortScreen';
 
 /** A modal bottom sheet. Its children are mounted only while it is shown. */
 export function Sheet({
@@ -30,10 +32,12 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  // A native modal is drawn above every view, the lock screen included.
+  const isShortScreen = useIsShortScreen();
+  // A native modal is drawn above every view, including other screens and the lock screen.
   const isLocked = useSelector(selectIsLocked);
+  const isFocused = useIsFocused();
 
-  if (!isVisible || isLocked) {
+  if (!isVisible || isLocked || !isFocused) {
     return null;
   }
   return (
@@ -48,10 +52,11 @@ export function Sheet({
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable
+        {/* A Pressable here would take the focus that belongs to the sheet. */}
+        <View
           aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         <SlideIn
@@ -76,7 +81,7 @@ export function Sheet({
               { paddingBottom: Math.max(insets.bottom, spacing.lg) },
             ]}
           >
-            {icon && <IconTile icon={icon} tone={tone} />}
+            {icon && !isShortScreen && <IconTile icon={icon} tone={tone} />}
             <Headline title={title} subtitle={message} />
             {children}
           </ScrollView>

@@ -1,6 +1,10 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { MAX_FONT_SCALE, typography } from '../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  typography,
+} from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 /** `variant` is a key of `typography`, and `color` the name of a color token. */
@@ -12,10 +16,11 @@ export function Text({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const isTitle = variant === 'title' || variant === 'display';
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles.text,
         typography[variant],

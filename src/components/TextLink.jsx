@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,7 +31,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginVertical: -10,
   },
 });

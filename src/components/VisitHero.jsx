@@ -4,10 +4,16 @@ import { Hero } from './Hero';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 /** The day and time of a visit that begins at `start`. `children` go below, such as a button. */
 export function VisitHero({ overline, start, subtitle, children }) {
-  const { formatRelativeWeekday, formatTime, toLocal } = useTimeFormat();
+  const { formatRelativeDay, formatRelativeWeekday, formatTime, toLocal } =
+    useTimeFormat();
+  const hasDateTile = !useIsLargeText();
+  const day = hasDateTile
+    ? formatRelativeWeekday(start)
+    : formatRelativeDay(start);
 
   return (
     <Hero>
@@ -17,14 +23,14 @@ export function VisitHero({ overline, start, subtitle, children }) {
             {overline}
           </Text>
           <Text role="heading" variant="title" color="onGradient">
-            {`${formatRelativeWeekday(start)}, ${formatTime(start)}\u00a0`}
+            {`${day}, ${formatTime(start)}\u00a0`}
             <Text variant="captionBold" color="onGradient">
               {`\u00a0${toLocal(start).zoneAbbr()}`}
             </Text>
           </Text>
           <Text color="onGradient">{subtitle}</Text>
         </Stack>
-        <DateTile instant={start} />
+        {hasDateTile && <DateTile instant={start} />}
       </Row>
       {children}
     </Hero>

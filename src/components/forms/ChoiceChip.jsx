@@ -39,8 +39,10 @@ const useStyles = createStyleHook(colors => ({
   chip: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     borderRadius: radius.input,

@@ -5,6 +5,7 @@ import { IconTile } from '../IconTile';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 const INDICATOR_ICONS = {
   radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },
@@ -25,6 +26,7 @@ export function ChoiceRow({
   onPress,
 }) {
   const styles = useStyles();
+  const hasIcon = !useIsLargeText() && Boolean(icon);
 
   return (
     <Touchable
@@ -34,12 +36,12 @@ export function ChoiceRow({
       onPress={() => onPress()}
       style={[
         styles.row,
-        icon && styles.withIcon,
+        hasIcon && styles.withIcon,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}
     >
-      {icon && (
+      {hasIcon && (
         <IconTile icon={icon} tone={isSelected ? 'surface' : 'primary'} />
       )}
       <Stack fill>

@@ -1,17 +1,17 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
 import { useInputStyles } from './useInputStyles';
 import { Icon } from '../Icon';
-import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useServices } from '../../hooks/useServices';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme/tokens';
+import { FieldColumns } from './FieldColumns';
 
 /**
  * Fields in two columns that share one platform picker.
@@ -32,29 +32,27 @@ export function DateTimeFields({ fields, hint, error }) {
 
   return (
     <FieldFrame hint={hint} error={error}>
-      <Row wrap gap="md" align="flex-end">
+      <FieldColumns>
         {fields.map(field => (
-          <View key={field.label} style={styles.cell}>
-            <FieldFrame label={field.label}>
-              <Touchable
-                aria-label={`${field.label}, ${formatValue(field)}`}
-                aria-expanded={field === openField}
-                onPress={() =>
-                  setOpenLabel(field === openField ? null : field.label)
-                }
-                style={[
-                  inputStyles.box,
-                  styles.box,
-                  field === openField && inputStyles.focused,
-                ]}
-              >
-                <Text variant="input">{formatValue(field)}</Text>
-                <Icon name="chevron-down" size={18} color="textSecondary" />
-              </Touchable>
-            </FieldFrame>
-          </View>
+          <FieldFrame key={field.label} label={field.label}>
+            <Touchable
+              aria-label={`${field.label}, ${formatValue(field)}`}
+              aria-expanded={field === openField}
+              onPress={() =>
+                setOpenLabel(field === openField ? null : field.label)
+              }
+              style={[
+                inputStyles.box,
+                styles.box,
+                field === openField && inputStyles.focused,
+              ]}
+            >
+              <Text variant="input">{formatValue(field)}</Text>
+              <Icon name="chevron-down" size={18} color="textSecondary" />
+            </Touchable>
+          </FieldFrame>
         ))}
-      </Row>
+      </FieldColumns>
       {openField && (
         <DateTimePicker
           key={openField.label}
@@ -68,7 +66,6 @@ export function DateTimeFields({ fields, hint, error }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: '40%' },
   box: {
     justifyContent: 'space-between',
     paddingLeft: spacing.md,

@@ -30,7 +30,7 @@ export function SwitchRow({ isOn, isDisabled = false, onChange, ...rowProps }) {
       disabled={isDisabled}
       hasChevron={false}
       onPress={() => onChange(!isOn)}
-      trailing={
+      accessory={
         <View
           style={[
             styles.track,

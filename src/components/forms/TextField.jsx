@@ -56,6 +56,8 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          // iOS keeps the cursor above the keyboard only if a multiline input leaves scrolling to the screen.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           style={[
             styles.input,

@@ -11,23 +11,26 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../theme/tokens';
 import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 import { WelcomeIllustration } from './WelcomeIllustration';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 // A short phone gives up decoration so that the crisis lines fit without scrolling.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 600;
 const MIN_HEIGHT_FOR_DISPLAY_TITLE = 700;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
 
   const header = (
     <Row justify="space-between" style={styles.header}>
       <Row>
         <Logo size={34} />
-        <Text variant="title" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t('appName')}
         </Text>
       </Row>
@@ -49,7 +52,7 @@ export function WelcomeScreen({ navigation }) {
         variant="caption"
         color="textSecondary"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       >
         {t('auth:welcome.betaNotice')}
       </Text>
@@ -64,7 +67,7 @@ export function WelcomeScreen({ navigation }) {
       isFooterPlain
     >
       <UnsentAnswerBanner />
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
+      {!isShortScreen && <WelcomeIllustration />}
       <Text
         role="heading"
         variant={height < MIN_HEIGHT_FOR_DISPLAY_TITLE ? 'title' : 'display'}
@@ -72,6 +75,7 @@ export function WelcomeScreen({ navigation }) {
       >
         {t('auth:welcome.title')}
       </Text>
+      {isLargeText && <CrisisBanner />}
       <Stack gap="sm" style={styles.benefits}>
         <Benefit
           icon="shield-check-outline"
@@ -83,7 +87,7 @@ export function WelcomeScreen({ navigation }) {
         />
         <Benefit icon="video-outline" text={t('auth:welcome.continuity')} />
       </Stack>
-      <CrisisBanner />
+      {!isLargeText && <CrisisBanner />}
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { ConnectedCoverageNotice } from '../onboarding/CoverageNotice';
 import { ClinicianProfile, ClinicianProfileSkeleton } from './ClinicianProfile';
@@ -100,7 +99,6 @@ function PickerFooter({ selectedSlot, takenSlotId, onContinue }) {
   const hasNewSelection =
     Boolean(selectedSlot) && selectedSlot.id !== takenSlotId;
   const isSlotTaken = Boolean(takenSlotId) && !hasNewSelection;
-  useAnnouncement(isSlotTaken && t('booking:detail.slotTaken'));
 
   const label = selectedSlot
     ? t('booking:detail.continueWith', {

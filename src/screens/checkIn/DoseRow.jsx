@@ -45,7 +45,7 @@ export function DoseRow({ dose, now }) {
           ? describeStatus()
           : t('checkIn:doses.lastNight', { status: describeStatus() })
       }
-      trailing={
+      accessory={
         isTaken ? (
           <Icon name="check-circle" size={30} color="primary" />
         ) : (

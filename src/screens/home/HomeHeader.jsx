@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useGreeting } from '../../hooks/useGreeting';
 import { useUnreadMessageCount } from '../../hooks/useUnreadMessageCount';
-import { sizes, spacing } from '../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { getFirstName } from '../../utils/names';
 import { NotificationBell } from '../notifications/NotificationBell';
 
@@ -36,10 +36,19 @@ export function HomeHeader({ name }) {
         )}
       </Touchable>
       <Stack fill>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {greeting}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {name ? getFirstName(name) : t('home:welcome')}
         </Text>
       </Stack>

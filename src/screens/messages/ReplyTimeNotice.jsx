@@ -8,10 +8,17 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import {
+  MAX_PINNED_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
 
-// The notice never scrolls away, so large text must leave room for the thread.
-const TEXT_PROPS = { color: 'warning', maxFontSizeMultiplier: 1.4 };
+const TEXT_PROPS = {
+  color: 'warning',
+  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
+};
 
 export function ReplyTimeNotice() {
   const { t } = useTranslation();

@@ -8,11 +8,13 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useUser } from '../../hooks/useUser';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 export function ThreadCard({ thread, onPress }) {
   const { t } = useTranslation();
   const { formatShortDate, formatTime, isToday } = useTimeFormat();
   const user = useUser();
+  const isLargeText = useIsLargeText();
   const { awaitingReplySince, lastMessage, patient, unreadCount } = thread;
   const formatSentAt = isToday(lastMessage.createdAt)
     ? formatTime
@@ -23,7 +25,7 @@ export function ThreadCard({ thread, onPress }) {
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <Avatar name={patient.name} />
+        {!isLargeText && <Avatar name={patient.name} />}
         <Stack fill gap="xs">
           <Row align="baseline">
             <Stack fill>

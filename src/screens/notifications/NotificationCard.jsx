@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 const TILES_BY_TARGET_TYPE = {
   alert: { icon: 'alert-circle-outline', tone: 'danger' },
@@ -35,6 +36,7 @@ export function NotificationCard({ notification, onPress }) {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { kind, title, body, target, createdAt, readAt } = notification;
   const tile =
     TILES_BY_KIND[kind] ?? TILES_BY_TARGET_TYPE[target.type] ?? DEFAULT_TILE;
@@ -44,7 +46,7 @@ export function NotificationCard({ notification, onPress }) {
   return (
     <Card aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
       <Row gap="md">
-        <IconTile {...tile} />
+        {!isLargeText && <IconTile {...tile} />}
         <Stack fill>
           <Text variant={readAt ? 'body' : 'label'}>{title}</Text>
           <Text variant="caption" color="textSecondary">

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   useGetAssessmentQuery,
@@ -20,9 +19,7 @@ import { AnswerChoices, getInstructionKey } from './AnswerChoices';
 import { FormLoader } from './FormLoader';
 import { StepCount } from './StepCount';
 import { useAssessmentDraft } from './useAssessmentDraft';
-
-// Above this scale a pinned crisis banner would leave no room for the answers.
-const LARGE_FONT_SCALE = 1.3;
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 export function AssessmentScreen() {
   const { t } = useTranslation();
@@ -53,7 +50,8 @@ function AssessmentSteps({ questions, savedAnswers }) {
   const scrollRef = useRef(null);
   const draft = useAssessmentDraft({ questions, savedAnswers });
   const { question, stepIndex, isLastStep } = draft;
-  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  // With large text, a pinned crisis banner would leave no room for the answers.
+  const isLargeText = useIsLargeText();
 
   const [submit, isSubmitting] = useAction(async () => {
     await draft.submitAnswers();

@@ -5,12 +5,14 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { getStateName } from '../../../utils/usStates';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 // A longer name would push the tabs off a small screen.
 const MAX_TITLE_LENGTH = 24;
 
 export function ChartHeader({ chart: { patient, insurance } }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { name, age, state, allergies } = patient;
   const coverage =
     insurance &&
@@ -20,7 +22,7 @@ export function ChartHeader({ chart: { patient, insurance } }) {
 
   return (
     <Row gap="md">
-      <Avatar name={name} size={60} />
+      {!isLargeText && <Avatar name={name} size={60} />}
       <Stack fill>
         <Text
           role="heading"

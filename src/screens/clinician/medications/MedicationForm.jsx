@@ -9,9 +9,7 @@ import {
 } from '../../../api/medicationsApi';
 import { Button } from '../../../components/Button';
 import { Headline } from '../../../components/Headline';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { FormError } from '../../../components/forms/FormError';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -21,6 +19,7 @@ import { sizes } from '../../../theme/tokens';
 import { DrugFields } from './DrugFields';
 import { buildOrderDefaults, OrderFields, serializeOrder } from './OrderFields';
 import { PatientFactsCard } from './PatientFactsCard';
+import { FieldColumns } from '../../../components/forms/FieldColumns';
 
 function buildDefaultValues({
   name = '',
@@ -131,35 +130,31 @@ function DosageFields({ form }) {
 
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <Stack fill>
-          <FormTextField
-            form={form}
-            name="dose"
-            label={t('medications:form.dose')}
-            hint={t('medications:form.doseHint')}
-            isRequired
-            maxLength={60}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('quantity')}
-          />
-        </Stack>
-        <Stack fill>
-          <FormTextField
-            form={form}
-            name="quantity"
-            label={t('medications:quantity')}
-            hint={t('medications:form.quantityHint')}
-            isRequired
-            maxLength={60}
-            autoCapitalize="none"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('sig')}
-          />
-        </Stack>
-      </Row>
+      <FieldColumns>
+        <FormTextField
+          form={form}
+          name="dose"
+          label={t('medications:form.dose')}
+          hint={t('medications:form.doseHint')}
+          isRequired
+          maxLength={60}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('quantity')}
+        />
+        <FormTextField
+          form={form}
+          name="quantity"
+          label={t('medications:quantity')}
+          hint={t('medications:form.quantityHint')}
+          isRequired
+          maxLength={60}
+          autoCapitalize="none"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('sig')}
+        />
+      </FieldColumns>
       <FormTextField
         form={form}
         name="sig"

@@ -24,8 +24,6 @@ export function NoteTextField({
   return (
     <TextField
       multiline
-      // On iOS this leaves scrolling to the screen, which then follows the cursor.
-      scrollEnabled={false}
       value={value}
       error={isNoteTextTooLong(value) ? lengthError : error}
       style={{ minHeight }}

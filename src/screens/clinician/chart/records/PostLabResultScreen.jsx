@@ -7,13 +7,12 @@ import { usePostLabResultMutation } from '../../../../api/chartApi';
 import { DateTimeFields } from '../../../../components/forms/DateTimeFields';
 import { FormChipField } from '../../../../components/forms/FormChipField';
 import { FormTextField } from '../../../../components/forms/FormTextField';
-import { Row } from '../../../../components/Row';
-import { Stack } from '../../../../components/Stack';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 import { getServerTime } from '../../../../store/deviceSlice';
 import { getFirstName } from '../../../../utils/names';
 import { ChartFormScreen } from '../ChartFormScreen';
 import { suggestFlag } from './suggestFlag';
+import { FieldColumns } from '../../../../components/forms/FieldColumns';
 
 const FLAGS = ['low', 'normal', 'high'];
 // A result can be "<0.1" or "Negative", and units are case-sensitive.
@@ -79,23 +78,19 @@ export function PostLabResultScreen({ route }) {
         maxLength={120}
         autoCorrect={false}
       />
-      <Row gap="md" align="flex-start">
-        <Stack fill>
-          <FormTextField
-            {...buildFieldProps('value', 'unit')}
-            {...VERBATIM_INPUT}
-            isRequired
-            maxLength={60}
-          />
-        </Stack>
-        <Stack fill>
-          <FormTextField
-            {...buildFieldProps('unit', 'range')}
-            {...VERBATIM_INPUT}
-            maxLength={30}
-          />
-        </Stack>
-      </Row>
+      <FieldColumns>
+        <FormTextField
+          {...buildFieldProps('value', 'unit')}
+          {...VERBATIM_INPUT}
+          isRequired
+          maxLength={60}
+        />
+        <FormTextField
+          {...buildFieldProps('unit', 'range')}
+          {...VERBATIM_INPUT}
+          maxLength={30}
+        />
+      </FieldColumns>
       <FormTextField
         {...buildFieldProps('range')}
         {...VERBATIM_INPUT}

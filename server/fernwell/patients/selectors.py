@@ -50,11 +50,12 @@ def get_mismatched_profiles() -> QuerySet[PatientProfile]:
 
 def get_coverage_mismatch(*, patient: User) -> CoverageMismatch | None:
     """Return what no longer fits the patient's assigned clinician. The state takes precedence."""
-    profile = get_mismatched_profiles().filter(user=patient).first()
-    if profile is None or profile.assigned_clinician is None:
+    profiles = get_mismatched_profiles().filter(user=patient)
+    row = profiles.values_list("state", "assigned_clinician__licensed_states").first()
+    if row is None:
         return None
-    is_licensed = profile.state in profile.assigned_clinician.licensed_states
-    return CoverageMismatch.PAYER if is_licensed else CoverageMismatch.STATE
+    state, licensed_states = row
+    return CoverageMismatch.PAYER if state in licensed_states else CoverageMismatch.STATE
 
 
 def get_pending_insurance() -> QuerySet[Insurance]:

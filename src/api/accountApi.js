@@ -5,7 +5,7 @@ import { dispatchOnSuccess } from './endpointOptions';
 
 const storeReturnedUser = dispatchOnSuccess(updateSessionUser);
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {User} */
     getAccount: build.query({

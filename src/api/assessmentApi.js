@@ -7,7 +7,7 @@ const cacheAssessment = dispatchOnSuccess(assessment =>
   api.util.updateQueryData('getAssessment', undefined, () => assessment),
 );
 
-export const assessmentApi = api.injectEndpoints({
+const assessmentApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {AssessmentQuestion[]} */
     getAssessmentQuestions: build.query({

@@ -19,7 +19,7 @@ function describeDevice() {
   };
 }
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {Session} */
     signUp: build.mutation({

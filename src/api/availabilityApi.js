@@ -2,7 +2,7 @@
 import { api } from './api';
 import { PERSISTED } from './endpointOptions';
 
-export const availabilityApi = api.injectEndpoints({
+const availabilityApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {WeeklyHours} */
     getWeeklyHours: build.query({

@@ -2,7 +2,7 @@
 import { api } from './api';
 import { PAGINATED } from './endpointOptions';
 
-export const chartApi = api.injectEndpoints({
+const chartApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {Chart} */
     getChart: build.query({

@@ -1,7 +1,7 @@
 /** @import { HealthHistory } from './schema' */
 import { api } from './api';
 
-export const healthHistoryApi = api.injectEndpoints({
+const healthHistoryApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {HealthHistory} */
     getHealthHistory: build.query({

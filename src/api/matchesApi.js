@@ -1,7 +1,7 @@
 /** @import { ClinicianDetail, MatchList } from './schema' */
 import { api } from './api';
 
-export const matchesApi = api.injectEndpoints({
+const matchesApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {MatchList} */
     getMatches: build.query({

@@ -16,7 +16,7 @@ function buildCardRequest(url, file) {
   return { url, method: 'PUT', body };
 }
 
-export const patientsApi = api.injectEndpoints({
+const patientsApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {Onboarding} */
     getOnboarding: build.query({

@@ -1,7 +1,7 @@
 /** @import { Appointment, Slot, SlotHold } from './schema' */
 import { api } from './api';
 
-export const slotsApi = api.injectEndpoints({
+const slotsApi = api.injectEndpoints({
   endpoints: build => ({
     /**
      * A patient passes `clinicianId`; a clinician passes `patientId` to get their own slots.

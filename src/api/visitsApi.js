@@ -7,7 +7,7 @@ const cacheLocation = dispatchOnSuccess((location, { id }) =>
   api.util.updateQueryData('getVisitRoom', id, room => ({ ...room, location })),
 );
 
-export const visitsApi = api.injectEndpoints({
+const visitsApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {VisitRoom} */
     getVisitRoom: build.query({

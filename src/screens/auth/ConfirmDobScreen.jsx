@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { DateOfBirthField } from '../../components/forms/DateOfBirthField';
-import { FormError } from '../../components/forms/FormError';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { PracticeContacts } from '../../components/PracticeContacts';
 import { Sheet } from '../../components/Sheet';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -38,11 +37,11 @@ export function ConfirmDobScreen({ route }) {
         autoFocus
         onSubmitEditing={submit}
       />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('actions.continue')}
         isLoading={isSubmitting}
-        requiresConnection
+
         onPress={submit}
       />
       <Sheet

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
 import { PasswordField } from '../../components/forms/PasswordField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useUser } from '../../hooks/useUser';
 import { AuthScreen } from './AuthScreen';
@@ -39,11 +38,11 @@ export function EmailAddressStep({ form, onSubmit }) {
           onSubmitEditing={submit}
         />
       )}
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('auth:verifyEmail.send')}
         isLoading={isSubmitting}
-        requiresConnection
+
         onPress={submit}
       />
     </AuthScreen>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useResetPasswordMutation } from '../../api/authApi';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
 import { PasswordField } from '../../components/forms/PasswordField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useSubmit } from '../../hooks/useSubmit';
 import { startSession } from '../../store/sessionThunks';
 import { AuthScreen } from './AuthScreen';
@@ -47,11 +46,11 @@ export function NewPasswordScreen({ navigation, route }) {
         autoFocus
         onSubmitEditing={submit}
       />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('auth:newPassword.submit')}
         isLoading={isSubmitting}
-        requiresConnection
+
         onPress={submit}
       />
     </AuthScreen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -33,14 +34,9 @@ export function NoMatches({ matches, query }) {
             label={t('booking:matches.editPreferences')}
             onPress={() => navigation.navigate('Preferences')}
           />
-          <Button
-            label={t('actions.contactCareTeam')}
+          <ContactCareTeamButton
             variant="outline"
-            onPress={() =>
-              navigation.navigate('Messages', {
-                draft: t('booking:noMatches.draft', coverage),
-              })
-            }
+            draft={t('booking:noMatches.draft', coverage)}
           />
         </>
       }

@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 
-import { Button } from '../../components/Button';
-
-/** Opens the care team thread with `draft` filled in. */
-export function AskButton({ label, draft }) {
-  const navigation = useNavigation();
-
+/** The records screens' style of ContactCareTeamButton. */
+export function AskButton(buttonProps) {
   return (
-    <Button
-      label={label}
+    <ContactCareTeamButton
       icon="message-text-outline"
       variant="outline"
-      onPress={() => navigation.navigate('Messages', { draft })}
+      {...buttonProps}
     />
   );
 }

@@ -7,10 +7,10 @@ import {
 } from '../../api/recordsApi';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { TextSkeleton } from '../../components/TextSkeleton';
 import { useListFallback } from '../../hooks/useListFallback';
 import { PdfViewer } from './PdfViewer';
 import { RetractedCard } from './RetractedCard';
-import { TextSkeleton } from './TextSkeleton';
 
 export function DocumentScreen({ route }) {
   const { id } = route.params;

@@ -7,12 +7,12 @@ import {
 } from '../../api/recordsApi';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useListFallback } from '../../hooks/useListFallback';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AskButton } from './AskButton';
 import { LabResultDetail } from './LabResultDetail';
 import { RetractedCard } from './RetractedCard';
-import { DetailSkeleton } from './TextSkeleton';
 import { useMarkRead } from './useMarkRead';
 
 export function LabResultScreen({ route }) {

@@ -8,6 +8,7 @@ import { IconText } from '../../components/IconText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { TextSkeleton } from '../../components/TextSkeleton';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -15,7 +16,6 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { buildFileName } from './buildFileName';
 import { LoadFailure } from './LoadFailure';
 import { PdfPages } from './PdfPages';
-import { TextSkeleton } from './TextSkeleton';
 import { usePdfDownload } from './usePdfDownload';
 
 /** A whole screen that downloads and shows the PDF at the API's `path`. */

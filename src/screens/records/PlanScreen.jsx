@@ -13,10 +13,10 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AskButton } from './AskButton';
 import { ClinicianTextCard } from './ClinicianTextCard';
-import { DetailSkeleton } from './TextSkeleton';
 
 export function PlanScreen() {
   const { t } = useTranslation();

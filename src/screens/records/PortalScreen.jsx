@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGetPracticeQuery } from '../../api/practiceApi';
-import { Button } from '../../components/Button';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { LoadFailure } from './LoadFailure';
-import { DetailSkeleton } from './TextSkeleton';
 import { useOpenLink } from './useOpenLink';
 
-export function PortalScreen({ navigation }) {
+export function PortalScreen() {
   const { t } = useTranslation();
   const practiceQuery = useGetPracticeQuery();
   const portalUrl = practiceQuery.currentData?.portalUrl;
@@ -33,14 +33,7 @@ export function PortalScreen({ navigation }) {
             title={t('records:portal.missingTitle')}
             message={t('records:portal.missingMessage')}
           >
-            <Button
-              label={t('actions.contactCareTeam')}
-              onPress={() =>
-                navigation.navigate('Messages', {
-                  draft: t('records:portal.askDraft'),
-                })
-              }
-            />
+            <ContactCareTeamButton draft={t('records:portal.askDraft')} />
           </EmptyState>
         )}
       </QueryState>

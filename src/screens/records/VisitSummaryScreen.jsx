@@ -13,12 +13,12 @@ import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useListFallback } from '../../hooks/useListFallback';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AskButton } from './AskButton';
 import { buildFileName } from './buildFileName';
 import { SignedNote } from './SignedNote';
-import { DetailSkeleton } from './TextSkeleton';
 import { useMarkRead } from './useMarkRead';
 
 export function VisitSummaryScreen({ navigation, route }) {

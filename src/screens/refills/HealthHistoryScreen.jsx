@@ -6,13 +6,12 @@ import {
   useGetHealthHistoryQuery,
   useSaveHealthHistoryMutation,
 } from '../../api/healthHistoryApi';
-import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Headline } from '../../components/Headline';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormError } from '../../components/forms/FormError';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -62,15 +61,13 @@ function HealthHistoryForm({ history }) {
     <Screen
       title={t('refills:healthHistory.title')}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t('actions.save')}
-            isLoading={isSubmitting}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('actions.save')}
+          isLoading={isSubmitting}
+
+          onPress={submit}
+        />
       }
     >
       <Headline

@@ -6,10 +6,9 @@ import {
   useUpdatePharmacyMutation,
 } from '../../api/pharmaciesApi';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -73,15 +72,13 @@ export function PharmacyFormScreen({ navigation, route }) {
     <Screen
       title={t(pharmacy ? 'refills:pharmacies.edit' : 'refills:pharmacies.add')}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t('refills:pharmacies.save')}
-            isLoading={isSubmitting}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('refills:pharmacies.save')}
+          isLoading={isSubmitting}
+
+          onPress={submit}
+        />
       }
     >
       <Banner

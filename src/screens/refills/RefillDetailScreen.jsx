@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { refillsApi, useGetRefillQuery } from '../../api/refillsApi';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { Headline } from '../../components/Headline';
 import { QueryState } from '../../components/QueryState';
 import { Row } from '../../components/Row';
@@ -87,13 +88,7 @@ function NextAction({ refill }) {
     const draft = t('refills:contactDraft', {
       medication: formatRefillTitle(refill),
     });
-    return (
-      <Button
-        label={t('actions.contactCareTeam')}
-        icon="message-text-outline"
-        onPress={() => navigation.navigate('Messages', { draft })}
-      />
-    );
+    return <ContactCareTeamButton icon="message-text-outline" draft={draft} />;
   }
   return <Button label={t('actions.done')} onPress={navigation.goBack} />;
 }

@@ -5,13 +5,12 @@ import { useGetMedicationsQuery } from '../../api/medicationsApi';
 import { useGetPharmaciesQuery } from '../../api/pharmaciesApi';
 import { useRequestRefillMutation } from '../../api/refillsApi';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import { MedicationChoices } from './MedicationChoices';
@@ -48,16 +47,14 @@ export function RequestRefillScreen({ navigation, route }) {
       title={t('refills:requestRefill')}
       query={medicationsQuery}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t('refills:request.submit')}
-            isLoading={isSubmitting}
-            isDisabled={!medication || !pharmacy}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('refills:request.submit')}
+          isLoading={isSubmitting}
+          isDisabled={!medication || !pharmacy}
+
+          onPress={submit}
+        />
       }
     >
       <SectionHeader title={t('refills:medication')} />

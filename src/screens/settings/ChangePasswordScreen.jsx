@@ -2,10 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useChangePasswordMutation } from '../../api/accountApi';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormError } from '../../components/forms/FormError';
 import { PasswordField } from '../../components/forms/PasswordField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -27,15 +26,13 @@ export function ChangePasswordScreen({ navigation }) {
   });
 
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('settings:password.submit')}
-        isLoading={isSubmitting}
-        requiresConnection
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('settings:password.submit')}
+      isLoading={isSubmitting}
+
+      onPress={submit}
+    />
   );
 
   return (

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { useDeleteAccountMutation } from '../../api/accountApi';
 import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
 import { PasswordField } from '../../components/forms/PasswordField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -45,12 +45,12 @@ export function DeleteAccountSheet({ onClose }) {
         />
       )}
       <OfflineBanner />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('settings:deletion.confirm')}
         variant="danger"
         isLoading={isSubmitting}
-        requiresConnection
+
         onPress={submit}
       />
       <Button

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
-import { FormError } from '../../../components/forms/FormError';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Screen } from '../../../components/Screen';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
@@ -31,15 +30,13 @@ export function ChartFormScreen({
     <Screen
       title={title}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={submitLabel}
-            isLoading={isSubmitting}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          isLoading={isSubmitting}
+
+          onPress={submit}
+        />
       }
     >
       <Card>

@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { DetailSkeleton } from '../../records/TextSkeleton';
+import { DetailSkeleton } from '../../../components/TextSkeleton';
 import { MedicationsTab } from '../medications/MedicationsTab';
 import { ChartHeader } from './ChartHeader';
 import { AddNoteButton } from './notes/AddNoteButton';

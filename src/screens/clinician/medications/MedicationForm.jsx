@@ -7,11 +7,10 @@ import {
   useChangeMedicationMutation,
   useStartMedicationMutation,
 } from '../../../api/medicationsApi';
-import { Button } from '../../../components/Button';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Headline } from '../../../components/Headline';
 import { Screen } from '../../../components/Screen';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
-import { FormError } from '../../../components/forms/FormError';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
@@ -86,17 +85,15 @@ export function MedicationForm({
     <Screen
       title={title}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t(
-              willEmailOrder ? 'medications:form.saveAndSend' : 'actions.save',
-            )}
-            isLoading={isSubmitting}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t(
+            willEmailOrder ? 'medications:form.saveAndSend' : 'actions.save',
+          )}
+          isLoading={isSubmitting}
+
+          onPress={submit}
+        />
       }
     >
       <PatientFactsCard chart={chart} title={chart.patientName} />

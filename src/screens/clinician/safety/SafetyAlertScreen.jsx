@@ -6,10 +6,9 @@ import {
   useAcknowledgeSafetyAlertMutation,
   useGetSafetyAlertQuery,
 } from '../../../api/safetyAlertsApi';
-import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
-import { FormError } from '../../../components/forms/FormError';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -44,16 +43,14 @@ export function SafetyAlertScreen({ navigation, route }) {
       query={alertQuery}
       footer={
         isOpen && (
-          <>
-            <FormError form={form} />
-            <Button
-              label={t('checkIn:alerts.acknowledge')}
-              icon="check"
-              isLoading={isSubmitting}
-              requiresConnection
-              onPress={submit}
-            />
-          </>
+          <SubmitButton
+            form={form}
+            label={t('checkIn:alerts.acknowledge')}
+            icon="check"
+            isLoading={isSubmitting}
+
+            onPress={submit}
+          />
         )
       }
     >

@@ -4,7 +4,7 @@ import { getAvailableData } from '../../../../api/apiErrors';
 import { useGetNoteQuery } from '../../../../api/notesApi';
 import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
-import { DetailSkeleton } from '../../../records/TextSkeleton';
+import { DetailSkeleton } from '../../../../components/TextSkeleton';
 import { NoteEditor } from './NoteEditor';
 import { SignedNoteView } from './SignedNoteView';
 

@@ -1,5 +1,5 @@
-import { Card } from '../../components/Card';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { Card } from './Card';
+import { SkeletonBlock } from './Skeleton';
 
 const LINE_WIDTHS = ['100%', '92%', '97%', '64%'];
 

@@ -62,6 +62,8 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     width: '88%',
     maxWidth: DIAMETER,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: DIAMETER,
     aspectRatio: 1,
     borderRadius: radius.pill,
   },

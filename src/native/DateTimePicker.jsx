@@ -1,5 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -29,6 +30,10 @@ export function DateTimePicker({
     onChange(moment(selectedDate).format(FORMATS[mode]));
   }
 
+  const handlers = { onValueChange: selectDate, onDismiss: onClose };
+  // A new handler makes the library reset its open Android dialog to `value`.
+  const [initialHandlers] = useState(handlers);
+
   return (
     <NativeDateTimePicker
       accessibilityLabel={label}
@@ -37,8 +42,7 @@ export function DateTimePicker({
       minuteInterval={15}
       locale={locale}
       value={date}
-      onValueChange={selectDate}
-      onDismiss={onClose}
+      {...(Platform.OS === 'android' ? initialHandlers : handlers)}
     />
   );
 }

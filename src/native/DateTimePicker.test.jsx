@@ -1,5 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DateTimePicker } from './DateTimePicker';
@@ -39,4 +39,19 @@ test.each([
   nativeProps.onValueChange({}, new Date());
 
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a re-render changes no prop of the open Android dialog', () => {
+  const { nativeProps } = renderPicker('android');
+
+  screen.rerender(
+    <DateTimePicker
+      mode="time"
+      value="09:00"
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(NativeDateTimePicker.mock.lastCall[0]).toEqual(nativeProps);
 });

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { formatMedicationTitle } from '../refills/labels';
+import { formatMedicationTitle } from '../refills/medicationTitles';
 import { getDayPeriod } from './dayPeriods';
 
 /** One tap logs `dose`, and another undoes it. */

@@ -12,7 +12,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToast } from '../../hooks/useToast';
-import { formatMedicationTitle } from '../refills/labels';
+import { formatMedicationTitle } from '../refills/medicationTitles';
 import { getDayPeriod } from './dayPeriods';
 import { DoseTimeSheet } from './DoseTimeSheet';
 

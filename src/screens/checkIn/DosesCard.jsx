@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { listCurrentDoses } from '../../services/doses';
-import { formatMedicationTitle } from '../refills/labels';
+import { formatMedicationTitle } from '../refills/medicationTitles';
 import { DoseRow } from './DoseRow';
 
 export function DosesCard({ medications, now }) {

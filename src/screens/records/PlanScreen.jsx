@@ -15,6 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatMedicationTitle } from '../refills/medicationTitles';
 import { AskButton } from './AskButton';
 import { ClinicianTextCard } from './ClinicianTextCard';
 
@@ -104,7 +105,7 @@ function PlanMedications() {
           <ListRow
             key={id}
             icon="pill"
-            title={`${name} ${dose}`}
+            title={formatMedicationTitle({ name, dose })}
             subtitle={sig}
             onPress={() => navigation.navigate('MedicationInfo', { id })}
           />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../../components/Stack';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
-import { formatMedicationTitle } from './labels';
+import { formatMedicationTitle } from './medicationTitles';
 import { canRequestRefill } from './refillStates';
 
 export function MedicationChoices({ medications, selectedId, onSelect }) {

@@ -19,8 +19,8 @@ import { useListFallback } from '../../hooks/useListFallback';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { DrugLabelCard } from './DrugLabelCard';
 import { MedicationHistory } from './MedicationHistory';
+import { formatMedicationTitle } from './medicationTitles';
 import { RequestRefillButton } from './RequestRefillButton';
-import { formatMedicationTitle } from './labels';
 import { canRequestRefill } from './refillStates';
 
 export function MedicationInfoScreen({ route }) {

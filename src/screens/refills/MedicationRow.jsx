@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatMedicationTitle } from './medicationTitles';
 import { RefillsLeftPill } from './RefillsLeftPill';
-import { formatMedicationTitle } from './labels';
 
 export function MedicationRow({ medication, onPress }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
-import { formatShortAddress } from './labels';
+import { formatShortAddress } from './pharmacyAddress';
 
 export function PharmacyChoices({ pharmacies, selectedId, onSelect, onAdd }) {
   const { t } = useTranslation();

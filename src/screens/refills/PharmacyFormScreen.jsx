@@ -13,7 +13,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
 import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
-import { splitAddress } from './labels';
+import { splitAddress } from './pharmacyAddress';
 
 function buildFormValues({
   name = '',

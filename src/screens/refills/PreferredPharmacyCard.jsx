@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetPharmaciesQuery } from '../../api/pharmaciesApi';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { formatShortAddress } from './labels';
+import { formatShortAddress } from './pharmacyAddress';
 
 export function PreferredPharmacyCard() {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useListFallback } from '../../hooks/useListFallback';
 import { BookVisitButton } from './BookVisitButton';
+import { formatRefillTitle } from './medicationTitles';
 import { RefillFacts } from './RefillFacts';
 import { RefillProgress } from './RefillProgress';
 import { RefillReason } from './RefillReason';
 import { RefillStatusPill } from './RefillStatusPill';
-import { formatRefillTitle } from './labels';
 import { isRefillOpen } from './refillStates';
 
 export function RefillDetailScreen({ route }) {

@@ -9,7 +9,7 @@ import { Quote } from '../../components/Quote';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
-import { formatRefillTitle } from './labels';
+import { formatRefillTitle } from './medicationTitles';
 
 /** What was requested, when, and for which pharmacy. Both roles see it. */
 export function RefillFacts({ refill }) {

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatRefillTitle } from './medicationTitles';
 import { RefillReason } from './RefillReason';
 import { RefillStatusPill } from './RefillStatusPill';
-import { formatRefillTitle } from './labels';
 
 export function RefillHistoryRow({ refill }) {
   const navigation = useNavigation();

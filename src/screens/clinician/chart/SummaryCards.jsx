@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { TextLink } from '../../../components/TextLink';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { formatPhoneNumber } from '../../../utils/formatPhoneNumber';
+import { formatMedicationTitle } from '../../refills/medicationTitles';
 import { AllergiesRow } from '../medications/AllergiesRow';
 import { ReportedMedicationsRow } from '../medications/ReportedMedicationsRow';
 
@@ -62,7 +63,7 @@ export function MedicationsCard({ medications }) {
         <ListRow
           key={id}
           icon="pill"
-          title={`${name} ${dose}`}
+          title={formatMedicationTitle({ name, dose })}
           subtitle={sig}
         />
       ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRenewMedicationMutation } from '../../../api/medicationsApi';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useToast } from '../../../hooks/useToast';
-import { formatMedicationTitle } from '../../refills/labels';
+import { formatMedicationTitle } from '../../refills/medicationTitles';
 import { buildOrderDefaults, OrderFields, serializeOrder } from './OrderFields';
 
 /** Mount it to show it. */

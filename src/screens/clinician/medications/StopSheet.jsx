@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStopMedicationMutation } from '../../../api/medicationsApi';
 import { ReasonSheet } from '../../../components/forms/ReasonSheet';
 import { useToast } from '../../../hooks/useToast';
-import { formatMedicationTitle } from '../../refills/labels';
+import { formatMedicationTitle } from '../../refills/medicationTitles';
 
 export function StopSheet({ medication, isVisible, onClose }) {
   const { t } = useTranslation();

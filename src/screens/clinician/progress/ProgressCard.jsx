@@ -15,7 +15,7 @@ import { TrendCardSkeleton } from '../../../components/trends/TrendCard';
 import { TrendChart } from '../../../components/trends/TrendChart';
 import { buildTrendSeries } from '../../../components/trends/trendSeries';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { formatMedicationTitle } from '../../refills/labels';
+import { formatMedicationTitle } from '../../refills/medicationTitles';
 
 const OUTCOME_PILLS = {
   response: { tone: 'success', icon: 'trending-down' },

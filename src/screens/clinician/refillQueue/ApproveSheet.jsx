@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DetailRow } from '../../../components/DetailRow';
 import { Divider } from '../../../components/Divider';
 import { Stack } from '../../../components/Stack';
-import { formatShortAddress } from '../../refills/labels';
+import { formatShortAddress } from '../../refills/pharmacyAddress';
 import { RefillCountStepper } from '../medications/RefillCountStepper';
 
 /** `onConfirm` receives the fields that the approval adds to the request body. */

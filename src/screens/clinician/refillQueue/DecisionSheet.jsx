@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDecideRefillMutation } from '../../../api/refillsApi';
 import { ReasonSheet } from '../../../components/forms/ReasonSheet';
 import { useToast } from '../../../hooks/useToast';
-import { formatRefillTitle } from '../../refills/labels';
+import { formatRefillTitle } from '../../refills/medicationTitles';
 import { ApproveSheet } from './ApproveSheet';
 
 const DECLINE_APPEARANCES = {

@@ -10,7 +10,7 @@ import { Quote } from '../../../components/Quote';
 import { Stack } from '../../../components/Stack';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { appendCity } from '../../refills/labels';
+import { appendCity } from '../../refills/pharmacyAddress';
 import { AllergiesRow } from '../medications/AllergiesRow';
 import { RefillPatientRow } from './RefillPatientRow';
 

@@ -1,6 +1,6 @@
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
-import { formatRefillTitle } from '../../refills/labels';
+import { formatRefillTitle } from '../../refills/medicationTitles';
 
 export function RefillPatientRow({ refill, ...rowProps }) {
   const { name, age } = refill.patient;

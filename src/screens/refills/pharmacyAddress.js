@@ -1,12 +1,3 @@
-/** A no-break space keeps a number on the same line as its unit. */
-export function formatMedicationTitle({ name, dose }) {
-  return `${name} ${dose.replace(/(\d) /g, '$1\u00a0')}`;
-}
-
-export function formatRefillTitle({ medicationName, dose }) {
-  return formatMedicationTitle({ name: medicationName, dose });
-}
-
 /** Splits "214 Elm St\nAlbany, NY 12202" into its first line and the rest. */
 export function splitAddress(address) {
   const [street, ...otherLines] = address.split('\n');

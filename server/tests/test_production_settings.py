@@ -1,11 +1,16 @@
 """Loads the production settings in a new process. No test connects to a server."""
 
+import os
 import secrets
 import subprocess
 import sys
+from unittest.mock import patch
 
 import pytest
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
+
+from config.settings.validation import validate_environment
 
 ENVIRONMENT = {
     "DJANGO_SETTINGS_MODULE": "config.settings.production",
@@ -43,20 +48,31 @@ def test_deployment_check_finds_no_issue():
 @pytest.mark.parametrize(
     ("name", "value"),
     [
-        ("SECRET_KEY", ""),
         ("SECRET_KEY", "short"),
         ("TURN_SECRET", ""),
-        ("TURN_URLS", ""),
+        ("TURN_URLS", "turn:turn.invalid, turns:turn.invalid"),
         ("SAFETY_ALERT_EMAIL", " "),
+        ("SAFETY_ALERT_EMAIL", "first@fernwell.example,second@fernwell.example"),
+        ("PRACTICE_PHONE", "555-0142"),
         ("PUBLIC_URL", "http://api.fernwell.example"),
+        ("PUBLIC_URL", "https://fernwell.example/api"),
         ("EMAIL_URL", "consolemail://"),
-        ("MEDIA_ROOT", ""),
+        ("EMAIL_URL", "smtp://mail.invalid"),
     ],
 )
-def test_unusable_setting_is_refused_by_name(name, value):
-    result = run_python("-m", "config.settings.production", **{name: value})
+def test_malformed_variable_is_refused_by_name(name, value):
+    with (
+        patch.dict(os.environ, ENVIRONMENT | {name: value}),
+        pytest.raises(ImproperlyConfigured, match=name),
+    ):
+        validate_environment()
 
-    assert name in result.stderr.rpartition("ImproperlyConfigured: ")[2]
+
+@pytest.mark.parametrize("name", ["EMAIL_URL", "MEDIA_ROOT"])
+def test_empty_variable_prevents_startup(name):
+    result = run_python("-m", "config.settings.production", **{name: ""})
+
+    assert f"Set the {name} environment variable." in result.stderr
 
 
 def test_bucket_without_its_other_settings_is_refused():

@@ -2,40 +2,12 @@
 
 from urllib.parse import urlsplit
 
-from django.core.exceptions import ImproperlyConfigured
+from config.settings.validation import require_variable, validate_environment
 
-from config.settings.base import *
+# Before base parses the variables, because its errors do not name them.
+validate_environment()
 
-MIN_SECRET_LENGTHS = {"SECRET_KEY": 50, "TURN_SECRET": 32}
-REQUIRED_VARIABLES = [
-    "DATABASE_URL",
-    "PRACTICE_EMAIL",
-    "PRACTICE_PHONE",
-    "REDIS_URL",
-    "REFILL_DISPATCH_EMAIL",
-    "SAFETY_ALERT_EMAIL",
-    "TURN_URLS",
-]
-
-
-def require_variable(name: str) -> str:
-    """Unlike env.str, this also refuses a variable that is set to an empty string."""
-    if value := env.str(name, default="").strip():
-        return value
-    raise ImproperlyConfigured(f"Set the {name} environment variable.")
-
-
-def validate_environment() -> None:
-    for name in REQUIRED_VARIABLES:
-        require_variable(name)
-    for name, min_length in MIN_SECRET_LENGTHS.items():
-        if len(require_variable(name)) < min_length:
-            raise ImproperlyConfigured(f"{name} must have at least {min_length} characters.")
-    if urlsplit(PUBLIC_URL).scheme != "https":
-        raise ImproperlyConfigured(f"PUBLIC_URL must start with https://, got {PUBLIC_URL!r}.")
-    # The other backends write sign-in codes and prescriptions to a log, or discard them.
-    if not require_variable("EMAIL_URL").startswith("smtp"):
-        raise ImproperlyConfigured("EMAIL_URL must name an SMTP server.")
+from config.settings.base import *  # noqa: E402
 
 
 def build_file_storage() -> dict[str, Any]:
@@ -60,8 +32,6 @@ def build_file_storage() -> dict[str, Any]:
         },
     }
 
-
-validate_environment()
 
 ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]

@@ -19,6 +19,9 @@ PRIVATE_VALUES = [
 def check_logs(cluster: Cluster) -> None:
     secrets = [cluster.environment["SECRET_KEY"], cluster.environment["TURN_SECRET"]]
     logs = {path.name: path.read_text() for path in cluster.directory.glob("*.log")}
+    assert_equal(
+        "GET /patients " in logs["access.log"], True, description="nginx logs the patient search"
+    )
     leaks = [
         (file_name, value)
         for file_name, text in logs.items()

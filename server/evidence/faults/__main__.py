@@ -26,12 +26,17 @@ def inject_fault(
     processes: list[Process],
     workloads: list[Workload],
     outage_seconds: int = PROCESS_OUTAGE_SECONDS,
-) -> None:
-    """Kill processes, restart them as a supervisor would, and wait for the load to progress."""
+) -> int:
+    """Kill processes, restart them as a supervisor would, and wait for the load to progress.
+
+    Return the number of rounds that finished during the outage.
+    """
     previous_retry_count = count_retries(workloads)
     for process in processes:
         process.kill()
+    previous_round_count = count_rounds(workloads)
     time.sleep(outage_seconds)
+    outage_round_count = count_rounds(workloads) - previous_round_count
     for process in processes:
         process.start()
     for process in processes:
@@ -41,6 +46,11 @@ def inject_fault(
         f"{name} down for {outage_seconds} s: {count_retries(workloads) - previous_retry_count} "
         f"requests failed; every team finished a round {recovery_seconds:.0f} s after the restart"
     )
+    return outage_round_count
+
+
+def count_rounds(workloads: list[Workload]) -> int:
+    return sum(len(workload.refill_ids) for workload in workloads)
 
 
 def count_retries(workloads: list[Workload]) -> int:
@@ -73,7 +83,13 @@ def inject_faults(cluster: Cluster, workloads: list[Workload], socket_team: Care
         inject_fault("The worker", [cluster.worker], workloads)
         email_count = len(cluster.mailbox.messages)
         wait_until(lambda: len(cluster.mailbox.messages) > email_count, description="jobs run")
-        inject_fault("Redis", [cluster.redis], workloads, STORE_OUTAGE_SECONDS)
+        round_count = inject_fault("Redis", [cluster.redis], workloads, STORE_OUTAGE_SECONDS)
+        # Up to one round per team was already in flight.
+        assert_equal(
+            round_count > TEAM_COUNT,
+            True,
+            description=f"  Requests do not wait for Redis: {round_count} rounds ran without it",
+        )
         check_sockets()
         inject_fault("PostgreSQL", [cluster.postgres], workloads, STORE_OUTAGE_SECONDS)
         check_sockets()

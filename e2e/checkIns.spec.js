@@ -1,5 +1,6 @@
 const { answerQuestions, selectAnswer } = require('./support/checkIns');
 const { test, expect } = require('./support/fixtures');
+const { createAssignedPatient } = require('./support/people');
 const {
   getVisibleText,
   navigateTo,
@@ -12,11 +13,9 @@ let clinician;
 let patient;
 
 test.beforeEach(async ({ arrange }) => {
-  clinician = await arrange('people.create_clinician');
-  patient = await arrange('people.create_patient', {
+  ({ clinician, patient } = await createAssignedPatient(arrange, {
     name: 'Jordan Beck',
-    clinicianId: clinician.id,
-  });
+  }));
 });
 
 test.afterAll(({ arrange }) => arrange('check_ins.delete_questionnaires'));

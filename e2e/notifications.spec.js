@@ -1,4 +1,5 @@
 const { test, expect } = require('./support/fixtures');
+const { createAssignedPatient } = require('./support/people');
 const {
   getVisibleText,
   openTab,
@@ -11,11 +12,16 @@ let clinician;
 let patient;
 
 test.beforeEach(async ({ arrange }) => {
-  clinician = await arrange('people.create_clinician');
-  patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
+  ({ clinician, patient } = await createAssignedPatient(arrange));
 });
+
+function createUpcomingVisit(arrange) {
+  return arrange('scheduling.create_appointment', {
+    patientId: patient.id,
+    clinicianId: clinician.id,
+    minutesAhead: 3 * 24 * 60,
+  });
+}
 
 function getDisplayedTitles(page) {
   return page.evaluate(() =>
@@ -148,11 +154,7 @@ test('notifications created while disconnected arrive once each, in order', asyn
   arrange,
   openApp,
 }) => {
-  const people = { patientId: patient.id, clinicianId: clinician.id };
-  const visit = await arrange('scheduling.create_appointment', {
-    ...people,
-    minutesAhead: 3 * 24 * 60,
-  });
+  const visit = await createUpcomingVisit(arrange);
   const page = await openApp(patient);
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   await setAirplaneMode(page, true);
@@ -182,11 +184,7 @@ test('a visit cancelled on another device loses its local reminders', async ({
   arrange,
   openApp,
 }) => {
-  const people = { patientId: patient.id, clinicianId: clinician.id };
-  const visit = await arrange('scheduling.create_appointment', {
-    ...people,
-    minutesAhead: 3 * 24 * 60,
-  });
+  const visit = await createUpcomingVisit(arrange);
   const page = await openApp(patient);
   await expect.poll(() => getScheduledReminders(page)).toHaveLength(2);
 

@@ -1,5 +1,7 @@
 const { expect, test } = require('./support/fixtures');
+const { createAssignedPatient } = require('./support/people');
 const {
+  chooseFile,
   getVisibleText,
   navigateTo,
   openTab,
@@ -7,12 +9,8 @@ const {
   setAirplaneMode,
 } = require('./support/phone');
 
-async function createCarePair(arrange, name) {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    name,
-    clinicianId: clinician.id,
-  });
+async function createCompletedVisit(arrange, name) {
+  const { clinician, patient } = await createAssignedPatient(arrange, { name });
   const visit = await arrange('scheduling.create_appointment', {
     patientId: patient.id,
     clinicianId: clinician.id,
@@ -27,17 +25,11 @@ const getPdfPage = (page, text) => page.getByRole('img', { name: text });
 const getNoteField = page =>
   page.getByRole('textbox', { name: 'Note', exact: true });
 
-async function chooseFile(page, buttonName, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(file);
-}
-
 test('check 11: tapping an education document opens the PDF in the app', async ({
   arrange,
   openApp,
 }) => {
-  const { patient } = await createCarePair(arrange);
+  const { patient } = await createCompletedVisit(arrange);
   await arrange('records.create_document', {
     patientId: patient.id,
     title: 'Getting back to sleep',
@@ -54,7 +46,7 @@ test('Retry opens a PDF whose first download got 500', async ({
   arrange,
   openApp,
 }) => {
-  const { patient } = await createCarePair(arrange);
+  const { patient } = await createCompletedVisit(arrange);
   await arrange('records.create_document', {
     patientId: patient.id,
     title: 'Getting back to sleep',
@@ -76,7 +68,7 @@ test('Home counts one new result after one of two is opened', async ({
   arrange,
   openApp,
 }) => {
-  const { patient } = await createCarePair(arrange);
+  const { patient } = await createCompletedVisit(arrange);
   await arrange('records.create_lab_result', {
     patientId: patient.id,
     test: 'Ferritin',
@@ -102,7 +94,7 @@ test('a signed note reaches the patient as a summary and a PDF', async ({
   arrange,
   openApp,
 }) => {
-  const { clinician, patient } = await createCarePair(
+  const { clinician, patient } = await createCompletedVisit(
     arrange,
     'Nguyễn Thị Ánh',
   );
@@ -144,7 +136,7 @@ test('a note typed offline survives a restart and reaches another device', async
   arrange,
   openApp,
 }) => {
-  const { clinician, visit } = await createCarePair(arrange);
+  const { clinician, visit } = await createCompletedVisit(arrange);
   const page = await openApp(clinician);
   await navigateTo(page, 'VisitNote', { appointmentId: visit.id });
   await getNoteField(page).waitFor();
@@ -170,7 +162,7 @@ test('an upload that is not a PDF is refused, and a real one is then shared', as
   arrange,
   openApp,
 }) => {
-  const { clinician, patient } = await createCarePair(arrange);
+  const { clinician, patient } = await createCompletedVisit(arrange);
   const { path } = await arrange('records.create_document', {
     patientId: patient.id,
   });

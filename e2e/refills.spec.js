@@ -1,5 +1,6 @@
 const { readEmails } = require('./support/email');
 const { test, expect } = require('./support/fixtures');
+const { createAssignedPatient } = require('./support/people');
 const {
   getVisibleText,
   navigateTo,
@@ -13,10 +14,7 @@ let clinician;
 let patient;
 
 test.beforeEach(async ({ arrange }) => {
-  clinician = await arrange('people.create_clinician');
-  patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
+  ({ clinician, patient } = await createAssignedPatient(arrange));
   await arrange('prescriptions.create_pharmacy', { patientId: patient.id });
 });
 

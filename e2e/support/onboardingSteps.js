@@ -1,4 +1,4 @@
-const { pressButton } = require('./phone');
+const { chooseFile, pressButton } = require('./phone');
 
 const ASSESSMENT_ANSWERS = [
   'Anxiety',
@@ -56,11 +56,11 @@ async function fillInsurance(page, { payerName }) {
 async function addCardFront(page) {
   const buffer = Buffer.from(ONE_PIXEL_PNG, 'base64');
   await pressButton(page, 'Add front');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'card.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Choose from library', {
+    name: 'card.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
 
 function openMatch(page, clinicianName) {

@@ -41,7 +41,15 @@ function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
 }
 
+/** Presses the button whose name contains `buttonName`, and gives `file` to the file chooser. */
+async function chooseFile(page, buttonName, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles(file);
+}
+
 module.exports = {
+  chooseFile,
   getVisibleText,
   navigateTo,
   openTab,

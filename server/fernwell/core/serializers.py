@@ -22,8 +22,10 @@ class PracticeSerializer(serializers.Serializer):
     portal_url = serializers.CharField(allow_null=True)
 
 
-def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
+def validate_input(
+    serializer_class: type[serializers.Serializer], data: Any, *, is_partial: bool = False
+) -> dict[str, Any]:
     """Return the validated data, or raise ValidationError."""
-    serializer = serializer_class(data=data)
+    serializer = serializer_class(data=data, partial=is_partial)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

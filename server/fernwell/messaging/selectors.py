@@ -14,10 +14,6 @@ def get_thread_patients(*, user: User) -> QuerySet[User]:
     return User.objects.filter(id=user.id, role=User.Role.PATIENT)
 
 
-def find_clinician_user(*, patient: User) -> User | None:
-    return User.objects.filter(clinician__patient_profiles__user=patient).first()
-
-
 def get_messages(*, patient: User) -> QuerySet[Message]:
     return Message.objects.filter(thread_id=patient.id).select_related("sender__clinician")
 

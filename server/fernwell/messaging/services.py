@@ -8,10 +8,11 @@ from fernwell.audit.services import record_audit_event
 from fernwell.messaging.emails import send_unassigned_thread_email
 from fernwell.messaging.errors import SenderUnidentifiedError, ThreadClosedError
 from fernwell.messaging.models import Message, Thread
-from fernwell.messaging.selectors import find_clinician_user, get_messages
+from fernwell.messaging.selectors import get_messages
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic, publish_changes
 from fernwell.notifications.services import mark_notifications_read, notify_user
+from fernwell.patients.selectors import find_assigned_clinician
 
 
 @transaction.atomic
@@ -46,7 +47,7 @@ def send_message(*, patient: User, actor: User, body: str, idempotency_key: str)
     record_audit_event(
         actor=actor, action="message.send", patient_id=patient.id, target_id=message.id
     )
-    recipient = find_clinician_user(patient=patient) if is_from_patient else patient
+    recipient = _find_clinician_user(patient) if is_from_patient else patient
     if recipient is not None:
         notify_user(user=recipient, kind=NotificationKind.MESSAGE_RECEIVED, target_id=patient.id)
     elif is_first_unanswered:
@@ -71,7 +72,7 @@ def mark_messages_read(*, patient: User, actor: User, last_message: Message) -> 
     received = seen.exclude(sender=patient) if actor == patient else seen.filter(sender=patient)
 
     row_count = received.filter(read_at=None).update(read_at=timezone.now())
-    if actor != patient and find_clinician_user(patient=patient) in (actor, None):
+    if actor != patient and _find_clinician_user(patient) in (actor, None):
         unread_by_clinician = received.filter(is_unread_by_clinician=True)
         row_count += unread_by_clinician.update(is_unread_by_clinician=False)
     if row_count:
@@ -92,6 +93,11 @@ def resolve_thread(*, patient: User, actor: User) -> None:
 
 
 def _publish_thread_change(patient: User) -> None:
-    clinician_user = find_clinician_user(patient=patient)
+    clinician_user = _find_clinician_user(patient)
     user_ids = [patient.id, clinician_user.id if clinician_user else None]
     publish_changes(user_ids=user_ids, topics=[Topic.MESSAGES])
+
+
+def _find_clinician_user(patient: User) -> User | None:
+    clinician = find_assigned_clinician(patient_id=patient.id)
+    return clinician.user if clinician else None

@@ -7,6 +7,7 @@ from django.db.models import Max, QuerySet
 from django.utils import timezone
 
 from fernwell.accounts.models import DeviceSession, User
+from fernwell.accounts.services.users import lock_user
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.models import DeliveryCursor, Notification
 from fernwell.notifications.selectors import get_unread_notifications
@@ -63,7 +64,7 @@ def _assign_sequences(user: User) -> None:
     if not unnumbered.exists():
         return
     with transaction.atomic():
-        User.objects.select_for_update(no_key=True).get(id=user.id)
+        lock_user(user=user)
         notifications = list(unnumbered.select_for_update(skip_locked=True))
         for sequence, notification in enumerate(notifications, _get_last_sequence(user) + 1):
             notification.sequence = sequence

@@ -115,7 +115,6 @@ class PreferencesView(APIView):
         responses=NotificationPreferencesSerializer,
     )
     def patch(self, request: AuthenticatedRequest) -> Response:
-        serializer = NotificationPreferencesSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        preferences = update_preferences(user=request.user, changes=serializer.validated_data)
+        changes = validate_input(NotificationPreferencesSerializer, request.data, is_partial=True)
+        preferences = update_preferences(user=request.user, changes=changes)
         return Response(NotificationPreferencesSerializer(preferences).data)

@@ -15,3 +15,7 @@ class RejectionReasonRequiredError(InvalidInputError):
 
 class TooManyPharmaciesError(BusinessRuleError):
     code = "too_many_pharmacies"
+
+
+class OnboardingIncompleteError(BusinessRuleError):
+    code = "onboarding_incomplete"

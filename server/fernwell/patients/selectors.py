@@ -1,4 +1,16 @@
-from django.db.models import Exists, F, Func, OuterRef, Q, QuerySet, TextChoices, TextField, Value
+from uuid import UUID
+
+from django.db.models import (
+    Exists,
+    F,
+    Func,
+    OuterRef,
+    Q,
+    QuerySet,
+    TextChoices,
+    TextField,
+    Value,
+)
 from django.db.models.functions import Lower
 
 from fernwell.accounts.models import User
@@ -97,3 +109,15 @@ def get_pharmacies(*, patient: User) -> QuerySet[Pharmacy]:
         .annotate(is_preferred=is_preferred)
         .order_by("-is_preferred", "created_at")
     )
+
+
+def build_access_filter(*, user: User) -> Q:
+    """Match a patient's own rows, or the rows of a clinician's assigned patients."""
+    if user.role == User.Role.CLINICIAN:
+        return Q(patient__profile__assigned_clinician__user=user)
+    return Q(patient=user)
+
+
+def find_assigned_clinician(*, patient_id: UUID) -> Clinician | None:
+    clinicians = Clinician.objects.select_related("user")
+    return clinicians.filter(patient_profiles__user_id=patient_id).first()

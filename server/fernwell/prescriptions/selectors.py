@@ -5,13 +5,13 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
+from fernwell.patients.selectors import build_access_filter
 from fernwell.prescriptions.models import (
     OVERDUE_REQUEST_AGE,
     Medication,
     MedicationChange,
     RefillRequest,
 )
-from fernwell.records.selectors import build_access_filter
 from fernwell.scheduling.models import Appointment
 
 # Far longer than an SMTP exchange, so an older attempt has ended without a recorded outcome.

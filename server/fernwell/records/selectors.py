@@ -7,6 +7,7 @@ from django.utils import translation
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.patients.questions import get_answer_labels
+from fernwell.patients.selectors import build_access_filter
 from fernwell.records.models import Addendum, Document, EducationMaterial, LabResult, VisitNote
 from fernwell.scheduling.models import Appointment
 
@@ -37,13 +38,6 @@ def get_plan(*, patient: User) -> Plan:
     answers = owner.assessment.answers if hasattr(owner, "assessment") else {}
     with translation.override(patient.language):
         return Plan(goals=get_answer_labels(answers=answers, question_id="goals"))
-
-
-def build_access_filter(*, user: User) -> Q:
-    """Match a patient's own rows, or the rows of a clinician's assigned patients."""
-    if user.role == User.Role.CLINICIAN:
-        return Q(patient__profile__assigned_clinician__user=user)
-    return Q(patient=user)
 
 
 def get_notes() -> QuerySet[VisitNote]:

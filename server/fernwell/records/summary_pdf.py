@@ -1,11 +1,10 @@
-from datetime import date, datetime
-from zoneinfo import ZoneInfo
+from datetime import datetime
 
 from django.utils import translation
-from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.dates import format_date, format_local_date, format_local_time
 from fernwell.records.models import VisitNote
 from fernwell.scheduling.models import VisitType
 
@@ -49,17 +48,8 @@ def add_note_content(pdf: PdfBuilder, *, note: VisitNote, time_zone: str) -> Non
 
 
 def format_signature(name: str, signed_at: datetime, time_zone: str) -> str:
-    local_time = signed_at.astimezone(ZoneInfo(time_zone))
     return _("Signed by %(name)s on %(date)s, %(time)s") % {
         "name": name,
-        "date": format_date(local_time),
-        "time": date_format(local_time, "g:i A T"),
+        "date": format_local_date(signed_at, time_zone),
+        "time": format_local_time(signed_at, time_zone),
     }
-
-
-def format_local_date(instant: datetime, time_zone: str) -> str:
-    return format_date(instant.astimezone(ZoneInfo(time_zone)))
-
-
-def format_date(day: date) -> str:
-    return date_format(day, "DATE_FORMAT")

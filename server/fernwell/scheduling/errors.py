@@ -13,10 +13,6 @@ class AppointmentChangedError(ConflictError):
     code = "appointment_changed"
 
 
-class OnboardingIncompleteError(BusinessRuleError):
-    code = "onboarding_incomplete"
-
-
 class InsuranceRejectedError(BusinessRuleError):
     code = "insurance_rejected"
 

@@ -5,6 +5,7 @@ from django.utils import timezone
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.clinicians.selectors import get_in_network_clinicians
+from fernwell.patients.errors import OnboardingIncompleteError
 from fernwell.patients.models import Insurance, PatientProfile
 from fernwell.scheduling import errors
 from fernwell.scheduling.models import Appointment, Slot, VisitType
@@ -14,9 +15,7 @@ def require_bookable_clinician(*, profile: PatientProfile, clinician: Clinician)
     try:
         insurance = Insurance.objects.get(patient_id=profile.user_id)
     except Insurance.DoesNotExist:
-        raise errors.OnboardingIncompleteError(
-            f"patient_id={profile.user_id} has no insurance."
-        ) from None
+        raise OnboardingIncompleteError(f"patient_id={profile.user_id} has no insurance.") from None
     if insurance.verified == Insurance.Verification.REJECTED:
         raise errors.InsuranceRejectedError(f"insurance_id={insurance.id} is rejected.")
 

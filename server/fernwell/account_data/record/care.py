@@ -1,13 +1,12 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
-from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_noop
 
 from fernwell.account_data.record.tables import add_table_section, join_lines
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.dates import format_date, format_local_date, format_local_time
 from fernwell.messaging.models import Message
 from fernwell.messaging.selectors import get_messages
 from fernwell.records.models import LabResult
@@ -17,7 +16,7 @@ from fernwell.records.selectors import (
     get_plan,
     get_signed_notes,
 )
-from fernwell.records.summary_pdf import add_note_content, format_date, format_local_date
+from fernwell.records.summary_pdf import add_note_content
 from fernwell.scheduling.models import Appointment, VisitType
 
 VISIT_TYPE_LABELS: dict[str, str] = {
@@ -114,5 +113,4 @@ def _get_sender_name(sender: User) -> str:
 
 
 def _format_instant(instant: datetime, time_zone: str) -> str:
-    local_time = instant.astimezone(ZoneInfo(time_zone))
-    return join_lines(format_date(local_time), date_format(local_time, "g:i A T"))
+    return join_lines(format_local_date(instant, time_zone), format_local_time(instant, time_zone))

@@ -11,7 +11,7 @@ from fernwell.check_ins.models import CheckInKind, MoodEntry
 from fernwell.check_ins.scoring import WEEKLY_TOPICS, get_max_score
 from fernwell.check_ins.selectors.check_ins import get_check_ins
 from fernwell.core.pdf.builder import PdfBuilder
-from fernwell.records.summary_pdf import format_date
+from fernwell.core.pdf.dates import format_date
 
 TOPIC_LABELS = {
     "mood": gettext_noop("Mood"),

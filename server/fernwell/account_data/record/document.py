@@ -8,9 +8,9 @@ from pypdf import PdfWriter
 from fernwell.account_data.record import care, check_ins, medications, personal
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.dates import format_local_date
 from fernwell.records.models import Document
 from fernwell.records.selectors import get_downloadable_documents
-from fernwell.records.summary_pdf import format_local_date
 
 # A section with nothing to show adds nothing.
 SECTION_WRITERS = [

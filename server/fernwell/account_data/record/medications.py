@@ -4,11 +4,11 @@ from django.utils.translation import gettext_noop
 from fernwell.account_data.record.tables import add_table_section, join_lines
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.dates import format_local_date
 from fernwell.core.phone_numbers import format_phone
 from fernwell.patients.selectors import get_pharmacies
 from fernwell.prescriptions.models import MedicationChange, RefillRequest
 from fernwell.prescriptions.selectors import get_visible_medications, get_visible_refill_requests
-from fernwell.records.summary_pdf import format_local_date
 
 CHANGE_LABELS: dict[str, str] = {
     MedicationChange.Kind.STARTED: gettext_noop("Started"),

@@ -2,9 +2,9 @@ from django.utils.translation import gettext as _
 
 from fernwell.accounts.models import User
 from fernwell.core.pdf.builder import PdfBuilder
+from fernwell.core.pdf.dates import format_date, format_local_date
 from fernwell.core.phone_numbers import format_phone
 from fernwell.patients.questions import describe_answers
-from fernwell.records.summary_pdf import format_date, format_local_date
 
 
 def add_details(pdf: PdfBuilder, *, patient: User) -> None:

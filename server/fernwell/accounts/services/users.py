@@ -38,3 +38,8 @@ def erase_credentials(*, user: User) -> None:
         is_email_verified=False,
         password=make_password(None),
     )
+
+
+def lock_user(*, user: User) -> None:
+    """Lock the row until the transaction ends. Inserts that refer to it are not blocked."""
+    User.objects.select_for_update(no_key=True).get(id=user.id)

@@ -10,10 +10,10 @@ from django.utils import timezone
 from fernwell.audit.services import record_audit_event
 from fernwell.check_ins.models import SafetyAlert
 from fernwell.check_ins.selectors.safety_alerts import get_alerts_to_escalate
-from fernwell.clinicians.models import Clinician
 from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic, publish_changes
 from fernwell.notifications.services import notify_user
+from fernwell.patients.selectors import find_assigned_clinician
 
 
 @transaction.atomic
@@ -58,8 +58,3 @@ def escalate_safety_alert(*, alert_id: UUID) -> None:
     record_audit_event(
         actor=None, action="safety_alert.escalate", patient_id=alert.patient_id, target_id=alert.id
     )
-
-
-def find_assigned_clinician(*, patient_id: UUID) -> Clinician | None:
-    clinicians = Clinician.objects.select_related("user")
-    return clinicians.filter(patient_profiles__user_id=patient_id).first()

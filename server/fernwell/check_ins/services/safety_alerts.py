@@ -1,9 +1,12 @@
+"""The lock on a patient's User row serializes changes to their alerts, new ones included."""
+
 from datetime import datetime
 
 from django.db import transaction
 from django.utils import timezone
 
 from fernwell.accounts.models import User
+from fernwell.accounts.services.users import lock_user
 from fernwell.check_ins.errors import (
     AcknowledgementNoteRequiredError,
     AlertAlreadyAcknowledgedError,
@@ -28,7 +31,7 @@ def raise_safety_alert(
     """
     # A wrong phone clock must never cause a refusal, so answered_at is clamped instead.
     answered_at = max(patient.created_at, min(answered_at, timezone.now()))
-    lock_safety_alerts(patient=patient)
+    lock_user(user=patient)
     covering_alert = (
         patient.safety_alerts.filter(attempt_id=attempt_id, answer__gte=answer)
         .exclude(acknowledged_at__lt=answered_at)
@@ -64,7 +67,7 @@ def acknowledge_safety_alert(*, alert: SafetyAlert, actor: User, note: str) -> S
         raise AcknowledgementNoteRequiredError("note must not be blank.")
 
     patient = alert.patient
-    lock_safety_alerts(patient=patient)
+    lock_user(user=patient)
     alert.refresh_from_db()
     if alert.acknowledged_by_id == actor.id and alert.note == note:
         return alert
@@ -83,8 +86,3 @@ def acknowledge_safety_alert(*, alert: SafetyAlert, actor: User, note: str) -> S
     )
     alert.refresh_from_db()
     return alert
-
-
-def lock_safety_alerts(*, patient: User) -> None:
-    """Serialize the changes to the alerts of patient, new ones included, until the commit."""
-    User.objects.select_for_update(no_key=True).get(id=patient.id)

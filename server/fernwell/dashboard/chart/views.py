@@ -8,7 +8,7 @@ from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician
 from fernwell.dashboard.chart.selectors import get_chart
 from fernwell.dashboard.chart.serializers import ChartSerializer
-from fernwell.records.views.chart_access import authorize_chart_read
+from fernwell.patients.chart_access import authorize_chart_read
 
 
 class ChartView(APIView):

@@ -9,13 +9,14 @@ from fernwell.patients.errors import TooManyPharmaciesError
 from fernwell.patients.models import PatientProfile, Pharmacy
 from fernwell.patients.selectors import get_pharmacies
 from fernwell.patients.services.changes import record_patient_change
+from fernwell.patients.services.locks import lock_profile
 
 MAX_PHARMACY_COUNT = 20
 
 
 @transaction.atomic
 def add_pharmacy(*, patient: User, is_preferred: bool = False, **details: str) -> Pharmacy:
-    profile = _lock_profile(patient)
+    profile = lock_profile(patient_id=patient.id)
     if get_pharmacies(patient=patient).count() >= MAX_PHARMACY_COUNT:
         raise TooManyPharmaciesError(f"The limit is {MAX_PHARMACY_COUNT} pharmacies.")
     pharmacy = Pharmacy.objects.create(patient=patient, **details)
@@ -27,7 +28,7 @@ def add_pharmacy(*, patient: User, is_preferred: bool = False, **details: str) -
 
 @transaction.atomic
 def update_pharmacy(*, pharmacy: Pharmacy, is_preferred: bool = False, **details: str) -> None:
-    profile = _lock_profile(pharmacy.patient)
+    profile = lock_profile(patient_id=pharmacy.patient_id)
     # The filter is empty if another request removed the pharmacy before the lock was granted.
     current_pharmacy = Pharmacy.objects.filter(id=pharmacy.id, removed_at=None)
     current_pharmacy.update(**details)
@@ -38,16 +39,12 @@ def update_pharmacy(*, pharmacy: Pharmacy, is_preferred: bool = False, **details
 
 @transaction.atomic
 def remove_pharmacy(*, pharmacy: Pharmacy) -> None:
-    profile = _lock_profile(pharmacy.patient)
+    profile = lock_profile(patient_id=pharmacy.patient_id)
     pharmacy.removed_at = timezone.now()
     pharmacy.save(update_fields=["removed_at"])
     if profile.preferred_pharmacy_id == pharmacy.id:
         _set_preferred_pharmacy(profile, get_pharmacies(patient=pharmacy.patient).first())
     _record_change(pharmacy, "pharmacy.remove")
-
-
-def _lock_profile(patient: User) -> PatientProfile:
-    return PatientProfile.objects.select_for_update().get(user=patient)
 
 
 def _set_preferred_pharmacy(profile: PatientProfile, pharmacy: Pharmacy | None) -> None:

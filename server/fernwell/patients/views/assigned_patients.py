@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.response import Response
@@ -12,7 +11,8 @@ from fernwell.accounts.models import User
 from fernwell.accounts.permissions import IsClinician
 from fernwell.core.pagination import HistoryPagination
 from fernwell.core.serializers import validate_input
-from fernwell.patients.selectors import get_assigned_patients, search_assigned_patients
+from fernwell.patients.chart_access import get_patient_or_404
+from fernwell.patients.selectors import search_assigned_patients
 from fernwell.patients.serializers import (
     AllergiesSerializer,
     PatientSearchSerializer,
@@ -53,8 +53,7 @@ class PatientAllergiesView(APIView):
         responses=AllergiesSerializer,
     )
     def put(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
-        patients = get_assigned_patients(clinician=request.user.clinician)
-        patient = get_object_or_404(patients, id=patient_id)
+        patient = get_patient_or_404(actor=request.user, patient_id=patient_id)
         history = validate_input(AllergiesSerializer, request.data)
         profile = record_health_history(profile=patient.profile, actor=request.user, **history)
         return Response(AllergiesSerializer(profile).data)

@@ -53,9 +53,8 @@ class PharmacyDetailView(APIView):
     )
     def patch(self, request: AuthenticatedRequest, pharmacy_id: UUID) -> Response:
         pharmacy = get_pharmacy_or_404(request, pharmacy_id)
-        changes = PharmacySerializer(data=request.data, partial=True)
-        changes.is_valid(raise_exception=True)
-        update_pharmacy(pharmacy=pharmacy, **changes.validated_data)
+        changes = validate_input(PharmacySerializer, request.data, is_partial=True)
+        update_pharmacy(pharmacy=pharmacy, **changes)
         return Response(PharmacySerializer(get_pharmacy_or_404(request, pharmacy_id)).data)
 
     @extend_schema(

@@ -8,9 +8,8 @@ from rest_framework.views import APIView
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.models import User
 from fernwell.accounts.permissions import IsClinician, IsPatient
-from fernwell.audit.services import record_audit_event
 from fernwell.core.serializers import validate_input
-from fernwell.patients.selectors import get_assigned_patients
+from fernwell.patients.chart_access import authorize_chart_read, get_patient_or_404
 from fernwell.prescriptions.models import MAX_REFILL_COUNTS, Drug, Medication
 from fernwell.prescriptions.selectors import get_visible_medications
 from fernwell.prescriptions.serializers.medications import (
@@ -91,9 +90,9 @@ class MedicationChartView(APIView):
         responses=MedicationChartSerializer,
     )
     def get(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
-        patients = get_assigned_patients(clinician=request.user.clinician)
-        patient = get_object_or_404(patients, id=patient_id)
-        record_audit_event(actor=request.user, action="medications.read", patient_id=patient.id)
+        patient = authorize_chart_read(
+            actor=request.user, patient_id=patient_id, action="medications.read"
+        )
         medications = get_visible_medications(user=request.user).filter(patient=patient)
         chart = {"profile": patient.profile, "medications": medications}
         return Response(MedicationChartSerializer(chart).data)
@@ -106,7 +105,7 @@ class MedicationChartView(APIView):
     )
     def post(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
         clinician = request.user.clinician
-        patient = get_object_or_404(get_assigned_patients(clinician=clinician), id=patient_id)
+        patient = get_patient_or_404(actor=request.user, patient_id=patient_id)
         values = validate_input(StartMedicationSerializer, request.data)
         medication = start_medication(patient=patient, clinician=clinician, **values)
         return build_medication_response(user=request.user, medication_id=medication.id, status=201)

@@ -8,9 +8,9 @@ from fernwell.accounts.models import User
 from fernwell.audit.services import record_audit_event
 from fernwell.clinicians.models import Clinician
 from fernwell.core.pdf.uploads import count_pdf_pages
+from fernwell.patients.services.locks import lock_profile
 from fernwell.records.models import Document, EducationMaterial
 from fernwell.records.services.posted_records import announce_record
-from fernwell.scheduling.services.locks import lock_profile
 
 
 @transaction.atomic

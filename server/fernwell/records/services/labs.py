@@ -4,9 +4,9 @@ from django.db import transaction
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
+from fernwell.patients.services.locks import lock_profile
 from fernwell.records.models import LabResult
 from fernwell.records.services.posted_records import announce_record
-from fernwell.scheduling.services.locks import lock_profile
 
 
 @transaction.atomic

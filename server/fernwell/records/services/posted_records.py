@@ -10,8 +10,8 @@ from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.live_updates import Topic
 from fernwell.notifications.services import notify_user, withdraw_notifications
 from fernwell.patients.services.changes import record_patient_change
+from fernwell.patients.services.locks import lock_profile
 from fernwell.records.models import Document, LabResult
-from fernwell.scheduling.services.locks import lock_profile
 
 
 @dataclass(frozen=True)

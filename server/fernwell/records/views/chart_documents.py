@@ -14,6 +14,7 @@ from fernwell.accounts.permissions import IsClinician
 from fernwell.core.pagination import HistoryPagination
 from fernwell.core.pdf.responses import PDF_RESPONSES, build_pdf_response
 from fernwell.core.serializers import validate_input
+from fernwell.patients.chart_access import authorize_chart_read, get_patient_or_404
 from fernwell.records import selectors
 from fernwell.records.models import Document
 from fernwell.records.serializers.documents import (
@@ -27,7 +28,6 @@ from fernwell.records.serializers.posted_records import (
 )
 from fernwell.records.services.documents import share_education_material, upload_document
 from fernwell.records.services.posted_records import retract_record
-from fernwell.records.views.chart_access import authorize_chart_read, get_patient_or_404
 
 
 @extend_schema_view(

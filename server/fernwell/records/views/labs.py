@@ -12,6 +12,7 @@ from fernwell.accounts.permissions import IsClinician, IsPatient
 from fernwell.core.pagination import HistoryPagination
 from fernwell.core.serializers import validate_input
 from fernwell.notifications.live_updates import Topic
+from fernwell.patients.chart_access import authorize_chart_read, get_patient_or_404
 from fernwell.records import selectors
 from fernwell.records.models import LabResult
 from fernwell.records.serializers.labs import (
@@ -26,7 +27,6 @@ from fernwell.records.serializers.posted_records import (
 from fernwell.records.services.labs import post_lab_result
 from fernwell.records.services.posted_records import retract_record
 from fernwell.records.services.read_state import mark_record_read
-from fernwell.records.views.chart_access import authorize_chart_read, get_patient_or_404
 
 
 @extend_schema_view(

@@ -11,6 +11,7 @@ from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician
 from fernwell.audit.services import record_audit_event
 from fernwell.core.serializers import validate_input
+from fernwell.patients.chart_access import authorize_chart_read
 from fernwell.records import selectors
 from fernwell.records.models import VisitNote
 from fernwell.records.serializers.notes import (
@@ -21,7 +22,6 @@ from fernwell.records.serializers.notes import (
     VisitSummarySerializer,
 )
 from fernwell.records.services.notes import add_addendum, save_note_draft, sign_note
-from fernwell.records.views.chart_access import authorize_chart_read
 from fernwell.records.views.visit_summaries import VisitSummaryPagination
 from fernwell.scheduling.selectors import get_visible_appointments
 

@@ -7,10 +7,10 @@ from rest_framework.views import APIView
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician, IsPatient
 from fernwell.core.serializers import validate_input
+from fernwell.patients.chart_access import get_patient_or_404
 from fernwell.records import selectors
 from fernwell.records.serializers.plans import PlanInputSerializer, PlanSerializer
 from fernwell.records.services.plans import save_plan
-from fernwell.records.views.chart_access import get_patient_or_404
 
 
 class PlanView(APIView):

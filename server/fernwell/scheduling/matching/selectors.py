@@ -10,8 +10,8 @@ from django.utils import timezone
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.clinicians.selectors import get_in_network_clinicians, get_licensed_clinicians
+from fernwell.patients.errors import OnboardingIncompleteError
 from fernwell.patients.models import Assessment
-from fernwell.scheduling.errors import OnboardingIncompleteError
 from fernwell.scheduling.matching.ranking import rank_clinicians
 from fernwell.scheduling.matching.reasons import MatchReasons, find_match_reasons
 from fernwell.scheduling.models import Slot, VisitType

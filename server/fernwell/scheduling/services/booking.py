@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.notifications.kinds import NotificationKind
+from fernwell.patients.services.locks import lock_profile
 from fernwell.scheduling import rules
 from fernwell.scheduling.errors import AppointmentChangedError, OtherClinicianAssignedError
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Appointment, Slot
@@ -14,7 +15,7 @@ from fernwell.scheduling.services.announcements import (
     withdraw_outdated_notifications,
 )
 from fernwell.scheduling.services.assignment import assign_clinician
-from fernwell.scheduling.services.locks import lock_appointment, lock_profile
+from fernwell.scheduling.services.locks import lock_appointment
 from fernwell.scheduling.services.slots import claim_slot, vacate_slot
 from fernwell.scheduling.timing import get_next_reminder_time
 

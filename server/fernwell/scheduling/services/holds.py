@@ -3,6 +3,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from fernwell.accounts.models import User
+from fernwell.patients.services.locks import lock_profile
 from fernwell.scheduling.errors import SlotTakenError
 from fernwell.scheduling.models import Slot
 from fernwell.scheduling.rules import require_bookable_clinician, require_visit_type
@@ -11,7 +12,6 @@ from fernwell.scheduling.selectors import (
     get_next_visit_type,
     get_scheduled_appointments,
 )
-from fernwell.scheduling.services.locks import lock_profile
 from fernwell.scheduling.timing import HOLD_DURATION
 
 

@@ -6,17 +6,8 @@ To avoid deadlocks, take them in this order: the patient's profile, the clinicia
 from uuid import UUID
 
 from fernwell.clinicians.models import Clinician
-from fernwell.patients.models import PatientProfile
-from fernwell.scheduling.errors import OnboardingIncompleteError
+from fernwell.patients.services.locks import lock_profile
 from fernwell.scheduling.models import Appointment
-
-
-def lock_profile(*, patient_id: UUID) -> PatientProfile:
-    """Serialize changes to one patient's holds, appointments and assigned clinician."""
-    try:
-        return PatientProfile.objects.select_for_update(no_key=True).get(user_id=patient_id)
-    except PatientProfile.DoesNotExist:
-        raise OnboardingIncompleteError(f"patient_id={patient_id} has no profile.") from None
 
 
 def lock_appointment(*, appointment: Appointment) -> Appointment:

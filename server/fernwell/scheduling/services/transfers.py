@@ -10,11 +10,12 @@ from fernwell.notifications.kinds import NotificationKind
 from fernwell.notifications.services import notify_user
 from fernwell.patients.selectors import get_assigned_patients
 from fernwell.patients.services.changes import watch_coverage
+from fernwell.patients.services.locks import lock_profile
 from fernwell.scheduling import errors
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.services.assignment import assign_clinician
 from fernwell.scheduling.services.cancellation import cancel_scheduled_appointments
-from fernwell.scheduling.services.locks import lock_clinician, lock_profile
+from fernwell.scheduling.services.locks import lock_clinician
 from fernwell.scheduling.services.slot_generation import regenerate_slots
 
 

@@ -10,7 +10,7 @@ from fernwell.accounts.models import User
 from fernwell.accounts.permissions import IsClinician, IsPatient
 from fernwell.clinicians.models import Clinician
 from fernwell.core.serializers import validate_input
-from fernwell.patients.selectors import get_assigned_patients
+from fernwell.patients.chart_access import get_patient_or_404
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES
 from fernwell.scheduling.selectors import get_next_visit_type, get_slot_page, get_slots
 from fernwell.scheduling.serializers.slots import (
@@ -70,7 +70,7 @@ class PatientSlotListView(APIView):
     )
     def get(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
         clinician = request.user.clinician
-        patient = get_object_or_404(get_assigned_patients(clinician=clinician), id=patient_id)
+        patient = get_patient_or_404(actor=request.user, patient_id=patient_id)
         return Response(
             serialize_slot_page(request=request, clinician_id=clinician.id, patient=patient)
         )

@@ -1,12 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TONES } from '../theme/colors';
-import {
-  MAX_FONT_SCALE,
-  MAX_PINNED_FONT_SCALE,
-  radius,
-  spacing,
-} from '../theme/tokens';
+import { radius, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -15,27 +10,21 @@ import { Text } from './Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 // `action` wraps below the text rather than squeeze it under this width.
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 110;
 
-/**
- * A tinted notice with an optional `action` element. With `role="alert"` it is announced.
- * Set `isPinned` where it never scrolls away.
- */
+/** A tinted notice with an optional `action` element. With `role="alert"` it is announced. */
 export function Banner({
   title,
   message,
   icon,
   tone = 'info',
   action,
-  isPinned,
   ...viewProps
 }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const { fontScale } = useWindowDimensions();
-  const maxFontScale = isPinned ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE;
-  const textProps = { color: foreground, maxFontSizeMultiplier: maxFontScale };
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, maxFontScale);
+  const flexBasis = MIN_TEXT_WIDTH * fontScale;
   useAnnouncement(viewProps.role === 'alert' && (title ?? message));
 
   return (
@@ -48,12 +37,12 @@ export function Banner({
       <Row wrap style={styles.content}>
         <Stack style={[styles.text, { flexBasis }]}>
           {title ? (
-            <Text variant="captionBold" {...textProps}>
+            <Text variant="captionBold" color={foreground}>
               {title}
             </Text>
           ) : null}
           {message ? (
-            <Text variant="caption" {...textProps}>
+            <Text variant="caption" color={foreground}>
               {message}
             </Text>
           ) : null}

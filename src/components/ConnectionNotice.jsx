@@ -33,7 +33,6 @@ export function ConnectionNotice({ query }) {
         role="alert"
         tone="warning"
         icon="cloud-off-outline"
-        isPinned
         title={t(isOffline ? 'offline.title' : 'offline.unreachable')}
         message={message}
         action={

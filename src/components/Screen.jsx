@@ -6,6 +6,7 @@ import { createStyleHook } from '../theme/createStyleHook';
 import { spacing } from '../theme/tokens';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ScreenHeader, TabHeader } from './ScreenHeader';
+import { PinnedArea } from './PinnedArea';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, header and offline notice.
@@ -42,9 +43,11 @@ export function Screen({
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {background}
-      {header ?? <Header title={title} action={headerAction} />}
-      <ConnectionNotice query={query} />
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <PinnedArea>
+        {header ?? <Header title={title} action={headerAction} />}
+        <ConnectionNotice query={query} />
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </PinnedArea>
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}

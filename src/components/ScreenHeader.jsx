@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -24,13 +24,7 @@ export function ScreenHeader({ title, action }) {
         )}
       </View>
       {title ? (
-        <Text
-          role="heading"
-          variant="heading"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
+        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
           {title}
         </Text>
       ) : null}
@@ -43,11 +37,7 @@ export function ScreenHeader({ title, action }) {
 export function TabHeader({ title, action }) {
   return (
     <Row wrap justify="space-between" style={styles.tabHeader}>
-      <Text
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-      >
+      <Text role="heading" variant="title">
         {title}
       </Text>
       {action}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../theme/createStyleHook';
-import { radius, sizes, spacing } from '../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, radius, sizes, spacing } from '../theme/tokens';
 import { GradientLayer } from './GradientLayer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function SegmentedControl({ options, value, onChange }) {
             }
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { minWidth: `${90 / options.length}%` }]}
+            style={[styles.segment, { minWidth: `${75 / options.length}%` }]}
           >
             {isSelected && (
               <View style={styles.selection}>
@@ -42,6 +42,7 @@ export function SegmentedControl({ options, value, onChange }) {
               variant="action"
               color={isSelected ? 'onGradient' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
               {option.label}
             </Text>
@@ -72,7 +73,7 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.xs,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   dot: {
     width: 7,

@@ -13,10 +13,11 @@ import { useSelector } from 'react-redux';
 
 import { selectIsLocked } from '../store/lockSlice';
 import { createStyleHook } from '../theme/createStyleHook';
-import { radius, spacing } from '../theme/tokens';
+import { MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { Headline } from './Headline';
 import { IconTile } from './IconTile';
 import { SlideIn } from './SlideIn';
+import { MaxFontScaleContext } from './Text';
 import { useIsShortScreen } from '../theme/useIsShortScreen';
 
 /** A modal bottom sheet. Its children are mounted only while it is shown. */
@@ -82,8 +83,11 @@ export function Sheet({
             ]}
           >
             {icon && !isShortScreen && <IconTile icon={icon} tone={tone} />}
-            <Headline title={title} subtitle={message} />
-            {children}
+            {/* A sheet scrolls, even if a PinnedArea opens it. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <Headline title={title} subtitle={message} />
+              {children}
+            </MaxFontScaleContext>
           </ScrollView>
         </SlideIn>
       </KeyboardAvoidingView>

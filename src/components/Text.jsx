@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import {
@@ -6,6 +7,8 @@ import {
   typography,
 } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** `variant` is a key of `typography`, and `color` the name of a color token. */
 export function Text({
@@ -16,11 +19,14 @@ export function Text({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isTitle = variant === 'title' || variant === 'display';
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        isTitle ? Math.min(maxFontScale, MAX_TITLE_FONT_SCALE) : maxFontScale
+      }
       style={[
         styles.text,
         typography[variant],

@@ -59,5 +59,4 @@ export const MOTION_DURATION_MS = 220;
 export const MAX_FONT_SCALE = 2;
 // Titles grow less than body text, as in both platforms' type scales, so long words fit a line.
 export const MAX_TITLE_FONT_SCALE = 1.5;
-// For text that never scrolls away, which would otherwise leave no room for the content.
 export const MAX_PINNED_FONT_SCALE = 1.4;

@@ -30,9 +30,7 @@ export function WelcomeScreen({ navigation }) {
     <Row justify="space-between" style={styles.header}>
       <Row>
         <Logo size={34} />
-        <Text variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {t('appName')}
-        </Text>
+        <Text variant="title">{t('appName')}</Text>
       </Row>
       <Pill tone="info" label={t('auth:welcome.beta')} />
     </Row>

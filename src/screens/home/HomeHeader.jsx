@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useGreeting } from '../../hooks/useGreeting';
 import { useUnreadMessageCount } from '../../hooks/useUnreadMessageCount';
-import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { getFirstName } from '../../utils/names';
 import { NotificationBell } from '../notifications/NotificationBell';
 
@@ -36,19 +36,10 @@ export function HomeHeader({ name }) {
         )}
       </Touchable>
       <Stack fill>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
+        <Text variant="caption" color="textSecondary">
           {greeting}
         </Text>
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
+        <Text role="heading" variant="heading" numberOfLines={1}>
           {name ? getFirstName(name) : t('home:welcome')}
         </Text>
       </Stack>

@@ -65,7 +65,6 @@ function AwaitingReplyBanner({ thread }) {
 
   return (
     <Banner
-      isPinned
       tone="warning"
       title={t('messages:awaitingReply.title')}
       message={t('messages:awaitingReply.since', {

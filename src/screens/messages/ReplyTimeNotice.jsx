@@ -8,17 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createStyleHook } from '../../theme/createStyleHook';
-import {
-  MAX_PINNED_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-} from '../../theme/tokens';
-
-const TEXT_PROPS = {
-  color: 'warning',
-  maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
-};
+import { radius, sizes, spacing } from '../../theme/tokens';
 
 export function ReplyTimeNotice() {
   const { t } = useTranslation();
@@ -28,11 +18,11 @@ export function ReplyTimeNotice() {
     <Row style={styles.notice}>
       <Icon name="clock-outline" color="warning" />
       <Stack fill>
-        <Text variant="caption" {...TEXT_PROPS}>
+        <Text variant="caption" color="warning">
           {t('messages:replyTime')}
         </Text>
         <Row wrap>
-          <Text variant="caption" {...TEXT_PROPS}>
+          <Text variant="caption" color="warning">
             {t('messages:crisisQuestion')}
           </Text>
           <CrisisLink label={t('crisis.callLabel')} scheme="tel" />
@@ -53,7 +43,7 @@ function CrisisLink({ label, scheme }) {
       onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
       style={styles.link}
     >
-      <Text variant="captionBold" style={styles.linkText} {...TEXT_PROPS}>
+      <Text variant="captionBold" style={styles.linkText} color="warning">
         {label}
       </Text>
     </Touchable>

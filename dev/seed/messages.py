@@ -1,26 +1,23 @@
 """messages.json lists each patient's messages as [days ago, local time, sender, body]."""
 
-import json
 from datetime import time
-from pathlib import Path
 
 import time_machine
 
 from fernwell.accounts.models import User
 from fernwell.messaging.services import mark_messages_read
 from fernwell.messaging.tests.factories import create_message
+from seed.json_files import load_json
 from seed.logins import STAFF_LOGIN
 from seed.people import get_demo_clinician, get_demo_patient
 from seed.visits import get_local_instant
-
-MESSAGES_PATH = Path(__file__).with_suffix(".json")
 
 
 def seed_messages() -> None:
     clinician_user = get_demo_clinician().user
     staff_member = User.objects.get(email=STAFF_LOGIN["email"])
 
-    for mailbox, rows in json.loads(MESSAGES_PATH.read_text(encoding="utf-8")).items():
+    for mailbox, rows in load_json("messages.json").items():
         patient = get_demo_patient(mailbox)
         senders = {"patient": patient, "clinician": clinician_user, "staff": staff_member}
         for days_ago, local_time, sender_role, body in rows:

@@ -1,8 +1,6 @@
 """The fictional people of the demo. Every patient is assigned to the clinician login."""
 
-import json
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
 from django.contrib.auth.hashers import make_password
@@ -14,14 +12,15 @@ from fernwell.clinicians.services import create_clinician
 from fernwell.clinicians.tests.factories import PayerFactory
 from fernwell.patients.services.pharmacies import add_pharmacy
 from fernwell.patients.tests.factories import PatientFactory, build_answers
+from seed.json_files import load_json
 from seed.logins import ACTIVE_PATIENT_LOGIN, CLINICIAN_LOGIN, NEW_PATIENT_LOGIN, STAFF_LOGIN
 
 
 def seed_people() -> None:
-    for index, details in enumerate(load_people("clinicians.json")):
+    for index, details in enumerate(load_json("clinicians.json")):
         payers = [PayerFactory(name=name) for name in details.pop("payers")]
         create_clinician(actor=None, payers=payers, npi=f"99900000{index:02}", **details)
-    for index, details in enumerate(load_people("patients.json")):
+    for index, details in enumerate(load_json("patients.json")):
         create_patient(details, phone=f"+1518555014{index}")
     for login in (NEW_PATIENT_LOGIN, ACTIVE_PATIENT_LOGIN, CLINICIAN_LOGIN, STAFF_LOGIN):
         save_login(login)
@@ -34,10 +33,6 @@ def get_demo_clinician() -> Clinician:
 def get_demo_patient(mailbox: str) -> User:
     """mailbox is the local part of an address in patients.json, such as "maya"."""
     return User.objects.get(email=f"{mailbox}@example.com")
-
-
-def load_people(file_name: str) -> list[dict[str, Any]]:
-    return json.loads(Path(__file__).with_name(file_name).read_text(encoding="utf-8"))
 
 
 def create_patient(details: dict[str, Any], *, phone: str) -> None:

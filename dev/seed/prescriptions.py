@@ -89,11 +89,11 @@ def seed_other_patients() -> None:
 
 
 def add_medication(
-    patient_key: str, name: str, dose: str, *, days_ago: int, **fields: Any
+    mailbox: str, name: str, dose: str, *, days_ago: int, **fields: Any
 ) -> Medication:
     started_at = get_past_daytime(days_ago=days_ago)
     medication = MedicationFactory(
-        patient=get_demo_patient(patient_key),
+        patient=get_demo_patient(mailbox),
         name=name,
         dose=dose,
         created_at=started_at,

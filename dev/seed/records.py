@@ -1,9 +1,6 @@
 """The education library, and each demo patient's plan, notes, results and documents."""
 
-import json
 from datetime import timedelta
-from pathlib import Path
-from typing import Any
 
 from django.core.files.base import ContentFile
 from django.utils import timezone
@@ -20,6 +17,7 @@ from fernwell.records.tests.factories import (
     TreatmentPlanFactory,
     VisitNoteFactory,
 )
+from seed.json_files import load_json
 from seed.people import get_demo_clinician, get_demo_patient
 
 UNREAD_DAY_COUNT = 2
@@ -38,10 +36,6 @@ def seed_records() -> None:
             create_lab_result(patient, **lab_fields)
         for title, note in zip(chart.get("education", []), notes, strict=False):
             share_material(materials[title], note)
-
-
-def load_json(file_name: str) -> Any:
-    return json.loads(Path(__file__).with_name(file_name).read_text(encoding="utf-8"))
 
 
 def create_material(*, title: str, subtitle: str, sections: list[dict]) -> EducationMaterial:

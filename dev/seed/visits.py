@@ -44,7 +44,7 @@ def seed_visits() -> None:
             clinician=get_demo_clinician(), start__gte=get_local_instant(day_offset=day_count)
         )[0]
         book_appointment(slot=slot, patient=patient, actor=patient)
-    fill_today()
+    create_todays_visits()
 
 
 def renew_joinable_visit() -> None:
@@ -56,7 +56,7 @@ def renew_joinable_visit() -> None:
     get_demo_clinician().appointments.filter(
         status__in=Appointment.UPCOMING_STATUSES, slot__end__lte=timezone.now()
     ).update(status=Status.COMPLETED)
-    fill_today()
+    create_todays_visits()
 
 
 def schedule_joinable_visit(patient: User) -> None:
@@ -75,7 +75,7 @@ def schedule_joinable_visit(patient: User) -> None:
         create_visit(patient, start)
 
 
-def fill_today() -> None:
+def create_todays_visits() -> None:
     """Give every patient but Maya one visit today, unless they await a later evaluation."""
     is_today = Q(start__range=(get_local_instant(day_offset=0), get_local_instant(day_offset=1)))
     is_awaited_evaluation = Q(type=VisitType.EVALUATION, status=Status.SCHEDULED)

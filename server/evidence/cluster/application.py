@@ -15,7 +15,7 @@ COMPOSE_SERVICES = yaml.safe_load((DEPLOY_DIRECTORY / "compose.yaml").read_text(
 
 @dataclass(frozen=True)
 class Instance:
-    """What one machine runs: gunicorn on api_port and uvicorn on socket_port."""
+    """One machine's web processes: gunicorn on api_port and uvicorn on socket_port."""
 
     api: Process
     api_port: int

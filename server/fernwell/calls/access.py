@@ -1,4 +1,4 @@
-"""When a call can be entered, and the relay credentials for it."""
+"""Join-window checks and TURN credentials for a call."""
 
 import base64
 import hmac

@@ -52,9 +52,9 @@ def parse_questionnaire(content: bytes) -> FhirQuestionnaire:
 
     try:
         return FhirQuestionnaire(
-            language=get_text(resource, "language").partition("-")[0].lower(),
-            copyright=get_text(resource, "copyright"),
-            items=list(find_scored_items(resource, contained=resource.get("contained", []))),
+            language=_get_text(resource, "language").partition("-")[0].lower(),
+            copyright=_get_text(resource, "copyright"),
+            items=list(_find_scored_items(resource, contained=resource.get("contained", []))),
         )
     except (AttributeError, KeyError, TypeError) as error:
         raise InvalidQuestionnaireError(
@@ -62,41 +62,41 @@ def parse_questionnaire(content: bytes) -> FhirQuestionnaire:
         ) from error
 
 
-def find_scored_items(
+def _find_scored_items(
     parent: Element, *, contained: list[Element], instructions: str = ""
 ) -> Iterator[ScoredItem]:
     """An item's instructions are the text of its group, or of the display item before it."""
     for item in parent.get("item", []):
-        text = LOINC_NAME_SUFFIX.sub("", get_text(item, "text"))
+        text = LOINC_NAME_SUFFIX.sub("", _get_text(item, "text"))
         if item.get("type") == "display":
             instructions = text
         elif item.get("type") == "group":
-            yield from find_scored_items(
+            yield from _find_scored_items(
                 item, contained=contained, instructions=text or instructions
             )
-        elif options := find_scored_options(item, contained=contained):
+        elif options := _find_scored_options(item, contained=contained):
             codes = [coding.get("code") for coding in item.get("code", [])]
             yield ScoredItem(text=text, codes=codes, instructions=instructions, options=options)
 
 
-def find_scored_options(item: Element, *, contained: list[Element]) -> list[Option]:
+def _find_scored_options(item: Element, *, contained: list[Element]) -> list[Option]:
     """Return the answers of item that have a score, lowest score first."""
     if "answerValueSet" in item:
-        answers = find_concepts(reference=item["answerValueSet"], contained=contained)
+        answers = _find_concepts(reference=item["answerValueSet"], contained=contained)
     else:
         answers = item.get("answerOption", [])
 
     options = []
     for answer in answers:
         coding = answer.get("valueCoding", answer)
-        score = find_score([*answer.get("extension", []), *coding.get("extension", [])])
+        score = _find_score([*answer.get("extension", []), *coding.get("extension", [])])
         if score is not None:
-            label = get_text(coding, "display") or get_text(answer, "valueString")
+            label = _get_text(coding, "display") or _get_text(answer, "valueString")
             options.append(Option(label=label, score=score))
     return sorted(options, key=lambda option: option.score)
 
 
-def find_concepts(*, reference: str, contained: list[Element]) -> list[Element]:
+def _find_concepts(*, reference: str, contained: list[Element]) -> list[Element]:
     """Return the concepts of a contained ValueSet. An external one is never downloaded."""
     for value_set in contained:
         if reference in (f"#{value_set.get('id')}", value_set.get("url")):
@@ -106,14 +106,14 @@ def find_concepts(*, reference: str, contained: list[Element]) -> list[Element]:
     return []
 
 
-def find_score(extensions: list[Element]) -> float | None:
+def _find_score(extensions: list[Element]) -> float | None:
     for extension in extensions:
         if extension["url"].endswith(SCORE_EXTENSION_SUFFIXES):
-            return parse_score(extension.get("valueDecimal", extension.get("valueInteger")))
+            return _parse_score(extension.get("valueDecimal", extension.get("valueInteger")))
     return None
 
 
-def parse_score(value: Any) -> float:
+def _parse_score(value: Any) -> float:
     try:
         return float(value)
     except (TypeError, ValueError) as error:
@@ -122,5 +122,5 @@ def parse_score(value: Any) -> float:
         ) from error
 
 
-def get_text(element: Element, key: str) -> str:
+def _get_text(element: Element, key: str) -> str:
     return " ".join((element.get(key) or "").split())

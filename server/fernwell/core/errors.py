@@ -53,3 +53,7 @@ class RateLimitedError(DomainError):
     def __init__(self, message: str, *, retry_after_seconds: int) -> None:
         super().__init__(message)
         self.retry_after_seconds = retry_after_seconds
+
+
+class PasswordProtectedPdfError(InvalidPdfError):
+    code = "pdf_password_protected"

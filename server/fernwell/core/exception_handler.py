@@ -12,7 +12,7 @@ from fernwell.core.errors import DomainError, RateLimitedError
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, DomainError):
-        return build_domain_error_response(error)
+        return _build_domain_error_response(error)
     if isinstance(error, Http404):
         error = exceptions.NotFound()
 
@@ -32,7 +32,7 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     return response
 
 
-def build_domain_error_response(error: DomainError) -> Response:
+def _build_domain_error_response(error: DomainError) -> Response:
     response = Response({"code": error.code, "detail": str(error)}, status=error.status_code)
     if isinstance(error, RateLimitedError):
         response["Retry-After"] = str(error.retry_after_seconds)

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from fernwell.accounts.models import User
 from fernwell.clinicians.serializers import ClinicianSummarySerializer
 from fernwell.messaging.models import MAX_BODY_LENGTH
-from fernwell.patients.serializers import PatientSummarySerializer
+from fernwell.patients.serializers.profiles import PatientSummarySerializer
 
 
 class MessageInputSerializer(serializers.Serializer):

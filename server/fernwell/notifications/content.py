@@ -1,4 +1,4 @@
-"""What each kind of notification says and opens.
+"""The title, body and target type of each NotificationKind.
 
 The text appears on lock screens and in email, so it names no condition, medication, result or
 person. Its only variable is the start of a visit.

@@ -1,4 +1,4 @@
-"""Hands each device its notifications once, in order, from a cursor that it acknowledges."""
+"""Delivers notifications to each device once, in order, from a cursor that it acknowledges."""
 
 from dataclasses import dataclass
 

@@ -41,7 +41,7 @@ class NotificationKind(models.TextChoices):
 
 
 class TargetType(models.TextChoices):
-    """What a notification opens, as in the link fernwell://TYPE/ID."""
+    """The TYPE in a notification's deep link, fernwell://TYPE/ID."""
 
     APPOINTMENT = "appointment"
     VISIT = "visit"

@@ -10,7 +10,7 @@ from fernwell.clinicians.models import validate_npi
 SEPARATOR_CATEGORIES = ("Zs", "Cc", "Pd", "Cf")
 
 
-def remove_separators(text: str) -> str:
+def _remove_separators(text: str) -> str:
     return "".join(
         character
         for character in unicodedata.normalize("NFKC", text)
@@ -46,7 +46,7 @@ class MemberIdField(serializers.CharField):
     default_error_messages = {"invalid_member_id": "Expected 3 to 30 letters and digits."}
 
     def to_internal_value(self, data: Any) -> str:
-        member_id = remove_separators(super().to_internal_value(data))
+        member_id = _remove_separators(super().to_internal_value(data))
         if not re.fullmatch(r"[A-Za-z0-9]{3,30}", member_id):
             self.fail("invalid_member_id")
         return member_id.upper()
@@ -58,4 +58,4 @@ class NpiField(OptionalTextField):
     default_validators = [validate_npi]
 
     def to_internal_value(self, data: Any) -> str:
-        return re.sub(r"[.,/()#]", "", remove_separators(super().to_internal_value(data)))
+        return re.sub(r"[.,/()#]", "", _remove_separators(super().to_internal_value(data)))

@@ -24,9 +24,9 @@ CONTROLLED_NAMES = {
 
 def find_dea_schedule(*, typed_name: str) -> str | None:
     """Return the schedule of a controlled drug whose generic or brand name is in typed_name."""
-    typed_words = set(split_words(typed_name))
+    typed_words = set(_split_words(typed_name))
     for drug in Drug.objects.exclude(dea_schedule=DeaSchedule.NONE):
-        first_words = split_words(drug.name)[:1] + split_words(drug.label_title)[:1]
+        first_words = _split_words(drug.name)[:1] + _split_words(drug.label_title)[:1]
         if typed_words.intersection(first_words):
             return drug.dea_schedule
     for schedule, names in CONTROLLED_NAMES.items():
@@ -35,5 +35,5 @@ def find_dea_schedule(*, typed_name: str) -> str | None:
     return None
 
 
-def split_words(text: str) -> list[str]:
+def _split_words(text: str) -> list[str]:
     return re.findall(r"[a-z]+", text.lower())

@@ -26,27 +26,27 @@ def build_order_email(*, order: RefillRequest) -> EmailMessage:
         subject=f"Prescription order {order.id}",
         body="\n".join(body_lines),
         to=[settings.REFILL_DISPATCH_EMAIL],
-        attachments=[(f"order-{order.id}.pdf", render_order_pdf(order=order), "application/pdf")],
+        attachments=[(f"order-{order.id}.pdf", _render_order_pdf(order=order), "application/pdf")],
         headers={"Message-ID": f"<order-{order.id}@{urlsplit(settings.PUBLIC_URL).hostname}>"},
     )
 
 
-def render_order_pdf(*, order: RefillRequest) -> bytes:
+def _render_order_pdf(*, order: RefillRequest) -> bytes:
     pdf = PdfBuilder(
         title="New prescription" if order.is_new_prescription else "Refill order",
         subtitle=f"Order ID {order.id}. Fill each order ID only once.",
         footer=f"Order ID {order.id}",
     )
     pdf.add_heading("Medication")
-    pdf.add_fields(list_medication_fields(order))
+    pdf.add_fields(_list_medication_fields(order))
     pdf.add_heading("Patient")
-    pdf.add_fields(list_patient_fields(order.patient.profile))
+    pdf.add_fields(_list_patient_fields(order.patient.profile))
     pdf.add_heading("Pharmacy and prescriber")
-    pdf.add_table(["To", "From"], [[describe_pharmacy(order), describe_prescriber(order)]])
+    pdf.add_table(["To", "From"], [[_describe_pharmacy(order), _describe_prescriber(order)]])
     return pdf.render()
 
 
-def list_medication_fields(order: RefillRequest) -> list[tuple[str, str]]:
+def _list_medication_fields(order: RefillRequest) -> list[tuple[str, str]]:
     return [
         ("Drug", f"{order.medication.name} {order.dose}"),
         ("Directions", order.sig),
@@ -55,24 +55,24 @@ def list_medication_fields(order: RefillRequest) -> list[tuple[str, str]]:
     ]
 
 
-def list_patient_fields(profile: PatientProfile) -> list[tuple[str, str]]:
+def _list_patient_fields(profile: PatientProfile) -> list[tuple[str, str]]:
     return [
         ("Name", profile.legal_name),
-        ("Date of birth", format_date(profile.dob)),
+        ("Date of birth", _format_date(profile.dob)),
         ("Phone", format_phone(profile.phone)),
         ("State", profile.get_state_display()),
-        ("Allergies", describe_allergies(profile.allergies)),
+        ("Allergies", _describe_allergies(profile.allergies)),
     ]
 
 
-def describe_pharmacy(order: RefillRequest) -> str:
+def _describe_pharmacy(order: RefillRequest) -> str:
     lines = [order.pharmacy_name, order.pharmacy_address, format_phone(order.pharmacy_phone)]
     if order.pharmacy_npi:
         lines.append(f"NPI {order.pharmacy_npi}")
     return "\n".join(lines)
 
 
-def describe_prescriber(order: RefillRequest) -> str:
+def _describe_prescriber(order: RefillRequest) -> str:
     prescriber = order.decided_by
     if prescriber is None:
         raise ValueError(f"refill_request_id={order.id} has no approving clinician.")
@@ -81,16 +81,16 @@ def describe_prescriber(order: RefillRequest) -> str:
         f"{prescriber.name}, {prescriber.credential}",
         format_phone(settings.PRACTICE_PHONE),
         f"NPI {prescriber.npi}",
-        f"Approved {format_date(approved_at)} at {approved_at:%H:%M %Z}",
+        f"Approved {_format_date(approved_at)} at {approved_at:%H:%M %Z}",
     ]
     return "\n".join(lines)
 
 
-def describe_allergies(allergies: str | None) -> str:
+def _describe_allergies(allergies: str | None) -> str:
     if allergies is None:
         return "Not recorded"
     return allergies or "None known"
 
 
-def format_date(value: date) -> str:
+def _format_date(value: date) -> str:
     return f"{value:%B} {value.day}, {value.year}"

@@ -68,7 +68,7 @@ class Addendum(BaseModel):
 
 
 class PostedRecord(BaseModel):
-    """Something that a clinician posts to a patient. A trigger rejects DELETE."""
+    """A record that a clinician posts to a patient. A trigger rejects DELETE."""
 
     patient = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+", db_index=False)
     clinician = models.ForeignKey(Clinician, on_delete=models.PROTECT, related_name="+")

@@ -39,15 +39,15 @@ def add_note_content(pdf: PdfBuilder, *, note: VisitNote, time_zone: str) -> Non
         pdf.add_paragraph(note.next_steps)
     pdf.add_subheading(_("Visit note"))
     pdf.add_paragraph(note.body)
-    pdf.add_caption(format_signature(note.clinician.display_name, note.signed_at, time_zone))
+    pdf.add_caption(_format_signature(note.clinician.display_name, note.signed_at, time_zone))
     for addendum in note.addenda.all():
         pdf.add_subheading(_("Addendum"))
         pdf.add_paragraph(addendum.body)
         author_name = addendum.clinician.display_name
-        pdf.add_caption(format_signature(author_name, addendum.created_at, time_zone))
+        pdf.add_caption(_format_signature(author_name, addendum.created_at, time_zone))
 
 
-def format_signature(name: str, signed_at: datetime, time_zone: str) -> str:
+def _format_signature(name: str, signed_at: datetime, time_zone: str) -> str:
     return _("Signed by %(name)s on %(date)s, %(time)s") % {
         "name": name,
         "date": format_local_date(signed_at, time_zone),

@@ -14,7 +14,7 @@ from fernwell.accounts.tokens import create_access_token, create_refresh_token, 
 
 @dataclass(frozen=True)
 class Device:
-    """What a phone reports at sign-in. language and time_zone apply to a new account only."""
+    """Device fields sent at sign-in. language and time_zone apply to a new account only."""
 
     name: str
     language: str

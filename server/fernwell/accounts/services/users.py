@@ -29,7 +29,7 @@ def deactivate_user(*, user: User) -> None:
 
 @transaction.atomic
 def erase_credentials(*, user: User) -> None:
-    """Deactivate user for good and free its address. The row stays, as clinical rows need it."""
+    """Deactivate user permanently and anonymize its email. Clinical rows still refer to it."""
     deactivate_user(user=user)
     EmailCode.objects.filter(email=user.email).delete()
     update_user(

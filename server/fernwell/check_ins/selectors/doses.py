@@ -49,13 +49,13 @@ def get_adherence(*, patient: User) -> list[Adherence]:
         Prefetch("dose_times__logs", DoseLog.objects.filter(date__in=dates))
     )
     counts = [
-        count_doses(medication=medication, dates=dates, time_zone=ZoneInfo(patient.time_zone))
+        _count_doses(medication=medication, dates=dates, time_zone=ZoneInfo(patient.time_zone))
         for medication in medications
     ]
     return [adherence for adherence in counts if adherence.scheduled_count > 0]
 
 
-def count_doses(*, medication: Medication, dates: list[date], time_zone: ZoneInfo) -> Adherence:
+def _count_doses(*, medication: Medication, dates: list[date], time_zone: ZoneInfo) -> Adherence:
     """A dose counts as scheduled if it was logged, or fell due while its dose time existed."""
     logged_count = scheduled_count = 0
     for dose_time in medication.dose_times.all():

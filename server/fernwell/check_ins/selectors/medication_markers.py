@@ -40,7 +40,7 @@ def get_medication_markers(*, patient: User, start_date: date) -> list[Medicatio
     return [
         MedicationMarker(
             date=get_local_date(instant=change.created_at, time_zone=patient.time_zone),
-            kind=classify_change(change, previous_dose=change.previous_dose or ""),
+            kind=_classify_change(change, previous_dose=change.previous_dose or ""),
             name=change.medication.name,
             dose=change.dose,
         )
@@ -48,7 +48,7 @@ def get_medication_markers(*, patient: User, start_date: date) -> list[Medicatio
     ]
 
 
-def classify_change(change: MedicationChange, *, previous_dose: str) -> MarkerKind:
+def _classify_change(change: MedicationChange, *, previous_dose: str) -> MarkerKind:
     """A dose is free text, so a direction is stated only for two amounts in the same unit."""
     if change.kind != MedicationChange.Kind.CHANGED:
         return MarkerKind(change.kind)

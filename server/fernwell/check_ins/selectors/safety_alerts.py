@@ -11,7 +11,7 @@ from fernwell.clinicians.models import Clinician
 ESCALATION_DELAY = timedelta(hours=4)
 
 
-def get_safety_alerts(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
+def _get_safety_alerts(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
     return SafetyAlert.objects.filter(
         patient__profile__assigned_clinician=clinician
     ).select_related("patient__profile")
@@ -28,14 +28,14 @@ def get_safety_alert_details(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
         patient=OuterRef("patient"), attempt_id=OuterRef("attempt_id"), kind=OuterRef("kind")
     )
     return (
-        get_safety_alerts(clinician=clinician)
+        _get_safety_alerts(clinician=clinician)
         .annotate(emergency_contact=Subquery(emergency_contacts[:1]))
         .annotate(submitted_answers=Subquery(check_ins.values("answers")))
     )
 
 
 def get_open_safety_alerts(*, clinician: Clinician) -> QuerySet[SafetyAlert]:
-    alerts = get_safety_alerts(clinician=clinician) & get_all_open_safety_alerts()
+    alerts = _get_safety_alerts(clinician=clinician) & get_all_open_safety_alerts()
     return alerts.order_by("-answer", "created_at")
 
 

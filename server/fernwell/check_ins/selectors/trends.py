@@ -56,8 +56,8 @@ def get_progress(*, patient: User) -> Progress:
 
 
 def get_trends(*, patient: User) -> Trends:
-    phq9 = find_score_trend(patient=patient, instrument=CheckInKind.PHQ9)
-    gad7 = find_score_trend(patient=patient, instrument=CheckInKind.GAD7)
+    phq9 = _find_score_trend(patient=patient, instrument=CheckInKind.PHQ9)
+    gad7 = _find_score_trend(patient=patient, instrument=CheckInKind.GAD7)
     mood_start = get_today(patient=patient) - MOOD_PERIOD
     moods = MoodEntry.objects.filter(patient=patient, date__gt=mood_start).order_by("date")
     score_starts = [trend.points[0].date for trend in (phq9, gad7) if trend]
@@ -70,7 +70,7 @@ def get_trends(*, patient: User) -> Trends:
     )
 
 
-def find_score_trend(*, patient: User, instrument: str) -> ScoreTrend | None:
+def _find_score_trend(*, patient: User, instrument: str) -> ScoreTrend | None:
     """Return the recent scores, one per day. The baseline is the first score on record."""
     daily_scores = (
         CheckIn.objects.filter(patient=patient, kind=instrument)

@@ -5,7 +5,7 @@ from rest_framework import serializers
 from fernwell.accounts.models import User
 from fernwell.check_ins.models import MAX_ANSWER, MAX_ATTEMPT_ID_LENGTH, SafetyAlert
 from fernwell.check_ins.scoring import SELF_HARM_INDEXES, get_self_harm_answer
-from fernwell.patients.serializers import PatientSummarySerializer
+from fernwell.patients.serializers.profiles import PatientSummarySerializer
 
 
 class SelfHarmAnswerSerializer(serializers.Serializer):

@@ -1,13 +1,10 @@
 from uuid import UUID
 
-from django.conf import settings
-from django.core.mail import send_mail
 from django.db import transaction
-from django.template.loader import render_to_string
-from django.urls import reverse
 from django.utils import timezone
 
 from fernwell.audit.services import record_audit_event
+from fernwell.check_ins.emails import send_escalation_email
 from fernwell.check_ins.models import SafetyAlert
 from fernwell.check_ins.selectors.safety_alerts import get_alerts_to_escalate
 from fernwell.notifications.kinds import NotificationKind
@@ -41,18 +38,7 @@ def escalate_safety_alert(*, alert_id: UUID) -> None:
     if alert is None:
         return
 
-    console_path = reverse("admin:check_ins_safetyalert_detail", args=[alert.id])
-    context = {
-        "alert": alert,
-        "url": settings.PUBLIC_URL + console_path,
-        "has_clinician": find_assigned_clinician(patient_id=alert.patient_id) is not None,
-    }
-    send_mail(
-        subject="Urgent: a Fernwell safety alert needs staff",
-        message=render_to_string("check_ins/escalation_email.txt", context),
-        from_email=None,
-        recipient_list=[settings.SAFETY_ALERT_EMAIL],
-    )
+    send_escalation_email(alert=alert)
     alert.escalated_at = timezone.now()
     alert.save(update_fields=["escalated_at"])
     record_audit_event(

@@ -22,26 +22,26 @@ MAX_DOSE_TIMES = 6
 @transaction.atomic
 def add_dose_time(*, medication: Medication, time: datetime.time) -> DoseTime:
     """Add a daily time, or return the existing one with the same time."""
-    dose_times = lock_dose_times(medication=medication)
+    dose_times = _lock_dose_times(medication=medication)
     if time in dose_times:
         return dose_times[time]
     if len(dose_times) >= MAX_DOSE_TIMES:
         raise TooManyDoseTimesError(f"A medication has at most {MAX_DOSE_TIMES} dose times.")
 
     dose_time = DoseTime.objects.create(medication=medication, time=time)
-    record_dose_change(dose_time=dose_time, action="dose_time.add")
+    _record_dose_change(dose_time=dose_time, action="dose_time.add")
     return dose_time
 
 
 @transaction.atomic
 def change_dose_time(*, dose_time: DoseTime, time: datetime.time) -> DoseTime:
     """Move dose_time with its logs, so that a dose taken today does not become due again."""
-    if lock_dose_times(medication=dose_time.medication).get(time, dose_time) != dose_time:
+    if _lock_dose_times(medication=dose_time.medication).get(time, dose_time) != dose_time:
         raise DuplicateDoseTimeError(f"The medication already has a dose at time={time}.")
 
     dose_time.time = time
     dose_time.save(update_fields=["time"])
-    record_dose_change(dose_time=dose_time, action="dose_time.change")
+    _record_dose_change(dose_time=dose_time, action="dose_time.change")
     return dose_time
 
 
@@ -49,7 +49,7 @@ def change_dose_time(*, dose_time: DoseTime, time: datetime.time) -> DoseTime:
 def remove_dose_time(*, dose_time: DoseTime) -> None:
     dose_time.removed_at = timezone.now()
     dose_time.save(update_fields=["removed_at"])
-    record_dose_change(dose_time=dose_time, action="dose_time.remove")
+    _record_dose_change(dose_time=dose_time, action="dose_time.remove")
 
 
 @transaction.atomic
@@ -63,17 +63,17 @@ def set_dose_taken(*, dose_time: DoseTime, date: datetime.date, is_taken: bool) 
         DoseLog.objects.get_or_create(dose_time=dose_time, date=date)
     else:
         DoseLog.objects.filter(dose_time=dose_time, date=date).delete()
-    record_dose_change(dose_time=dose_time, action="dose.log" if is_taken else "dose.undo")
+    _record_dose_change(dose_time=dose_time, action="dose.log" if is_taken else "dose.undo")
 
 
-def lock_dose_times(*, medication: Medication) -> dict[datetime.time, DoseTime]:
+def _lock_dose_times(*, medication: Medication) -> dict[datetime.time, DoseTime]:
     """Lock medication until the transaction ends, and return its current dose times by time."""
     lock_medication(medication_id=medication.id)
     dose_times = DoseTime.objects.filter(medication=medication, removed_at=None)
     return {dose_time.time: dose_time for dose_time in dose_times}
 
 
-def record_dose_change(*, dose_time: DoseTime, action: str) -> None:
+def _record_dose_change(*, dose_time: DoseTime, action: str) -> None:
     patient = dose_time.medication.patient
     record_patient_change(
         actor=patient,

@@ -22,11 +22,11 @@ def import_questionnaire(
     """
     source = parse_questionnaire(content)
     language = language or source.language or settings.LANGUAGE_CODE
-    validate_language(language)
-    items = exclude_difficulty_item(source.items, instrument=instrument)
-    validate_item_count(items, instrument=instrument)
+    _validate_language(language)
+    items = _exclude_difficulty_item(source.items, instrument=instrument)
+    _validate_item_count(items, instrument=instrument)
     for index, item in enumerate(items):
-        validate_item(item, index=index, instrument=instrument)
+        _validate_item(item, index=index, instrument=instrument)
 
     questionnaire, _ = Questionnaire.objects.update_or_create(
         instrument=instrument,
@@ -43,7 +43,7 @@ def import_questionnaire(
     return questionnaire
 
 
-def exclude_difficulty_item(items: list[ScoredItem], *, instrument: str) -> list[ScoredItem]:
+def _exclude_difficulty_item(items: list[ScoredItem], *, instrument: str) -> list[ScoredItem]:
     """Some files score the closing difficulty item, the only one with its own answer list."""
     has_difficulty_item = (
         len(items) == ITEM_COUNTS[instrument] + 1 and items[-1].labels != items[0].labels
@@ -51,7 +51,7 @@ def exclude_difficulty_item(items: list[ScoredItem], *, instrument: str) -> list
     return items[:-1] if has_difficulty_item else items
 
 
-def validate_language(language: str) -> None:
+def _validate_language(language: str) -> None:
     languages = dict(settings.LANGUAGES)
     if language not in languages:
         raise InvalidQuestionnaireError(
@@ -59,7 +59,7 @@ def validate_language(language: str) -> None:
         )
 
 
-def validate_item_count(items: list[ScoredItem], *, instrument: str) -> None:
+def _validate_item_count(items: list[ScoredItem], *, instrument: str) -> None:
     if not items:
         raise InvalidQuestionnaireError(
             "The file has no scores. Each answer needs an ordinalValue or itemWeight extension, "
@@ -72,7 +72,7 @@ def validate_item_count(items: list[ScoredItem], *, instrument: str) -> None:
         )
 
 
-def validate_item(item: ScoredItem, *, index: int, instrument: str) -> None:
+def _validate_item(item: ScoredItem, *, index: int, instrument: str) -> None:
     item_number = index + 1
     if not item.text or not all(item.labels):
         raise InvalidQuestionnaireError(f"Item {item_number} or one of its answers has no text.")

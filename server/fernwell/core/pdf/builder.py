@@ -82,19 +82,19 @@ class PdfBuilder:
         ]
         if rows:
             column_widths = [FIELD_LABEL_WIDTH, self.layout.content_width - FIELD_LABEL_WIDTH]
-            self.flowables.append(build_table(rows, column_widths, header_row_count=0))
+            self.flowables.append(_build_table(rows, column_widths, header_row_count=0))
 
     def add_table(self, headers: Sequence[str], rows: Iterable[Sequence[str]]) -> None:
         """Add a table of equal columns. headers is repeated on every page."""
         cells = [[build_paragraph(header, typography.CAPTION) for header in headers]]
         cells.extend([build_paragraph(value, typography.BODY) for value in row] for row in rows)
         column_widths = [self.layout.content_width / len(headers)] * len(headers)
-        self.flowables.append(build_table(cells, column_widths, header_row_count=1))
+        self.flowables.append(_build_table(cells, column_widths, header_row_count=1))
 
     def render(self) -> bytes:
         output = BytesIO()
         page_template = PageTemplate(
-            frames=[build_content_frame(self.layout)],
+            frames=[_build_content_frame(self.layout)],
             onPage=lambda canvas, _: draw_letterhead(
                 canvas, layout=self.layout, footer=self.footer
             ),
@@ -113,7 +113,7 @@ class PdfBuilder:
         return output.getvalue()
 
 
-def build_content_frame(layout: PageLayout) -> Frame:
+def _build_content_frame(layout: PageLayout) -> Frame:
     return Frame(
         layout.margin,
         layout.content_bottom,
@@ -126,7 +126,7 @@ def build_content_frame(layout: PageLayout) -> Frame:
     )
 
 
-def build_table(
+def _build_table(
     cells: list[list[Paragraph]], column_widths: list[float], *, header_row_count: int
 ) -> LongTable:
     return LongTable(

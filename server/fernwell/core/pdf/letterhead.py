@@ -48,15 +48,15 @@ LOGO_LEAVES = [
 def draw_letterhead(canvas: Canvas, *, layout: PageLayout, footer: str) -> None:
     canvas.saveState()
     logo_y = layout.content_top + 20
-    draw_logo(canvas, x=layout.margin, y=logo_y)
+    _draw_logo(canvas, x=layout.margin, y=logo_y)
     canvas.setFillColor(typography.PRIMARY_COLOR)
     canvas.setFont(typography.BOLD_FONT.fontName, 15)
     canvas.drawString(layout.margin + LOGO_SIZE + 8, logo_y + 8, "Fernwell")
-    draw_footer(canvas, layout=layout, text=footer)
+    _draw_footer(canvas, layout=layout, text=footer)
     canvas.restoreState()
 
 
-def draw_footer(canvas: Canvas, *, layout: PageLayout, text: str) -> None:
+def _draw_footer(canvas: Canvas, *, layout: PageLayout, text: str) -> None:
     rule_y = layout.content_bottom - 14
     right_x = layout.width - layout.margin
     canvas.setStrokeColor(typography.RULE_COLOR)
@@ -72,7 +72,7 @@ def draw_footer(canvas: Canvas, *, layout: PageLayout, text: str) -> None:
     canvas.drawRightString(right_x, rule_y - 14, str(canvas.getPageNumber()))
 
 
-def draw_logo(canvas: Canvas, *, x: float, y: float) -> None:
+def _draw_logo(canvas: Canvas, *, x: float, y: float) -> None:
     canvas.saveState()
     canvas.translate(x, y)
     canvas.scale(LOGO_SIZE / 100, LOGO_SIZE / 100)
@@ -81,11 +81,11 @@ def draw_logo(canvas: Canvas, *, x: float, y: float) -> None:
     canvas.setFillColor(white)
     canvas.roundRect(48, 15, 4, 51, 2, stroke=0, fill=1)
     for base_y, rotation, length in LOGO_LEAVES:
-        draw_leaf(canvas, base_y=base_y, rotation=rotation, length=length)
+        _draw_leaf(canvas, base_y=base_y, rotation=rotation, length=length)
     canvas.restoreState()
 
 
-def draw_leaf(canvas: Canvas, *, base_y: int, rotation: int, length: int) -> None:
+def _draw_leaf(canvas: Canvas, *, base_y: int, rotation: int, length: int) -> None:
     canvas.saveState()
     canvas.translate(50, base_y)
     canvas.rotate(rotation)

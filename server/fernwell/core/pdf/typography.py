@@ -69,29 +69,29 @@ def build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """Return text as a paragraph. Markup in text is printed literally; line breaks are kept."""
     # ReportLab does not position combining marks, so letters must be precomposed.
     lines = unicodedata.normalize("NFC", text).splitlines()
-    drawable_lines = ("".join(map(get_drawable_text, line)) for line in lines)
+    drawable_lines = ("".join(map(_get_drawable_text, line)) for line in lines)
     return Paragraph("<br/>".join(map(escape, drawable_lines)), style)
 
 
-def get_drawable_text(character: str) -> str:
+def _get_drawable_text(character: str) -> str:
     """Return character, or a substitute if the font has no glyph for it."""
     if character.isspace():
         return " "
     if unicodedata.category(character) in INVISIBLE_CATEGORIES:
         return ""
-    if has_glyph(character):
+    if _has_glyph(character):
         return character
     base_letter = unicodedata.normalize("NFD", character)[0]
-    if character.isalpha() and has_glyph(base_letter):
+    if character.isalpha() and _has_glyph(base_letter):
         return base_letter
-    return SUBSTITUTES.get(character) or f"[{describe_character(character)}]"
+    return SUBSTITUTES.get(character) or f"[{_describe_character(character)}]"
 
 
-def describe_character(character: str) -> str:
+def _describe_character(character: str) -> str:
     """Return the Unicode name of a symbol or emoji, and the code point of anything else."""
     is_symbol = unicodedata.category(character).startswith("S")
     return unicodedata.name(character).lower() if is_symbol else f"U+{ord(character):04X}"
 
 
-def has_glyph(character: str) -> bool:
+def _has_glyph(character: str) -> bool:
     return ord(character) in REGULAR_FONT.face.charToGlyph

@@ -2,12 +2,8 @@ from django.core.files import File
 from pypdf import PdfReader
 from pypdf.errors import FileNotDecryptedError
 
-from fernwell.core.errors import InvalidPdfError, PdfTooLargeError
+from fernwell.core.errors import InvalidPdfError, PasswordProtectedPdfError, PdfTooLargeError
 from fernwell.core.size_limits import MAX_PDF_BYTES
-
-
-class PasswordProtectedPdfError(InvalidPdfError):
-    code = "pdf_password_protected"
 
 
 def count_pdf_pages(file: File) -> int:

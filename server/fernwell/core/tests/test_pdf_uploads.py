@@ -1,8 +1,8 @@
 import pytest
 from django.core.files.base import ContentFile
 
-from fernwell.core.errors import InvalidPdfError, PdfTooLargeError
-from fernwell.core.pdf.uploads import PasswordProtectedPdfError, count_pdf_pages
+from fernwell.core.errors import InvalidPdfError, PasswordProtectedPdfError, PdfTooLargeError
+from fernwell.core.pdf.uploads import count_pdf_pages
 from fernwell.core.size_limits import MAX_PDF_BYTES
 from fernwell.core.tests.pdfs import build_blank_pdf
 

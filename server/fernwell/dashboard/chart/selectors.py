@@ -41,24 +41,24 @@ def get_chart(*, patient: User, clinician: Clinician) -> Chart:
     return Chart(
         patient=patient,
         insurance=Insurance.objects.select_related("payer").filter(patient=patient).first(),
-        assessment=describe_assessment(patient=patient, language=clinician.user.language),
+        assessment=_describe_assessment(patient=patient, language=clinician.user.language),
         plan=get_plan(patient=patient),
         medications=get_active_medications(patient=patient),
         last_note=get_signed_notes(user=patient).first(),
         upcoming_visits=upcoming_visits,
-        unsigned_visits=get_unsigned_visits(
+        unsigned_visits=_get_unsigned_visits(
             patient=patient, clinician=clinician, next_visit=next_visit
         ),
     )
 
 
-def describe_assessment(*, patient: User, language: str) -> list[dict[str, str]]:
+def _describe_assessment(*, patient: User, language: str) -> list[dict[str, str]]:
     assessment = Assessment.objects.filter(patient=patient).first()
     with translation.override(language):
         return describe_answers(answers=assessment.answers) if assessment else []
 
 
-def get_unsigned_visits(
+def _get_unsigned_visits(
     *, patient: User, clinician: Clinician, next_visit: Appointment | None
 ) -> QuerySet[Appointment]:
     """Return the visits without a signed note that have started, have a draft or are next."""

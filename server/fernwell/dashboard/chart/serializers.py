@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from fernwell.patients.models import Insurance
-from fernwell.patients.serializers import PatientSummarySerializer
+from fernwell.patients.serializers.profiles import PatientSummarySerializer
 from fernwell.prescriptions.serializers.medications import MedicationSummarySerializer
 from fernwell.records.serializers.notes import VisitSerializer, VisitSummarySerializer
 from fernwell.records.serializers.plans import PlanSerializer

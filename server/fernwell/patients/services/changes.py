@@ -1,4 +1,4 @@
-"""What accompanies every change to a patient's data."""
+"""Side effects of a write to a patient's data: audit row, live update and notification."""
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager

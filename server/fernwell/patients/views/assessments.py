@@ -7,7 +7,7 @@ from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsPatient
 from fernwell.core.serializers import validate_input
 from fernwell.patients.questions import QUESTIONS
-from fernwell.patients.serializers import (
+from fernwell.patients.serializers.assessments import (
     AnswersSerializer,
     AssessmentQuestionSerializer,
     AssessmentSerializer,

@@ -13,7 +13,7 @@ from fernwell.core.pagination import HistoryPagination
 from fernwell.core.serializers import validate_input
 from fernwell.patients.chart_access import get_patient_or_404
 from fernwell.patients.selectors import search_assigned_patients
-from fernwell.patients.serializers import (
+from fernwell.patients.serializers.profiles import (
     AllergiesSerializer,
     PatientSearchSerializer,
     PatientSummarySerializer,

@@ -11,7 +11,7 @@ from fernwell.core.images import build_photo_response
 from fernwell.core.serializers import validate_input
 from fernwell.patients.models import Insurance
 from fernwell.patients.permissions import IsPatientWithProfile
-from fernwell.patients.serializers import (
+from fernwell.patients.serializers.insurance import (
     CardPhotoSerializer,
     InsuranceInputSerializer,
     InsuranceSerializer,

@@ -10,11 +10,11 @@ from fernwell.core.serializers import validate_input
 from fernwell.patients.models import Pharmacy
 from fernwell.patients.permissions import IsPatientWithProfile
 from fernwell.patients.selectors import get_pharmacies
-from fernwell.patients.serializers import PharmacySerializer
+from fernwell.patients.serializers.pharmacies import PharmacySerializer
 from fernwell.patients.services.pharmacies import add_pharmacy, remove_pharmacy, update_pharmacy
 
 
-def get_pharmacy_or_404(request: AuthenticatedRequest, pharmacy_id: UUID) -> Pharmacy:
+def _get_pharmacy_or_404(request: AuthenticatedRequest, pharmacy_id: UUID) -> Pharmacy:
     return get_object_or_404(get_pharmacies(patient=request.user), id=pharmacy_id)
 
 
@@ -38,7 +38,7 @@ class PharmacyListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         details = validate_input(PharmacySerializer, request.data)
         pharmacy_id = add_pharmacy(patient=request.user, **details).id
-        pharmacy = get_pharmacy_or_404(request, pharmacy_id)
+        pharmacy = _get_pharmacy_or_404(request, pharmacy_id)
         return Response(PharmacySerializer(pharmacy).data, status=201)
 
 
@@ -52,10 +52,10 @@ class PharmacyDetailView(APIView):
         responses=PharmacySerializer,
     )
     def patch(self, request: AuthenticatedRequest, pharmacy_id: UUID) -> Response:
-        pharmacy = get_pharmacy_or_404(request, pharmacy_id)
+        pharmacy = _get_pharmacy_or_404(request, pharmacy_id)
         changes = validate_input(PharmacySerializer, request.data, is_partial=True)
         update_pharmacy(pharmacy=pharmacy, **changes)
-        return Response(PharmacySerializer(get_pharmacy_or_404(request, pharmacy_id)).data)
+        return Response(PharmacySerializer(_get_pharmacy_or_404(request, pharmacy_id)).data)
 
     @extend_schema(
         operation_id="remove_pharmacy",
@@ -63,5 +63,5 @@ class PharmacyDetailView(APIView):
         responses={204: None},
     )
     def delete(self, request: AuthenticatedRequest, pharmacy_id: UUID) -> Response:
-        remove_pharmacy(pharmacy=get_pharmacy_or_404(request, pharmacy_id))
+        remove_pharmacy(pharmacy=_get_pharmacy_or_404(request, pharmacy_id))
         return Response(status=204)

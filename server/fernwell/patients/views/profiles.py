@@ -8,7 +8,7 @@ from fernwell.accounts.permissions import IsPatient
 from fernwell.core.serializers import validate_input
 from fernwell.patients.models import PatientProfile
 from fernwell.patients.selectors import get_coverage_mismatch, get_onboarding_step
-from fernwell.patients.serializers import (
+from fernwell.patients.serializers.profiles import (
     HealthHistorySerializer,
     OnboardingSerializer,
     ProfileInputSerializer,

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from fernwell.clinicians.serializers import ClinicianSummarySerializer
-from fernwell.patients.serializers import PatientSummarySerializer
+from fernwell.patients.serializers.profiles import PatientSummarySerializer
 from fernwell.prescriptions.models import MAX_REFILL_COUNT, DeaSchedule, RefillRequest
 
 MAX_NOTE_LENGTH = 500

@@ -18,7 +18,7 @@ from fernwell.notifications.kinds import NotificationKind
 from fernwell.prescriptions.models import RefillRequest
 from fernwell.prescriptions.order_email import build_order_email
 from fernwell.prescriptions.selectors import get_dispatchable_orders
-from fernwell.prescriptions.services.events import record_event
+from fernwell.prescriptions.services.changes import record_prescription_change
 from fernwell.prescriptions.services.locks import lock_medication, lock_refill_request
 
 logger = logging.getLogger(__name__)
@@ -70,7 +70,7 @@ def record_order_sent(*, order: RefillRequest, actor: User | None) -> None:
     order.attempt_started_at = None
     order.denial_cause = ""
     order.save()
-    record_event(
+    record_prescription_change(
         action="refill.send",
         actor=actor,
         patient=order.patient,

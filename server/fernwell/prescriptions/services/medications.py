@@ -60,10 +60,10 @@ def start_medication(
         quantity=quantity,
     )
     set_prescription(medication=medication, clinician=clinician, refills_left=refills_left)
-    save_unique_medication(medication)
+    _save_unique_medication(medication)
     add_history_entry(medication=medication, clinician=clinician, kind=Kind.STARTED, note=note)
     if send_to_pharmacy:
-        order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
+        _order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
     return medication
 
 
@@ -81,7 +81,7 @@ def change_medication(
     send_to_pharmacy: bool = False,
     is_sent_externally: bool = False,
 ) -> None:
-    medication = lock_revision(medication=medication, revision=revision)
+    medication = _lock_revision(medication=medication, revision=revision)
     if (dose, sig, quantity) == (medication.dose, medication.sig, medication.quantity):
         raise MedicationUnchangedError("dose, sig and quantity equal their current values.")
     medication.dose = dose
@@ -89,13 +89,13 @@ def change_medication(
     medication.quantity = quantity
     medication.revision += 1
     set_prescription(medication=medication, clinician=clinician, refills_left=refills_left)
-    save_unique_medication(medication)
-    deny_unsent_request(
+    _save_unique_medication(medication)
+    _deny_unsent_request(
         medication=medication, cause=DenialCause.MEDICATION_CHANGED, actor=clinician.user
     )
     add_history_entry(medication=medication, clinician=clinician, kind=Kind.CHANGED, note=note)
     if send_to_pharmacy:
-        order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
+        _order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
 
 
 @transaction.atomic
@@ -108,10 +108,10 @@ def renew_medication(
     send_to_pharmacy: bool = False,
     is_sent_externally: bool = False,
 ) -> None:
-    medication = lock_revision(medication=medication, revision=revision)
+    medication = _lock_revision(medication=medication, revision=revision)
     renew_prescription(medication=medication, clinician=clinician, refills_left=refills_left)
     if send_to_pharmacy:
-        order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
+        _order_first_fill(medication=medication, is_sent_externally=is_sent_externally)
     else:
         pending_status = get_pending_status(medication=medication)
         medication.refill_requests.filter(decided_at=None).update(status=pending_status)
@@ -126,13 +126,13 @@ def stop_medication(*, medication: Medication, clinician: Clinician, note: str =
     medication.stopped_at = timezone.now()
     medication.refills_left = 0
     medication.save()
-    deny_unsent_request(
+    _deny_unsent_request(
         medication=medication, cause=DenialCause.MEDICATION_STOPPED, actor=clinician.user
     )
     add_history_entry(medication=medication, clinician=clinician, kind=Kind.STOPPED, note=note)
 
 
-def lock_revision(*, medication: Medication, revision: int) -> Medication:
+def _lock_revision(*, medication: Medication, revision: int) -> Medication:
     """Refuse a stale or repeated form, which could otherwise send a second order."""
     medication = lock_active_medication(medication_id=medication.id)
     if medication.revision != revision:
@@ -142,7 +142,7 @@ def lock_revision(*, medication: Medication, revision: int) -> Medication:
     return medication
 
 
-def save_unique_medication(medication: Medication) -> None:
+def _save_unique_medication(medication: Medication) -> None:
     try:
         medication.save()
     except IntegrityError as error:
@@ -151,12 +151,12 @@ def save_unique_medication(medication: Medication) -> None:
         ) from error
 
 
-def deny_unsent_request(*, medication: Medication, cause: DenialCause, actor: User) -> None:
+def _deny_unsent_request(*, medication: Medication, cause: DenialCause, actor: User) -> None:
     if refill_request := find_unsent_refill_request(medication=medication):
         deny_with_cause(refill_request=refill_request, cause=cause, actor=actor)
 
 
-def order_first_fill(*, medication: Medication, is_sent_externally: bool) -> None:
+def _order_first_fill(*, medication: Medication, is_sent_externally: bool) -> None:
     """Approve the patient's pending request, or a new request to their preferred pharmacy."""
     order = find_unsent_refill_request(medication=medication)
     if order is None:

@@ -12,7 +12,7 @@ from fernwell.prescriptions.errors import (
 )
 from fernwell.prescriptions.models import Medication, RefillRequest
 from fernwell.prescriptions.selectors import find_unsent_refill_request
-from fernwell.prescriptions.services.events import record_event
+from fernwell.prescriptions.services.changes import record_prescription_change
 from fernwell.prescriptions.services.locks import lock_active_medication, lock_refill_request
 from fernwell.prescriptions.services.transitions import (
     approve_order,
@@ -35,7 +35,7 @@ def request_refill(*, medication: Medication, pharmacy: Pharmacy, note: str = ""
     refill_request.save()
 
     patient = medication.patient
-    record_event(
+    record_prescription_change(
         action="refill.request", actor=patient, patient=patient, target_id=refill_request.id
     )
     if clinician := patient.profile.assigned_clinician:
@@ -61,9 +61,9 @@ def decide_refill(
     """
     refill_request = lock_refill_request(refill_request=refill_request)
     if not refill_request.is_pending:
-        require_same_decision(refill_request=refill_request, status=status)
+        _require_same_decision(refill_request=refill_request, status=status)
     elif status == RefillRequest.Status.APPROVED:
-        authorize_fill(
+        _authorize_fill(
             medication=refill_request.medication, clinician=clinician, refills_left=refills_left
         )
         refill_request.is_new_prescription = refills_left is not None
@@ -71,13 +71,13 @@ def decide_refill(
             order=refill_request, clinician=clinician, is_sent_externally=is_sent_externally
         )
     else:
-        decline_refill(
+        _decline_refill(
             refill_request=refill_request, clinician=clinician, status=status, reason=reason
         )
     return refill_request
 
 
-def require_same_decision(*, refill_request: RefillRequest, status: str) -> None:
+def _require_same_decision(*, refill_request: RefillRequest, status: str) -> None:
     decision = RefillRequest.Status.APPROVED if refill_request.sent_at else refill_request.status
     if decision != status:
         raise RefillAlreadyDecidedError(
@@ -85,7 +85,7 @@ def require_same_decision(*, refill_request: RefillRequest, status: str) -> None
         )
 
 
-def authorize_fill(
+def _authorize_fill(
     *, medication: Medication, clinician: Clinician, refills_left: int | None
 ) -> None:
     if refills_left is not None:
@@ -99,7 +99,7 @@ def authorize_fill(
     medication.save(update_fields=["refills_left"])
 
 
-def decline_refill(
+def _decline_refill(
     *, refill_request: RefillRequest, clinician: Clinician, status: str, reason: str
 ) -> None:
     refill_request.status = status
@@ -107,7 +107,7 @@ def decline_refill(
     refill_request.decided_at = timezone.now()
     refill_request.decided_by = clinician
     refill_request.save()
-    record_event(
+    record_prescription_change(
         action="refill.deny" if status == RefillRequest.Status.DENIED else "refill.require_visit",
         actor=clinician.user,
         patient=refill_request.patient,

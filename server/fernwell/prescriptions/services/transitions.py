@@ -9,8 +9,8 @@ from fernwell.notifications.kinds import NotificationKind
 from fernwell.patients.models import Pharmacy
 from fernwell.prescriptions.errors import ExternalSendRequiredError, TooManyRefillsError
 from fernwell.prescriptions.models import Medication, MedicationChange, RefillRequest
+from fernwell.prescriptions.services.changes import record_prescription_change
 from fernwell.prescriptions.services.dispatch import record_order_sent
-from fernwell.prescriptions.services.events import record_event
 from fernwell.prescriptions.tasks import dispatch_order
 
 AUDIT_ACTIONS = {
@@ -46,7 +46,7 @@ def add_history_entry(
         note=note,
     )
     is_renewal = kind == MedicationChange.Kind.RENEWED
-    record_event(
+    record_prescription_change(
         action=AUDIT_ACTIONS[kind],
         actor=clinician.user,
         patient=medication.patient,
@@ -100,7 +100,7 @@ def approve_order(*, order: RefillRequest, clinician: Clinician, is_sent_externa
 
     order.status = RefillRequest.Status.APPROVED
     order.save()
-    record_event(
+    record_prescription_change(
         action="refill.approve",
         actor=clinician.user,
         patient=order.patient,
@@ -122,7 +122,7 @@ def deny_with_cause(
     refill_request.save(update_fields=["status", "denial_cause", "decided_at"])
     # For the other causes, the patient is notified of the medication change itself.
     is_voided = cause == RefillRequest.DenialCause.ORDER_VOIDED
-    record_event(
+    record_prescription_change(
         action="refill.void" if is_voided else "refill.deny",
         actor=actor,
         patient=refill_request.patient,

@@ -29,13 +29,13 @@ from fernwell.prescriptions.services.medications import (
 )
 
 
-def get_medication_to_change(*, user: User, medication_id: UUID) -> Medication:
+def _get_medication_to_change(*, user: User, medication_id: UUID) -> Medication:
     """Skip the related rows, which build_medication_response loads after the change."""
     medications = get_visible_medications(user=user).select_related(None).prefetch_related(None)
     return get_object_or_404(medications, id=medication_id)
 
 
-def build_medication_response(*, user: User, medication_id: UUID, status: int = 200) -> Response:
+def _build_medication_response(*, user: User, medication_id: UUID, status: int = 200) -> Response:
     medication = get_visible_medications(user=user).get(id=medication_id)
     return Response(MedicationSerializer(medication).data, status=status)
 
@@ -108,7 +108,9 @@ class MedicationChartView(APIView):
         patient = get_patient_or_404(actor=request.user, patient_id=patient_id)
         values = validate_input(StartMedicationSerializer, request.data)
         medication = start_medication(patient=patient, clinician=clinician, **values)
-        return build_medication_response(user=request.user, medication_id=medication.id, status=201)
+        return _build_medication_response(
+            user=request.user, medication_id=medication.id, status=201
+        )
 
 
 class ChangeMedicationView(APIView):
@@ -121,10 +123,10 @@ class ChangeMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
+        medication = _get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(ChangeMedicationSerializer, request.data)
         change_medication(medication=medication, clinician=request.user.clinician, **values)
-        return build_medication_response(user=request.user, medication_id=medication.id)
+        return _build_medication_response(user=request.user, medication_id=medication.id)
 
 
 class RenewMedicationView(APIView):
@@ -137,10 +139,10 @@ class RenewMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
+        medication = _get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(RenewMedicationSerializer, request.data)
         renew_medication(medication=medication, clinician=request.user.clinician, **values)
-        return build_medication_response(user=request.user, medication_id=medication.id)
+        return _build_medication_response(user=request.user, medication_id=medication.id)
 
 
 class StopMedicationView(APIView):
@@ -153,7 +155,7 @@ class StopMedicationView(APIView):
         responses=MedicationSerializer,
     )
     def post(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
-        medication = get_medication_to_change(user=request.user, medication_id=medication_id)
+        medication = _get_medication_to_change(user=request.user, medication_id=medication_id)
         values = validate_input(StopMedicationSerializer, request.data)
         stop_medication(medication=medication, clinician=request.user.clinician, **values)
-        return build_medication_response(user=request.user, medication_id=medication.id)
+        return _build_medication_response(user=request.user, medication_id=medication.id)

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from fernwell.clinicians.serializers import ClinicianSummarySerializer
-from fernwell.patients.serializers import PatientSummarySerializer
+from fernwell.patients.serializers.profiles import PatientSummarySerializer
 from fernwell.scheduling.models import Appointment, VisitType
 
 MAX_NOTE_LENGTH = 50_000

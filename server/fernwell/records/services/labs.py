@@ -6,7 +6,7 @@ from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.patients.services.locks import lock_profile
 from fernwell.records.models import LabResult
-from fernwell.records.services.posted_records import announce_record
+from fernwell.records.services.posted_records import publish_record
 
 
 @transaction.atomic
@@ -24,7 +24,7 @@ def post_lab_result(
 ) -> LabResult:
     """Post a result and notify patient. A repeated call returns the same result."""
     lock_profile(patient_id=patient.id)
-    lab_result, is_new = LabResult.objects.get_or_create(
+    lab_result, is_created = LabResult.objects.get_or_create(
         patient=patient,
         clinician=clinician,
         test=test,
@@ -36,6 +36,6 @@ def post_lab_result(
         comment=comment,
         retracted_at=None,
     )
-    if is_new:
-        announce_record(record=lab_result)
+    if is_created:
+        publish_record(record=lab_result)
     return lab_result

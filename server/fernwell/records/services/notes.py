@@ -68,7 +68,7 @@ def sign_note(
         raise VisitNotHeldError(f"appointment_id={appointment.id} is {appointment.status}.")
     note.signed_at = timezone.now()
     note.save(update_fields=["signed_at"])
-    publish_visit_summary(note=note, clinician=note.clinician, action="note.sign")
+    _publish_visit_summary(note=note, clinician=note.clinician, action="note.sign")
 
 
 @transaction.atomic
@@ -82,11 +82,11 @@ def add_addendum(*, note: VisitNote, clinician: Clinician, body: str) -> Addendu
     addendum = note.addenda.create(clinician=clinician, body=body)
     note.read_at = None
     note.save(update_fields=["read_at"])
-    publish_visit_summary(note=note, clinician=clinician, action="note.amend")
+    _publish_visit_summary(note=note, clinician=clinician, action="note.amend")
     return addendum
 
 
-def publish_visit_summary(*, note: VisitNote, clinician: Clinician, action: str) -> None:
+def _publish_visit_summary(*, note: VisitNote, clinician: Clinician, action: str) -> None:
     record_patient_change(
         actor=clinician.user,
         patient=note.patient,

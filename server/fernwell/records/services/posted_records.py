@@ -1,4 +1,4 @@
-"""What lab results and documents have in common: their announcement and their retraction."""
+"""Publication and retraction of lab results and documents."""
 
 from dataclasses import dataclass
 
@@ -27,7 +27,7 @@ RECORD_TYPES = {
 }
 
 
-def announce_record(*, record: LabResult | Document) -> None:
+def publish_record(*, record: LabResult | Document) -> None:
     """Audit a new record and notify its patient."""
     record_type = RECORD_TYPES[type(record)]
     record_patient_change(

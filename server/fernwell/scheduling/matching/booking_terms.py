@@ -10,7 +10,7 @@ from fernwell.scheduling.timing import CHANGE_NOTICE, JOIN_LEAD_TIME
 
 @dataclass(frozen=True, kw_only=True)
 class BookingTerms:
-    """What the app shows about the patient's next visit before that visit exists."""
+    """The rules of the patient's next visit, for display before it is booked."""
 
     visit_type: VisitType
     scheduled_evaluation_id: UUID | None

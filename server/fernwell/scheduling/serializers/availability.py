@@ -38,7 +38,7 @@ class WeeklyHoursSerializer(serializers.Serializer):
     visit_durations = VisitDurationSerializer(many=True, read_only=True)
 
 
-def validate_time_off_instant(instant: datetime) -> None:
+def _validate_time_off_instant(instant: datetime) -> None:
     if abs(instant - timezone.now()) > MAX_TIME_OFF_DISTANCE:
         raise serializers.ValidationError(
             f"Expected an instant within {MAX_TIME_OFF_DISTANCE.days} days.", code="date_too_far"
@@ -49,8 +49,8 @@ class TimeOffSerializer(serializers.Serializer):
     """For output, the context needs `appointments`, from get_appointments_during_time_off."""
 
     id = serializers.UUIDField(read_only=True)
-    start = serializers.DateTimeField(validators=[validate_time_off_instant])
-    end = serializers.DateTimeField(validators=[validate_time_off_instant])
+    start = serializers.DateTimeField(validators=[_validate_time_off_instant])
+    end = serializers.DateTimeField(validators=[_validate_time_off_instant])
     overlapping_appointments = serializers.SerializerMethodField()
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

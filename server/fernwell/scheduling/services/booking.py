@@ -10,11 +10,11 @@ from fernwell.scheduling import rules
 from fernwell.scheduling.errors import AppointmentChangedError, OtherClinicianAssignedError
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Appointment, Slot
 from fernwell.scheduling.selectors import get_next_visit_type, get_scheduled_appointments
-from fernwell.scheduling.services.announcements import (
-    announce_change,
+from fernwell.scheduling.services.assignment import assign_clinician
+from fernwell.scheduling.services.changes import (
+    record_appointment_change,
     withdraw_outdated_notifications,
 )
-from fernwell.scheduling.services.assignment import assign_clinician
 from fernwell.scheduling.services.locks import lock_appointment
 from fernwell.scheduling.services.slots import claim_slot, vacate_slot
 from fernwell.scheduling.timing import get_next_reminder_time
@@ -45,7 +45,7 @@ def book_appointment(*, slot: Slot, patient: User, actor: User) -> Appointment:
     )
     if patient.profile.assigned_clinician_id is None:
         assign_clinician(profile=patient.profile, clinician=slot.clinician)
-    announce_change(
+    record_appointment_change(
         appointment=appointment,
         actor=actor,
         action="appointment.book",
@@ -85,7 +85,7 @@ def reschedule_appointment(
     vacate_slot(slot=previous_slot, patient=appointment.patient)
 
     withdraw_outdated_notifications(appointment=appointment)
-    announce_change(
+    record_appointment_change(
         appointment=appointment,
         actor=actor,
         action="appointment.reschedule",

@@ -6,7 +6,7 @@ from fernwell.scheduling.errors import CancellationNoteRequiredError
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.rules import require_changeable
 from fernwell.scheduling.selectors import get_scheduled_appointments
-from fernwell.scheduling.services.announcements import announce_change
+from fernwell.scheduling.services.changes import record_appointment_change
 from fernwell.scheduling.services.closing import close_appointment
 from fernwell.scheduling.services.locks import lock_appointment
 from fernwell.scheduling.services.slots import vacate_slot
@@ -56,7 +56,7 @@ def apply_cancellation(
         vacate_slot(slot=appointment.slot, patient=appointment.patient)
 
     is_not_held = reason == Reason.NOT_HELD
-    announce_change(
+    record_appointment_change(
         appointment=appointment,
         actor=actor,
         action="appointment.cancel",

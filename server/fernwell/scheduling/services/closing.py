@@ -1,8 +1,8 @@
 from django.db import transaction
 
 from fernwell.scheduling.models import Appointment, VisitType
-from fernwell.scheduling.services.announcements import withdraw_outdated_notifications
 from fernwell.scheduling.services.assignment import clear_unused_assignment
+from fernwell.scheduling.services.changes import withdraw_outdated_notifications
 from fernwell.scheduling.signals import appointment_closed
 
 

@@ -8,11 +8,11 @@ from fernwell.notifications.kinds import NotificationKind
 from fernwell.scheduling.errors import NoShowTooEarlyError, PatientJoinedError, VisitNotStartedError
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.rules import require_scheduled
-from fernwell.scheduling.services.announcements import (
-    announce_change,
+from fernwell.scheduling.services.cancellation import apply_cancellation
+from fernwell.scheduling.services.changes import (
+    record_appointment_change,
     withdraw_outdated_notifications,
 )
-from fernwell.scheduling.services.cancellation import apply_cancellation
 from fernwell.scheduling.services.closing import close_appointment
 from fernwell.scheduling.services.locks import lock_appointment
 
@@ -26,7 +26,9 @@ def record_patient_join(*, appointment: Appointment) -> Appointment:
     if appointment.status == Status.SCHEDULED and appointment.patient_joined_at is None:
         appointment.patient_joined_at = timezone.now()
         appointment.save(update_fields=["patient_joined_at"])
-        announce_change(appointment=appointment, actor=appointment.patient, action="visit.join")
+        record_appointment_change(
+            appointment=appointment, actor=appointment.patient, action="visit.join"
+        )
     return appointment
 
 
@@ -38,7 +40,7 @@ def start_visit(*, appointment: Appointment) -> Appointment:
         appointment.status = Status.IN_PROGRESS
         appointment.save(update_fields=["status"])
         withdraw_outdated_notifications(appointment=appointment)
-        announce_change(appointment=appointment, actor=None, action="visit.start")
+        record_appointment_change(appointment=appointment, actor=None, action="visit.start")
     return appointment
 
 
@@ -57,7 +59,7 @@ def end_visit(
 
     appointment.is_held_by_phone = is_held_by_phone
     close_appointment(appointment=appointment, status=Status.COMPLETED)
-    announce_change(appointment=appointment, actor=actor, action="visit.end")
+    record_appointment_change(appointment=appointment, actor=actor, action="visit.end")
     return appointment
 
 
@@ -74,7 +76,7 @@ def mark_no_show(*, appointment: Appointment, actor: User) -> Appointment:
         raise NoShowTooEarlyError(f"no_show_opens_at={opens_at.isoformat()} is in the future.")
 
     close_appointment(appointment=appointment, status=Status.NO_SHOW)
-    announce_change(
+    record_appointment_change(
         appointment=appointment,
         actor=actor,
         action="visit.mark_no_show",

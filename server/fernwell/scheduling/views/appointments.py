@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.permissions import BasePermission, IsAuthenticated
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -34,11 +33,11 @@ def get_appointment_or_404(*, request: AuthenticatedRequest, appointment_id: UUI
     return get_object_or_404(appointments, id=appointment_id)
 
 
-def create_booking_response(*, request: AuthenticatedRequest, patient: User) -> Response:
+def _create_booking_response(*, request: AuthenticatedRequest, patient: User) -> Response:
     booking = validate_input(BookingSerializer, request.data)
     slot = get_object_or_404(selectors.get_slots(), id=booking["slot_id"])
     appointment = book_appointment(slot=slot, patient=patient, actor=request.user)
-    return Response(AppointmentSerializer(appointment).data, status=status.HTTP_201_CREATED)
+    return Response(AppointmentSerializer(appointment).data, status=201)
 
 
 class AppointmentListView(APIView):
@@ -67,7 +66,7 @@ class AppointmentListView(APIView):
         responses={201: AppointmentSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        return create_booking_response(request=request, patient=request.user)
+        return _create_booking_response(request=request, patient=request.user)
 
 
 class PatientAppointmentListView(APIView):
@@ -82,7 +81,7 @@ class PatientAppointmentListView(APIView):
     def post(self, request: AuthenticatedRequest, patient_id: UUID) -> Response:
         patients = get_assigned_patients(clinician=request.user.clinician)
         patient = get_object_or_404(patients, id=patient_id, is_active=True)
-        return create_booking_response(request=request, patient=patient)
+        return _create_booking_response(request=request, patient=patient)
 
 
 class AppointmentDetailView(APIView):

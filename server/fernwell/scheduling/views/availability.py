@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
@@ -21,7 +20,7 @@ from fernwell.scheduling.services.availability import (
 )
 
 
-def serialize_weekly_hours(*, clinician: Clinician) -> Any:
+def _serialize_weekly_hours(*, clinician: Clinician) -> Any:
     visit_durations = [
         {"visit_type": visit_type, "duration_min": duration_min}
         for visit_type, duration_min in VISIT_DURATION_MINUTES.items()
@@ -39,7 +38,7 @@ class WeeklyHoursView(APIView):
         responses=WeeklyHoursSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(serialize_weekly_hours(clinician=request.user.clinician))
+        return Response(_serialize_weekly_hours(clinician=request.user.clinician))
 
     @extend_schema(
         operation_id="set_weekly_hours",
@@ -50,7 +49,7 @@ class WeeklyHoursView(APIView):
     def put(self, request: AuthenticatedRequest) -> Response:
         values = validate_input(WeeklyHoursSerializer, request.data)
         set_weekly_hours(clinician=request.user.clinician, **values)
-        return Response(serialize_weekly_hours(clinician=request.user.clinician))
+        return Response(_serialize_weekly_hours(clinician=request.user.clinician))
 
 
 class TimeOffListView(APIView):
@@ -79,7 +78,7 @@ class TimeOffListView(APIView):
         time_off = add_time_off(clinician=clinician, **values)
         context = {"appointments": get_appointments_during_time_off(clinician=clinician)}
         serializer = TimeOffSerializer(time_off, context=context)
-        return Response(serializer.data, status=status.HTTP_201_CREATED)
+        return Response(serializer.data, status=201)
 
 
 class TimeOffDetailView(APIView):
@@ -89,4 +88,4 @@ class TimeOffDetailView(APIView):
     def delete(self, request: AuthenticatedRequest, time_off_id: UUID) -> Response:
         current_time_off = get_current_time_off(clinician=request.user.clinician)
         remove_time_off(time_off=get_object_or_404(current_time_off, id=time_off_id))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

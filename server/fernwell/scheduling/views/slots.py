@@ -21,7 +21,7 @@ from fernwell.scheduling.serializers.slots import (
 from fernwell.scheduling.services.holds import hold_slot
 
 
-def serialize_slot_page(
+def _serialize_slot_page(
     *, request: AuthenticatedRequest, clinician_id: UUID, patient: User
 ) -> list[dict[str, object]]:
     """Build SlotSerializer's output from plain rows, which costs a fraction of its CPU time."""
@@ -50,7 +50,7 @@ class ClinicianSlotListView(APIView):
         responses=SlotSerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest, clinician_id: UUID) -> Response:
-        slots = serialize_slot_page(
+        slots = _serialize_slot_page(
             request=request, clinician_id=clinician_id, patient=request.user
         )
         # A slot proves that its clinician exists, which saves the usual request a query.
@@ -72,7 +72,7 @@ class PatientSlotListView(APIView):
         clinician = request.user.clinician
         patient = get_patient_or_404(actor=request.user, patient_id=patient_id)
         return Response(
-            serialize_slot_page(request=request, clinician_id=clinician.id, patient=patient)
+            _serialize_slot_page(request=request, clinician_id=clinician.id, patient=patient)
         )
 
 

@@ -14,7 +14,7 @@ TIME_DEPENDENT_KINDS = (
 )
 
 
-def announce_change(
+def record_appointment_change(
     *,
     appointment: Appointment,
     actor: User | None,

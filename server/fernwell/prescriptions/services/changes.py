@@ -9,7 +9,7 @@ from fernwell.notifications.live_updates import Topic, publish_changes
 from fernwell.notifications.services import notify_user
 
 
-def record_event(
+def record_prescription_change(
     *,
     action: str,
     actor: User | None,

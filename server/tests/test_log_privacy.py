@@ -68,7 +68,7 @@ def test_failed_write_logs_neither_its_body_nor_the_database_message(log):
     chart = create_full_chart()
     client = create_client(chart.clinician.user)
     client.raise_request_exception = False
-    lab_result = {"test": PRIVATE_TEXT, "value": "1.9", "flag": "high", "collectedAt": "2026-01-05"}
+    lab_result = {"test": PRIVATE_TEXT, "value": "1.9", "flag": "high", "collectedAt": "2020-01-05"}
 
     with patch("fernwell.audit.models.AuditEvent.save", fail_with_private_text):
         client.post(f"/patients/{chart.patient.id}/labs", lab_result)

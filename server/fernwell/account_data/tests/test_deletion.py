@@ -8,18 +8,17 @@ from rest_framework.test import APIClient
 
 from fernwell.accounts.models import User
 from fernwell.accounts.services.sessions import start_session
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     PASSWORD,
     create_session_client,
-    get_error,
     refresh_tokens,
     sign_in,
     sign_up,
 )
 from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
-from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.tests.factories import NotificationFactory
 from fernwell.patients.models import Assessment
 from fernwell.patients.tests.factories import AssessmentFactory, PatientFactory
@@ -29,11 +28,6 @@ from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.tests.factories import AppointmentFactory
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def clinician():
-    return ClinicianFactory()
 
 
 @pytest.fixture

@@ -33,9 +33,10 @@ from fernwell.scheduling.tests.factories import AppointmentFactory
 pytestmark = pytest.mark.django_db
 
 
-@pytest.fixture
-def patient():
-    return PatientFactory(clinician=ClinicianFactory())
+@pytest.fixture(autouse=True)
+def set_clock(time_machine):
+    """A record prints today's date, so two records differ across midnight."""
+    time_machine.move_to("2030-01-14T17:00:00Z")
 
 
 def download_record(user):

@@ -4,15 +4,10 @@ from unittest.mock import patch
 import pytest
 
 from fernwell.accounts.models import EmailCode, User
-from fernwell.accounts.tests.auth_requests import (
-    EMAIL,
-    get_error,
-    obtain_code,
-    request_code,
-    verify_code,
-)
+from fernwell.accounts.tests.api_requests import EMAIL, obtain_code, request_code, verify_code
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -4,11 +4,10 @@ from unittest.mock import patch
 import pytest
 
 from fernwell.accounts.models import User
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     build_incorrect_code,
     create_user_with_password,
-    get_error,
     obtain_code,
     refresh_tokens,
     sign_in,
@@ -16,6 +15,7 @@ from fernwell.accounts.tests.auth_requests import (
 )
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -4,7 +4,7 @@ import pytest
 
 from fernwell.accounts.models import DeviceSession
 from fernwell.accounts.signals import sessions_revoked
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     create_session_client,
     refresh_tokens,
     sign_in,

@@ -1,10 +1,9 @@
 import pytest
 
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     PASSWORD,
     create_user_with_password,
-    get_error,
     obtain_code,
     read_last_code,
     sign_in,
@@ -12,6 +11,7 @@ from fernwell.accounts.tests.auth_requests import (
 )
 from fernwell.accounts.tests.clients import create_client
 from fernwell.accounts.tests.factories import UserFactory
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -1,10 +1,9 @@
 import pytest
 
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     build_incorrect_code,
     create_session_client,
-    get_error,
     obtain_code,
     reset_password,
     sign_in,
@@ -12,6 +11,7 @@ from fernwell.accounts.tests.auth_requests import (
     verify_code,
 )
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.models import Assessment
 from fernwell.patients.tests.factories import PatientFactory
 

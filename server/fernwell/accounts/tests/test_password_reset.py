@@ -1,18 +1,18 @@
 import pytest
 from rest_framework.test import APIClient
 
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     NEW_PASSWORD,
     build_incorrect_code,
     create_session_client,
     create_user_with_password,
-    get_error,
     obtain_code,
     refresh_tokens,
     reset_password,
     sign_in,
 )
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

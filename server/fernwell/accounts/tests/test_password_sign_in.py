@@ -3,16 +3,16 @@ from datetime import timedelta
 import pytest
 
 from fernwell.accounts.models import User
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     EMAIL,
     create_user_with_password,
-    get_error,
     obtain_code,
     sign_in,
     verify_code,
 )
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -4,9 +4,10 @@ import pytest
 
 from fernwell.accounts.services.sessions import start_session
 from fernwell.accounts.services.users import deactivate_user
-from fernwell.accounts.tests.auth_requests import create_session_client, get_error, refresh_tokens
+from fernwell.accounts.tests.api_requests import create_session_client, refresh_tokens
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -1,15 +1,10 @@
 import pytest
 
 from fernwell.accounts.models import User
-from fernwell.accounts.tests.auth_requests import (
-    EMAIL,
-    create_session_client,
-    get_error,
-    sign_in,
-    sign_up,
-)
+from fernwell.accounts.tests.api_requests import EMAIL, create_session_client, sign_in, sign_up
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 

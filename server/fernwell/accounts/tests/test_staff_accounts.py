@@ -1,21 +1,21 @@
 import pytest
 
 from fernwell.accounts.models import User
-from fernwell.accounts.tests.auth_requests import (
+from fernwell.accounts.tests.api_requests import (
     create_user_with_password,
-    get_error,
     obtain_code,
     reset_password,
     sign_in,
     verify_code,
 )
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture(autouse=True)
-def staff_user():
+def staff_member():
     return create_user_with_password(role=User.Role.STAFF, is_email_verified=False)
 
 
@@ -37,5 +37,5 @@ def test_code_does_not_alter_a_staff_account(submit_code):
     assert User.objects.values().get() == expected_row
 
 
-def test_existing_session_of_a_staff_user_is_refused(staff_user):
-    assert create_client(staff_user).get("/account").status_code == 401
+def test_existing_session_of_a_staff_user_is_refused(staff_member):
+    assert create_client(staff_member).get("/account").status_code == 401

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import DeviceSession, EmailCode
 from fernwell.accounts.tasks import purge_expired_credentials
-from fernwell.accounts.tests.auth_requests import request_code
+from fernwell.accounts.tests.api_requests import request_code
 from fernwell.accounts.tests.factories import DeviceSessionFactory
 
 pytestmark = pytest.mark.django_db

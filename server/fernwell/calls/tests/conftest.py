@@ -36,14 +36,14 @@ async def connect_user(instance_urls):
 
 
 @pytest.fixture
-async def patient_client(appointment, connect_user):
+async def patient_socket(appointment, connect_user):
     client = await connect_user(appointment.patient)
     await client.join_call(appointment)
     return client
 
 
 @pytest.fixture
-async def clinician_client(appointment, connect_user):
+async def clinician_socket(appointment, connect_user):
     client = await connect_user(appointment.clinician.user)
     await client.join_call(appointment)
     return client

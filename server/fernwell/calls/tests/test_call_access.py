@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.tests.factories import AppointmentFactory
 
@@ -67,7 +68,7 @@ def test_call_is_open(status, elapsed_minutes):
 def test_refusal_names_its_cause(status, elapsed_minutes, expected_code):
     response = get_call_access(create_evaluation(status=status, elapsed_minutes=elapsed_minutes))
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 def test_other_patient_gets_not_found(appointment):

@@ -37,14 +37,14 @@ async def test_first_join_reports_absent_peer(appointment, connect_user):
     assert await client.join_call(appointment) == {"isPeerPresent": False}
 
 
-async def test_second_join_reports_present_peer(appointment, patient_client, connect_user):
+async def test_second_join_reports_present_peer(appointment, patient_socket, connect_user):
     client = await connect_user(appointment.clinician.user)
 
     assert await client.join_call(appointment) == {"isPeerPresent": True}
 
 
-async def test_second_join_is_announced_to_peer(patient_client, clinician_client):
-    assert await patient_client.receive_event("join") == {"connectionId": None}
+async def test_second_join_is_announced_to_peer(patient_socket, clinician_socket):
+    assert await patient_socket.receive_event("join") == {"connectionId": None}
 
 
 @pytest.mark.parametrize("payload", [None, "room", [], {}, {"callId": "not-a-uuid"}])
@@ -64,18 +64,18 @@ async def test_malformed_join_is_rejected(appointment, connect_user, payload):
     ],
 )
 async def test_event_reaches_peer_on_another_instance(
-    patient_client, clinician_client, event, payload
+    patient_socket, clinician_socket, event, payload
 ):
-    await clinician_client.send_event(event, payload)
+    await clinician_socket.send_event(event, payload)
 
-    assert await patient_client.receive_event(event) == payload
+    assert await patient_socket.receive_event(event) == payload
 
 
-async def test_oversized_description_is_not_relayed(patient_client, clinician_client):
-    await clinician_client.send_event("offer", {**DESCRIPTION, "sdp": "a" * (MAX_SDP_LENGTH + 1)})
-    await clinician_client.send_event("offer", DESCRIPTION)
+async def test_oversized_description_is_not_relayed(patient_socket, clinician_socket):
+    await clinician_socket.send_event("offer", {**DESCRIPTION, "sdp": "a" * (MAX_SDP_LENGTH + 1)})
+    await clinician_socket.send_event("offer", DESCRIPTION)
 
-    assert await patient_client.receive_event("offer") == DESCRIPTION
+    assert await patient_socket.receive_event("offer") == DESCRIPTION
 
 
 async def test_other_patient_cannot_join(appointment, other_appointment, connect_user):
@@ -91,7 +91,7 @@ async def test_other_clinician_cannot_join(appointment, other_appointment, conne
 
 
 async def test_third_user_cannot_signal_into_call(
-    appointment, other_appointment, patient_client, clinician_client, connect_user
+    appointment, other_appointment, patient_socket, clinician_socket, connect_user
 ):
     third_client = await connect_user(other_appointment.clinician.user)
     await third_client.join_call(other_appointment)
@@ -100,78 +100,78 @@ async def test_third_user_cannot_signal_into_call(
     await third_client.send_event(
         "offer", {**OTHER_DESCRIPTION, "callId": str(appointment.call_id)}
     )
-    await clinician_client.send_event("offer", DESCRIPTION)
+    await clinician_socket.send_event("offer", DESCRIPTION)
 
-    assert await patient_client.receive_event("offer") == DESCRIPTION
-
-
-async def test_leave_is_announced_as_left(patient_client, clinician_client):
-    await patient_client.send_event("leave")
-
-    assert await clinician_client.receive_event("leave") == {"reason": "left"}
+    assert await patient_socket.receive_event("offer") == DESCRIPTION
 
 
-async def test_closed_socket_is_announced_as_disconnected(patient_client, clinician_client):
-    await patient_client.disconnect()
+async def test_leave_is_announced_as_left(patient_socket, clinician_socket):
+    await patient_socket.send_event("leave")
 
-    assert await clinician_client.receive_event("leave") == {"reason": "disconnected"}
+    assert await clinician_socket.receive_event("leave") == {"reason": "left"}
+
+
+async def test_closed_socket_is_announced_as_disconnected(patient_socket, clinician_socket):
+    await patient_socket.disconnect()
+
+    assert await clinician_socket.receive_event("leave") == {"reason": "disconnected"}
 
 
 async def test_old_socket_disconnect_does_not_affect_its_replacement(
-    appointment, patient_client, clinician_client, connect_user
+    appointment, patient_socket, clinician_socket, connect_user
 ):
     new_client = await connect_user(
-        appointment.patient, token=patient_client.connection_auth["token"]
+        appointment.patient, token=patient_socket.connection_auth["token"]
     )
     await new_client.join_call(appointment)
-    await patient_client.receive_event("disconnect")
+    await patient_socket.receive_event("disconnect")
 
     await new_client.send_event("answer", DESCRIPTION)
 
-    assert await clinician_client.receive_event("answer") == DESCRIPTION
-    assert clinician_client.received["leave"].empty()
+    assert await clinician_socket.receive_event("answer") == DESCRIPTION
+    assert clinician_socket.received["leave"].empty()
 
 
 async def test_joining_on_second_device_ends_call_on_first(
-    appointment, patient_client, connect_user
+    appointment, patient_socket, connect_user
 ):
     second_device_client = await connect_user(appointment.patient)
 
     await second_device_client.join_call(appointment)
 
-    assert await patient_client.receive_event("end") == {"reason": "joined_elsewhere"}
+    assert await patient_socket.receive_event("end") == {"reason": "joined_elsewhere"}
 
 
-async def test_revoked_session_is_removed_from_call(appointment, patient_client, clinician_client):
+async def test_revoked_session_is_removed_from_call(appointment, patient_socket, clinician_socket):
     await database_sync_to_async(revoke_sessions)(user=appointment.patient)
 
-    assert await patient_client.receive_event("disconnect") == "server disconnect"
-    assert await clinician_client.receive_event("leave") == {"reason": "left"}
+    assert await patient_socket.receive_event("disconnect") == "server disconnect"
+    assert await clinician_socket.receive_event("leave") == {"reason": "left"}
 
 
-async def test_ending_visit_ends_call_for_both(appointment, patient_client, clinician_client):
+async def test_ending_visit_ends_call_for_both(appointment, patient_socket, clinician_socket):
     await database_sync_to_async(end_visit)(
         appointment=appointment, actor=appointment.clinician.user
     )
 
-    assert await patient_client.receive_event("end") == {"reason": "visit_completed"}
-    assert await clinician_client.receive_event("end") == {"reason": "visit_completed"}
+    assert await patient_socket.receive_event("end") == {"reason": "visit_completed"}
+    assert await clinician_socket.receive_event("end") == {"reason": "visit_completed"}
 
 
-async def test_cancelling_visit_ends_call_for_waiting_patient(appointment, patient_client):
+async def test_cancelling_visit_ends_call_for_waiting_patient(appointment, patient_socket):
     await database_sync_to_async(cancel_appointment)(
         appointment=appointment, actor=appointment.clinician.user, note="I am unwell."
     )
 
-    assert await patient_client.receive_event("end") == {"reason": "visit_cancelled"}
+    assert await patient_socket.receive_event("end") == {"reason": "visit_cancelled"}
 
 
 async def test_renewal_ends_call_whose_end_message_was_lost(
-    short_renewal_interval, clinician_client
+    short_renewal_interval, clinician_socket
 ):
     await database_sync_to_async(Appointment.objects.update)(status=Appointment.Status.NO_SHOW)
 
-    assert await clinician_client.receive_event("end") == {"reason": "visit_missed"}
+    assert await clinician_socket.receive_event("end") == {"reason": "visit_missed"}
 
 
 async def test_socket_that_never_joins_is_disconnected(

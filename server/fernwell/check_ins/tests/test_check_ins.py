@@ -42,13 +42,6 @@ def test_status_omits_mood_of_yesterday(patient, patient_client):
     assert patient_client.get("/check-ins/status").json()["mood"] is None
 
 
-def test_phq9_item_9_alone_scores_1_and_raises_alert(patient_client):
-    response = patient_client.post("/check-ins", build_body("phq9", [0, 0, 0, 0, 0, 0, 0, 0, 1]))
-
-    assert response.json()["score"] == 1
-    assert SafetyAlert.objects.get().answer == 1
-
-
 @pytest.mark.parametrize(
     ("kind", "answers"), [("phq9", [3] * 8 + [0]), ("gad7", [3] * 7), ("weekly", [3] * 6 + [0])]
 )
@@ -57,6 +50,18 @@ def test_high_answers_without_self_harm_raise_no_alert(patient_client, kind, ans
 
     assert response.status_code == 201
     assert not SafetyAlert.objects.exists()
+
+
+def test_phq9_item_9_counts_toward_the_score(patient_client):
+    response = patient_client.post("/check-ins", build_body("phq9", [0] * 8 + [1]))
+
+    assert response.json()["score"] == 1
+
+
+def test_phq9_item_9_alone_raises_alert(patient_client):
+    patient_client.post("/check-ins", build_body("phq9", [0] * 8 + [1]))
+
+    assert SafetyAlert.objects.get().answer == 1
 
 
 def test_weekly_check_in_has_no_score(patient_client):

@@ -14,6 +14,7 @@ from fernwell.check_ins.services.safety_alerts import acknowledge_safety_alert
 from fernwell.check_ins.tests.factories import CheckInFactory, SafetyAlertFactory
 from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 from fernwell.scheduling.tests.factories import AppointmentFactory
 
 ATTEMPT = {"attemptId": uuid.uuid4(), "kind": "weekly"}
@@ -184,7 +185,7 @@ def test_acknowledgement_after_staff_is_conflict(alert, clinician_client):
 
     response = clinician_client.post(f"/safety-alerts/{alert.id}/acknowledge", {"note": "Called."})
 
-    assert (response.status_code, response.json()["code"]) == (409, "alert_already_acknowledged")
+    assert get_error(response) == (409, "alert_already_acknowledged")
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/acknowledge")])

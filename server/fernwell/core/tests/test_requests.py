@@ -3,6 +3,7 @@ from rest_framework.test import APIClient
 
 from fernwell.core.models import RateLimitWindow
 from fernwell.core.size_limits import MAX_JSON_BYTES
+from fernwell.core.tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 
@@ -30,7 +31,7 @@ def test_unknown_route_returns_the_error_body():
 def test_json_body_over_one_megabyte_is_413():
     response = APIClient().post("/practice", {"text": "x" * MAX_JSON_BYTES})
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
 
 
 def test_unauthenticated_request_301_in_a_minute_is_429_with_retry_after():

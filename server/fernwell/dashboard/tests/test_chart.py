@@ -4,23 +4,12 @@ from django.utils import timezone
 from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
 from fernwell.clinicians.tests.factories import ClinicianFactory
-from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.tests.factories import MedicationFactory
 from fernwell.records.tests.factories import (
     AddendumFactory,
     VisitNoteFactory,
 )
 from fernwell.scheduling.tests.factories import AppointmentFactory
-
-
-@pytest.fixture
-def clinician(db):
-    return ClinicianFactory()
-
-
-@pytest.fixture
-def patient(clinician):
-    return PatientFactory(clinician=clinician)
 
 
 @pytest.fixture

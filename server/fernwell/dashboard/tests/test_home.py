@@ -15,11 +15,6 @@ from fernwell.scheduling.tests.factories import AppointmentFactory
 pytestmark = pytest.mark.django_db
 
 
-@pytest.fixture
-def patient():
-    return PatientFactory(clinician=ClinicianFactory())
-
-
 def get_home(user):
     return create_client(user).get("/home").json()
 

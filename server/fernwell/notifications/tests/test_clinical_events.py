@@ -45,7 +45,7 @@ def clinical_events(patient, clinician):
         "answeredAt": timezone.now(),
     }
 
-    client.post(f"/patients/{patient.id}/labs", {**lab_result, "collectedAt": "2026-01-05"})
+    client.post(f"/patients/{patient.id}/labs", {**lab_result, "collectedAt": "2020-01-05"})
     client.patch(f"/refills/{refill.id}", {"status": "denied", "reason": "Stop sertraline."})
     stop_medication(medication=medication, clinician=clinician)
     create_message(patient=patient, sender=clinician.user, body="How are the panic attacks?")

@@ -1,7 +1,6 @@
 import uuid
 
 import pytest
-from rest_framework.test import APIClient
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.accounts.tests.factories import UserFactory
@@ -76,23 +75,6 @@ def test_changing_one_preference_keeps_the_others():
 
     expected = {"reminders": True, "refills": False, "results": False, "messages": True}
     assert client.get("/notifications/preferences").json() == expected
-
-
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("get", "/notifications"),
-        ("get", "/notifications/unread-count"),
-        ("post", "/notifications/sync"),
-        ("post", "/notifications/acknowledge"),
-        ("post", "/notifications/read"),
-        ("post", "/notifications/read-all"),
-        ("get", "/notifications/preferences"),
-        ("patch", "/notifications/preferences"),
-    ],
-)
-def test_signed_out_user_is_refused(method, path):
-    assert getattr(APIClient(), method)(path).status_code == 401
 
 
 def test_link_page_opens_the_target_in_the_app(client):

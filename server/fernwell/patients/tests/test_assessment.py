@@ -5,6 +5,7 @@ import pytest
 from fernwell.accounts.tests.clients import create_client
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.models import Assessment
 from fernwell.patients.questions import describe_answers
 from fernwell.patients.services.assessments import save_answers
@@ -18,12 +19,18 @@ def client():
     return create_client(UserFactory())
 
 
-def test_assessment_has_ten_steps_with_options(client):
-    questions = client.get("/assessment/questions").json()
+def test_assessment_has_ten_questions(client):
+    assert len(client.get("/assessment/questions").json()) == 10
 
-    assert len(questions) == 10
-    assert questions[0]["isMultiSelect"] is True
-    assert questions[0]["options"][0] == {"id": "anxiety", "text": "Anxiety"}
+
+def test_question_lists_its_options(client):
+    question = client.get("/assessment/questions").json()[0]
+
+    assert question["options"][0] == {"id": "anxiety", "text": "Anxiety"}
+
+
+def test_question_states_that_it_takes_several_options(client):
+    assert client.get("/assessment/questions").json()[0]["isMultiSelect"] is True
 
 
 def test_questions_are_in_the_patients_language():
@@ -75,7 +82,7 @@ def test_malformed_answer_is_refused(client, option_ids):
 def test_incomplete_assessment_cannot_be_submitted(client):
     response = client.post("/assessment/submit", {"answers": {"concerns": ["sleep"]}})
 
-    assert (response.status_code, response.json()["code"]) == (422, "assessment_incomplete")
+    assert get_error(response) == (422, "assessment_incomplete")
 
 
 def test_saved_answers_are_submitted_without_a_body(client):

@@ -7,6 +7,7 @@ from PIL import Image
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.core.tests.photos import build_photo_upload
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
 
 pytestmark = pytest.mark.django_db
@@ -63,4 +64,4 @@ def test_removing_a_missing_photo_keeps_the_verification(client):
 def test_file_that_is_not_a_photo_is_refused(client):
     response = upload_card(client, upload=SimpleUploadedFile("card.jpg", b"%PDF-1.7"))
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_photo")
+    assert get_error(response) == (400, "invalid_photo")

@@ -2,27 +2,17 @@ import uuid
 
 import pytest
 
-from fernwell.accounts.tests.clients import create_client
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.audit.models import AuditEvent
-from fernwell.notifications.models import Notification
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.patients.errors import RejectionReasonRequiredError
 from fernwell.patients.selectors import get_pending_insurance
 from fernwell.patients.services.insurance import reject_insurance, verify_insurance
+from fernwell.patients.tests.api_requests import put_insurance
 from fernwell.patients.tests.factories import PatientFactory
-from fernwell.patients.tests.requests import put_insurance
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def staff():
-    return UserFactory(role="staff")
-
-
-def get_notification_kinds(patient):
-    notifications = Notification.objects.filter(user=patient, is_withdrawn=False)
-    return [notification.kind for notification in notifications]
 
 
 @pytest.mark.parametrize("member_id", ["w284 119 730", "W284-119–730", "\u200bW284\u00a0119730\n"])
@@ -50,7 +40,7 @@ def test_unknown_payer_is_refused(payer_id):
 def test_insurance_needs_a_profile():
     response = put_insurance(UserFactory())
 
-    assert (response.status_code, response.json()["code"]) == (422, "profile_required")
+    assert get_error(response) == (422, "profile_required")
 
 
 def test_unlisted_insurer_is_saved_by_name():
@@ -82,43 +72,47 @@ def test_saving_unchanged_details_keeps_the_verification():
     assert put_insurance(patient, groupNumber=None).json()["verified"] == "verified"
 
 
-def test_verification_notifies_the_patient_once(staff):
+def test_verification_notifies_the_patient_once(staff_member):
     patient = PatientFactory()
 
-    verify_insurance(insurance=patient.insurance, actor=staff)
-    verify_insurance(insurance=patient.insurance, actor=staff)
+    verify_insurance(insurance=patient.insurance, actor=staff_member)
+    verify_insurance(insurance=patient.insurance, actor=staff_member)
 
     assert get_notification_kinds(patient) == ["insurance_verified"]
 
 
-def test_verification_is_audited_as_staff(staff):
-    verify_insurance(insurance=PatientFactory().insurance, actor=staff)
+def test_verification_is_audited_as_staff(staff_member):
+    verify_insurance(insurance=PatientFactory().insurance, actor=staff_member)
 
-    assert AuditEvent.objects.get(action="insurance.verify").actor_id == staff.id
+    assert AuditEvent.objects.get(action="insurance.verify").actor_id == staff_member.id
 
 
-def test_patient_is_told_the_reason_for_a_rejection(staff):
-    patient = PatientFactory()
+def test_patient_reads_the_reason_for_a_rejection(patient, patient_client, staff_member):
+    reject_insurance(insurance=patient.insurance, actor=staff_member, reason="The plan ended.")
 
-    reject_insurance(insurance=patient.insurance, actor=staff, reason="The plan ended in May.")
+    assert patient_client.get("/insurance").json()["rejectionReason"] == "The plan ended."
 
-    insurance = create_client(patient).get("/insurance").json()
-    assert insurance["rejectionReason"] == "The plan ended in May."
+
+def test_rejection_notifies_the_patient(patient, staff_member):
+    reject_insurance(insurance=patient.insurance, actor=staff_member, reason="The plan ended.")
+
     assert get_notification_kinds(patient) == ["insurance_rejected"]
 
 
-def test_new_details_withdraw_the_rejection_notification(staff):
+def test_new_details_withdraw_the_rejection_notification(staff_member):
     patient = PatientFactory()
-    reject_insurance(insurance=patient.insurance, actor=staff, reason="The plan ended in May.")
+    reject_insurance(
+        insurance=patient.insurance, actor=staff_member, reason="The plan ended in May."
+    )
 
     put_insurance(patient, memberId="NEW123")
 
     assert get_notification_kinds(patient) == []
 
 
-def test_rejection_needs_a_reason(staff):
+def test_rejection_needs_a_reason(staff_member):
     with pytest.raises(RejectionReasonRequiredError):
-        reject_insurance(insurance=PatientFactory().insurance, actor=staff, reason=" ")
+        reject_insurance(insurance=PatientFactory().insurance, actor=staff_member, reason=" ")
 
 
 def test_staff_queue_holds_pending_insurance_of_active_patients():

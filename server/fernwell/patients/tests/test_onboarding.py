@@ -4,8 +4,8 @@ from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory, PayerFactory
 from fernwell.notifications.models import Notification
 from fernwell.patients.selectors import get_mismatched_profiles
+from fernwell.patients.tests.api_requests import put_insurance, put_profile
 from fernwell.patients.tests.factories import PatientFactory
-from fernwell.patients.tests.requests import put_insurance, put_profile
 
 pytestmark = pytest.mark.django_db
 

@@ -7,8 +7,8 @@ from fernwell.accounts.tests.factories import UserFactory
 from fernwell.audit.models import AuditEvent
 from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.patients.models import TELEHEALTH_CONSENT_VERSION
+from fernwell.patients.tests.api_requests import put_profile
 from fernwell.patients.tests.factories import PatientFactory
-from fernwell.patients.tests.requests import put_profile
 
 pytestmark = pytest.mark.django_db
 
@@ -65,7 +65,9 @@ def test_legal_name_keeps_its_accents_and_loses_extra_spaces():
         ("telehealthConsent", False, "consent_required"),
     ],
 )
-def test_invalid_field_is_named_with_its_cause(field, value, expected_code):
+def test_invalid_field_is_named_with_its_cause(time_machine, field, value, expected_code):
+    time_machine.move_to("2027-01-11T12:00:00Z")
+
     response = put_profile(UserFactory(), **{field: value})
 
     assert (response.status_code, response.json()["fields"]) == (400, {field: [expected_code]})

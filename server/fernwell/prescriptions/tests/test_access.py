@@ -4,7 +4,7 @@ from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
 from fernwell.clinicians.tests.factories import ClinicianFactory
 from fernwell.patients.tests.factories import PatientFactory, PharmacyFactory
-from fernwell.prescriptions.tests.api_calls import post_refill
+from fernwell.prescriptions.tests.api_requests import post_refill
 from fernwell.prescriptions.tests.factories import MedicationFactory, RefillRequestFactory
 
 pytestmark = pytest.mark.django_db

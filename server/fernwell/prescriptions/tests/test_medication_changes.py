@@ -2,8 +2,9 @@ import pytest
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.models import Notification, NotificationPreferences
-from fernwell.prescriptions.tests.api_calls import get_error, post_change, post_renewal, post_stop
+from fernwell.prescriptions.tests.api_requests import post_change, post_renewal, post_stop
 from fernwell.prescriptions.tests.factories import (
     MedicationChangeFactory,
     MedicationFactory,

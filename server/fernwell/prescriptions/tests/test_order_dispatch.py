@@ -9,7 +9,7 @@ from fernwell.prescriptions.models import RefillRequest
 from fernwell.prescriptions.order_email import build_order_email
 from fernwell.prescriptions.services.dispatch import claim_order, email_order, send_claimed_order
 from fernwell.prescriptions.tasks import dispatch_order, dispatch_pending_orders
-from fernwell.prescriptions.tests.api_calls import patch_refill, post_stop
+from fernwell.prescriptions.tests.api_requests import patch_refill, post_stop
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
 
 pytestmark = pytest.mark.django_db

@@ -2,10 +2,11 @@ import pytest
 
 from fernwell.audit.models import AuditEvent
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.models import Notification
 from fernwell.prescriptions.models import Medication
 from fernwell.prescriptions.services.refills import decide_refill
-from fernwell.prescriptions.tests.api_calls import get_error, patch_refill
+from fernwell.prescriptions.tests.api_requests import patch_refill
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
 
 pytestmark = pytest.mark.django_db

@@ -4,17 +4,11 @@ import pytest
 from django.utils import timezone
 
 from fernwell.accounts.tests.clients import create_client
-from fernwell.clinicians.tests.factories import ClinicianFactory
-from fernwell.prescriptions.tests.api_calls import patch_refill
+from fernwell.prescriptions.tests.api_requests import patch_refill
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
 from fernwell.scheduling.tests.factories import AppointmentFactory
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def clinician():
-    return ClinicianFactory()
 
 
 def create_request(clinician, **values):

@@ -6,9 +6,10 @@ from django.utils import timezone
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.models import Notification
 from fernwell.patients.tests.factories import PharmacyFactory
-from fernwell.prescriptions.tests.api_calls import get_error, patch_refill, post_refill
+from fernwell.prescriptions.tests.api_requests import patch_refill, post_refill
 from fernwell.prescriptions.tests.factories import MedicationFactory, RefillRequestFactory
 
 pytestmark = pytest.mark.django_db

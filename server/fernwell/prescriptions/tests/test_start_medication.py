@@ -2,8 +2,9 @@ import pytest
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
-from fernwell.prescriptions.tests.api_calls import get_error, post_medication
+from fernwell.prescriptions.tests.api_requests import post_medication
 from fernwell.prescriptions.tests.factories import add_preferred_pharmacy
 
 pytestmark = pytest.mark.django_db

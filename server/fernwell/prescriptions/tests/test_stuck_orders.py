@@ -3,20 +3,14 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from fernwell.accounts.tests.factories import UserFactory
 from fernwell.notifications.models import Notification
 from fernwell.prescriptions.errors import OrderNotResolvableError
 from fernwell.prescriptions.selectors import get_overdue_refill_requests, get_stuck_orders
 from fernwell.prescriptions.services.stuck_orders import mark_order_sent, void_order
-from fernwell.prescriptions.tests.api_calls import post_renewal, post_stop
+from fernwell.prescriptions.tests.api_requests import post_renewal, post_stop
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def staff_user():
-    return UserFactory(role="staff")
 
 
 @pytest.fixture
@@ -56,67 +50,67 @@ def test_pending_request_reaches_staff_after_two_days(age_in_hours, expected_cou
     assert get_overdue_refill_requests().count() == expected_count
 
 
-def test_marking_sent_resolves_order(unknown_order, staff_user):
-    mark_order_sent(order=unknown_order, actor=staff_user)
+def test_marking_sent_resolves_order(unknown_order, staff_member):
+    mark_order_sent(order=unknown_order, actor=staff_member)
 
     unknown_order.refresh_from_db()
     assert unknown_order.status == "sent"
     assert not get_stuck_orders().exists()
 
 
-def test_voiding_denies_order(unknown_order, staff_user):
-    void_order(order=unknown_order, actor=staff_user)
+def test_voiding_denies_order(unknown_order, staff_member):
+    void_order(order=unknown_order, actor=staff_member)
 
     unknown_order.refresh_from_db()
     assert (unknown_order.status, unknown_order.denial_cause) == ("denied", "order_voided")
 
 
-def test_voiding_notifies_patient(unknown_order, staff_user):
-    void_order(order=unknown_order, actor=staff_user)
+def test_voiding_notifies_patient(unknown_order, staff_member):
+    void_order(order=unknown_order, actor=staff_member)
 
     assert Notification.objects.get(user=unknown_order.patient).kind == "refill_decided"
 
 
 @pytest.mark.parametrize(("is_new_prescription", "expected_refills_left"), [(False, 2), (True, 1)])
 def test_voiding_restores_only_a_used_refill(
-    staff_user, is_new_prescription, expected_refills_left
+    staff_member, is_new_prescription, expected_refills_left
 ):
     order = RefillRequestFactory(
         is_approved=True, is_new_prescription=is_new_prescription, medication__refills_left=1
     )
 
-    void_order(order=order, actor=staff_user)
+    void_order(order=order, actor=staff_member)
 
     order.medication.refresh_from_db()
     assert order.medication.refills_left == expected_refills_left
 
 
-def test_voiding_adds_no_refill_to_later_prescription(unknown_order, staff_user):
+def test_voiding_adds_no_refill_to_later_prescription(unknown_order, staff_member):
     post_renewal(unknown_order.medication, refillsLeft=5)
 
-    void_order(order=unknown_order, actor=staff_user)
+    void_order(order=unknown_order, actor=staff_member)
 
     unknown_order.medication.refresh_from_db()
     assert unknown_order.medication.refills_left == 5
 
 
-def test_voiding_resolves_order_of_stopped_medication(unknown_order, staff_user):
+def test_voiding_resolves_order_of_stopped_medication(unknown_order, staff_member):
     post_stop(unknown_order.medication)
 
-    void_order(order=unknown_order, actor=staff_user)
+    void_order(order=unknown_order, actor=staff_member)
 
     assert not get_stuck_orders().exists()
 
 
 @pytest.mark.parametrize("resolve_order", [mark_order_sent, void_order])
-def test_staff_cannot_resolve_undecided_request(resolve_order, staff_user):
+def test_staff_cannot_resolve_undecided_request(resolve_order, staff_member):
     with pytest.raises(OrderNotResolvableError, match="status=submitted"):
-        resolve_order(order=RefillRequestFactory(), actor=staff_user)
+        resolve_order(order=RefillRequestFactory(), actor=staff_member)
 
 
 @pytest.mark.parametrize("resolve_order", [mark_order_sent, void_order])
-def test_staff_cannot_resolve_order_during_attempt(resolve_order, staff_user):
+def test_staff_cannot_resolve_order_during_attempt(resolve_order, staff_member):
     order = RefillRequestFactory(is_approved=True, attempt_started_at=timezone.now())
 
     with pytest.raises(OrderNotResolvableError, match="attempt in progress"):
-        resolve_order(order=order, actor=staff_user)
+        resolve_order(order=order, actor=staff_member)

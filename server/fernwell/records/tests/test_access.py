@@ -57,7 +57,7 @@ def send_request(patient, clinician, visit):
     }
     body = {
         **dict.fromkeys(["body", "reason", "summary", "test", "value"], "Text"),
-        "collectedAt": "2026-02-04",
+        "collectedAt": "2020-02-04",
         "flag": "normal",
         "goals": [],
         "materialId": EducationMaterialFactory().id,

@@ -2,10 +2,10 @@ import pytest
 from django.core.files.base import ContentFile
 from django.core.files.uploadedfile import SimpleUploadedFile
 
-from fernwell.accounts.tests.factories import UserFactory
 from fernwell.core.errors import InvalidPdfError
 from fernwell.core.size_limits import MAX_PDF_BYTES
 from fernwell.core.tests.pdfs import build_blank_pdf, extract_pdf_text
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.models import Notification
 from fernwell.records.models import Document
 from fernwell.records.services.documents import create_education_material
@@ -63,13 +63,13 @@ def test_another_file_with_the_same_title_is_a_new_document(patient, clinician_c
 def test_file_that_is_not_a_pdf_is_refused(patient, clinician_client, content):
     response = upload_document(clinician_client, patient, content)
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_pdf")
+    assert get_error(response) == (400, "invalid_pdf")
 
 
 def test_oversized_file_is_refused(patient, clinician_client):
     response = upload_document(clinician_client, patient, PDF + bytes(MAX_PDF_BYTES))
 
-    assert (response.status_code, response.json()["code"]) == (413, "pdf_too_large")
+    assert get_error(response) == (413, "pdf_too_large")
 
 
 def test_download_must_not_be_cached(patient, patient_client):
@@ -123,16 +123,14 @@ def test_archived_material_cannot_be_shared(patient, clinician_client):
     assert share_material(clinician_client, patient, material).status_code == 404
 
 
-def test_staff_add_a_pdf_to_the_library(db):
-    staff = UserFactory(role="staff")
-
-    material = create_education_material(actor=staff, title="Sleep", file=ContentFile(PDF))
+def test_staff_add_a_pdf_to_the_library(staff_member):
+    material = create_education_material(actor=staff_member, title="Sleep", file=ContentFile(PDF))
 
     assert (material.page_count, material.file.size) == (2, len(PDF))
 
 
-def test_library_refuses_a_file_that_is_not_a_pdf(db):
-    staff = UserFactory(role="staff")
-
+def test_library_refuses_a_file_that_is_not_a_pdf(staff_member):
     with pytest.raises(InvalidPdfError):
-        create_education_material(actor=staff, title="Sleep", file=ContentFile(b"plain text"))
+        create_education_material(
+            actor=staff_member, title="Sleep", file=ContentFile(b"plain text")
+        )

@@ -12,7 +12,7 @@ from fernwell.records.tests.factories import LabResultFactory
 
 
 def post_result(client, patient, **fields):
-    body = {"test": "TSH", "value": "2.1", "flag": "normal", "collectedAt": "2026-02-04", **fields}
+    body = {"test": "TSH", "value": "2.1", "flag": "normal", "collectedAt": "2020-02-04", **fields}
     return client.post(f"/patients/{patient.id}/labs", body)
 
 

@@ -2,6 +2,7 @@ import pytest
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.core.tests.concurrency import run_concurrently
+from fernwell.core.tests.responses import get_error
 from fernwell.records.models import VisitNote
 from fernwell.records.tests.factories import VisitNoteFactory
 
@@ -39,7 +40,7 @@ def test_stale_save_from_another_device_is_refused(visit, clinician, clinician_c
 
     response = save_draft(create_client(clinician.user), visit, "From the tablet")
 
-    assert (response.status_code, response.json()["code"]) == (409, "note_changed_elsewhere")
+    assert get_error(response) == (409, "note_changed_elsewhere")
     assert VisitNote.objects.get().body == "From the phone"
 
 
@@ -67,4 +68,4 @@ def test_signed_note_refuses_a_late_autosave(visit, clinician_client):
 
     response = save_draft(clinician_client, visit, "Late text", revision=1)
 
-    assert (response.status_code, response.json()["code"]) == (409, "note_already_signed")
+    assert get_error(response) == (409, "note_already_signed")

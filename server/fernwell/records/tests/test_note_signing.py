@@ -1,6 +1,7 @@
 import pytest
 from django.utils import timezone
 
+from fernwell.core.tests.responses import get_error
 from fernwell.notifications.models import Notification
 from fernwell.records.models import Addendum
 from fernwell.records.selectors import get_appointments_with_note_due
@@ -44,7 +45,7 @@ def test_blank_note_cannot_be_signed(visit, clinician_client):
 def test_note_of_a_visit_that_has_not_started_cannot_be_signed(clinician, clinician_client, status):
     response = sign_note(clinician_client, AppointmentFactory(clinician=clinician, status=status))
 
-    assert (response.status_code, response.json()["code"]) == (422, "note_visit_not_held")
+    assert get_error(response) == (422, "note_visit_not_held")
 
 
 def test_note_is_due_while_it_is_a_draft(visit, clinician):

@@ -4,7 +4,7 @@ from fernwell.notifications.models import Notification
 from fernwell.records.tests.factories import DocumentFactory, LabResultFactory
 
 REASON = {"reason": "Wrong chart."}
-LAB_RESULT = {"test": "Lithium", "value": "0.9", "flag": "normal", "collectedAt": "2026-02-04"}
+LAB_RESULT = {"test": "Lithium", "value": "0.9", "flag": "normal", "collectedAt": "2020-02-04"}
 
 
 @pytest.fixture

@@ -1,7 +1,5 @@
 import pytest
 
-from fernwell.accounts.models import User
-from fernwell.accounts.tests.factories import UserFactory
 from fernwell.scheduling.models import VisitType
 from fernwell.scheduling.tests.scenarios import NOW, book_visit, build_block, create_clinician
 
@@ -24,8 +22,3 @@ def clinician(db, clock):
 def evaluation(clinician):
     """Scheduled for 2027-02-08 from 10:00 to 11:00 UTC."""
     return book_visit(clinician, "2027-02-08T10:00Z")
-
-
-@pytest.fixture
-def staff(db):
-    return UserFactory(role=User.Role.STAFF)

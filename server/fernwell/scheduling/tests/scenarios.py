@@ -3,7 +3,6 @@
 from datetime import datetime
 
 from fernwell.clinicians.tests.factories import ClinicianFactory
-from fernwell.notifications.selectors import get_notifications
 from fernwell.patients.models import PatientProfile
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.models import Appointment, Slot, VisitType
@@ -72,11 +71,3 @@ def move_visit(appointment, start, actor=None):
 
 def get_assigned_clinician(patient):
     return PatientProfile.objects.get(user=patient).assigned_clinician
-
-
-def get_notification_kinds(user):
-    return list(get_notifications(user=user).order_by("created_at").values_list("kind", flat=True))
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

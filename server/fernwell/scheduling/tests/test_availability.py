@@ -1,11 +1,12 @@
 import pytest
 
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.models import TimeOff, VisitType
 from fernwell.scheduling.services.availability import set_weekly_hours
 from fernwell.scheduling.tests.factories import TimeOffFactory
-from fernwell.scheduling.tests.scenarios import book_visit, build_block, get_error, get_open_times
+from fernwell.scheduling.tests.scenarios import book_visit, build_block, get_open_times
 
 MORNING_OFF = {"start": "2027-02-08T09:30:00Z", "end": "2027-02-08T13:00:00Z"}
 

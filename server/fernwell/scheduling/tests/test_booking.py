@@ -3,6 +3,8 @@ import pytest
 from fernwell.accounts.tests.clients import create_client
 from fernwell.audit.models import AuditEvent
 from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.patients.models import Insurance
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.models import VisitType
@@ -12,8 +14,6 @@ from fernwell.scheduling.tests.factories import SlotFactory
 from fernwell.scheduling.tests.scenarios import (
     create_evaluated_patient,
     get_assigned_clinician,
-    get_error,
-    get_notification_kinds,
     get_slot,
 )
 

@@ -2,6 +2,8 @@ import pytest
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.models import Appointment, Slot, VisitType
 from fernwell.scheduling.services.availability import add_time_off, set_weekly_hours
@@ -16,8 +18,6 @@ from fernwell.scheduling.tests.scenarios import (
     create_clinician,
     create_evaluated_patient,
     get_assigned_clinician,
-    get_error,
-    get_notification_kinds,
     get_open_times,
 )
 
@@ -129,10 +129,10 @@ def test_clinician_cannot_cancel_without_a_note(clinician, evaluation):
     assert get_error(response) == (400, "cancellation_note_required")
 
 
-def test_late_cancellation_by_staff_notifies_both(clinician, evaluation, staff, clock):
+def test_late_cancellation_by_staff_notifies_both(clinician, evaluation, staff_member, clock):
     clock.move_to("2027-02-08T08:00Z")
 
-    cancel_appointment(appointment=evaluation, actor=staff)
+    cancel_appointment(appointment=evaluation, actor=staff_member)
 
     assert "visit_cancelled" in get_notification_kinds(evaluation.patient)
     assert "visit_cancelled" in get_notification_kinds(clinician.user)

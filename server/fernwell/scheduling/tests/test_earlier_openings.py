@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.services.availability import set_weekly_hours
 from fernwell.scheduling.services.cancellation import cancel_appointment
@@ -12,8 +14,6 @@ from fernwell.scheduling.tests.scenarios import (
     build_block,
     create_clinician,
     create_evaluated_patient,
-    get_error,
-    get_notification_kinds,
     move_visit,
 )
 

@@ -3,11 +3,12 @@ from datetime import timedelta
 import pytest
 
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.models import Slot
 from fernwell.scheduling.services.holds import hold_slot
 from fernwell.scheduling.tests.factories import SlotFactory
-from fernwell.scheduling.tests.scenarios import NOW, get_error
+from fernwell.scheduling.tests.scenarios import NOW
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("clock")]
 

@@ -1,8 +1,9 @@
 from fernwell.core.tests.concurrency import run_concurrently
 from fernwell.notifications.tasks import email_unacknowledged_notifications
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.scheduling.services.cancellation import cancel_appointment
 from fernwell.scheduling.tasks import send_due_reminders
-from fernwell.scheduling.tests.scenarios import book_visit, get_notification_kinds, move_visit
+from fernwell.scheduling.tests.scenarios import book_visit, move_visit
 
 
 def send_reminders_at(clock, *instants):

@@ -1,19 +1,14 @@
 import pytest
 
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.services.cancellation import cancel_appointment
 from fernwell.scheduling.services.visits import record_patient_join
 from fernwell.scheduling.tasks import send_due_reminders
 from fernwell.scheduling.tests.factories import SlotFactory
-from fernwell.scheduling.tests.scenarios import (
-    book_visit,
-    get_error,
-    get_notification_kinds,
-    get_open_times,
-    get_slot,
-    move_visit,
-)
+from fernwell.scheduling.tests.scenarios import book_visit, get_open_times, get_slot, move_visit
 
 
 @pytest.fixture
@@ -83,10 +78,10 @@ def test_patient_cannot_move_a_visit_inside_24_hours(evaluation, new_slot, clock
     assert get_error(post_reschedule(evaluation, new_slot)) == (422, "change_deadline_passed")
 
 
-def test_staff_move_a_visit_inside_24_hours(evaluation, new_slot, staff, clock):
+def test_staff_move_a_visit_inside_24_hours(evaluation, new_slot, staff_member, clock):
     clock.move_to("2027-02-08T09:00Z")
 
-    move_visit(evaluation, new_slot.start, actor=staff)
+    move_visit(evaluation, new_slot.start, actor=staff_member)
 
     assert get_notification_kinds(evaluation.patient) == ["visit_rescheduled"]
 

@@ -3,17 +3,13 @@ from datetime import timedelta
 import pytest
 
 from fernwell.accounts.tests.clients import create_client
+from fernwell.core.tests.responses import get_error
+from fernwell.notifications.tests.queries import get_notification_kinds
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.services.cancellation import cancel_appointment
 from fernwell.scheduling.services.visits import end_visit, record_patient_join, start_visit
 from fernwell.scheduling.tasks import close_overdue_appointments
-from fernwell.scheduling.tests.scenarios import (
-    NOW,
-    book_visit,
-    get_assigned_clinician,
-    get_error,
-    get_notification_kinds,
-)
+from fernwell.scheduling.tests.scenarios import NOW, book_visit, get_assigned_clinician
 
 
 def post_action(appointment, action, **body):
@@ -146,7 +142,7 @@ def test_overdue_visit_that_never_started_is_cancelled_as_not_held(evaluation, c
     assert (evaluation.status, evaluation.cancellation_reason) == ("cancelled", "not_held")
 
 
-def test_both_participants_hear_of_a_visit_not_held(clinician, evaluation, clock):
+def test_visit_not_held_notifies_both_participants(clinician, evaluation, clock):
     clock.move_to("2027-02-08T11:30Z")
 
     close_overdue_appointments()

@@ -4,6 +4,7 @@ from django.test.utils import CaptureQueriesContext
 
 from fernwell.accounts.tests.clients import create_client
 from fernwell.clinicians.tests.factories import ClinicianFactory, PayerFactory
+from fernwell.core.tests.responses import get_error
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.scheduling.tests.factories import SlotFactory
 
@@ -56,7 +57,7 @@ def test_unlisted_insurer_has_no_matches():
 def test_matches_need_finished_onboarding(patient_values):
     response = create_client(PatientFactory(**patient_values)).get("/matches")
 
-    assert (response.status_code, response.json()["code"]) == (422, "onboarding_incomplete")
+    assert get_error(response) == (422, "onboarding_incomplete")
 
 
 def test_clinician_cannot_list_matches():

@@ -53,7 +53,3 @@ def post_stop(medication, **body):
 def post_action(medication, action, body):
     client = create_client(medication.prescriber.user)
     return client.post(f"/medications/{medication.id}/{action}", body)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -57,7 +57,3 @@ def refresh_tokens(refresh_token):
 
 def create_session_client(session):
     return APIClient(headers={"Authorization": f"Bearer {session['access']}"})
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

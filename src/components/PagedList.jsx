@@ -15,17 +15,9 @@ import { Skeleton, SkeletonRows } from './Skeleton';
  * pull to refresh. `header` and `footer` scroll with the rows.
  * Use it in a Screen that is not scrollable.
  */
-export function PagedList({
-  query,
-  renderRow,
-  header,
-  footer,
-  empty,
-  skeleton,
-  onRefresh = query.refetch,
-}) {
+export function PagedList({ query, renderRow, header, footer, empty }) {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(query.refetch);
   const rows = useMemo(
     () => flattenPages(query.currentData),
     [query.currentData],
@@ -53,9 +45,7 @@ export function PagedList({
         contentContainerStyle={[padding, styles.fill]}
       >
         {headerSection}
-        <QueryState query={query} skeleton={skeleton}>
-          {() => empty}
-        </QueryState>
+        <QueryState query={query}>{() => empty}</QueryState>
       </ScrollView>
     );
   }

@@ -4,10 +4,9 @@ import { GradientLayer } from '../GradientLayer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** A compact choice, such as a time. `role` is "radio" or "checkbox". */
+/** A compact radio button, such as a time. */
 export function ChoiceChip({
   label,
-  role = 'radio',
   isSelected,
   onPress,
   style,
@@ -17,7 +16,7 @@ export function ChoiceChip({
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, style]}

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,15 +19,13 @@ import { FieldColumns } from './FieldColumns';
 export function DateTimeFields({ fields, hint, error }) {
   const { i18n } = useTranslation();
   const { DateTimePicker } = useServices();
-  const { formatDay } = useTimeFormat();
+  const { formatClockTime, formatDay } = useTimeFormat();
   const inputStyles = useInputStyles();
   const [openLabel, setOpenLabel] = useState(null);
   const openField = fields.find(field => field.label === openLabel);
 
   const formatValue = ({ mode, value }) =>
-    mode === 'date'
-      ? formatDay(value)
-      : moment.utc(value, 'HH:mm').format('h:mm A');
+    mode === 'date' ? formatDay(value) : formatClockTime(value);
 
   return (
     <FieldFrame hint={hint} error={error}>

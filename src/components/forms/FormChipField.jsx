@@ -7,7 +7,7 @@ import { ChoiceChip } from './ChoiceChip';
 import { FieldFrame } from './FieldFrame';
 
 /** A required choice among a few `options`, `[{ value, label }]`, bound to `name` in `form`. */
-export function FormChipField({ form, name, label, hint, options }) {
+export function FormChipField({ form, name, label, options }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control: form.control,
@@ -16,7 +16,7 @@ export function FormChipField({ form, name, label, hint, options }) {
   });
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <Row wrap role="radiogroup" aria-label={label}>
         {options.map(option => (
           <ChoiceChip

@@ -1,5 +1,5 @@
 export const CHART_HEIGHT = 164;
-export const PLOT_TOP = 28;
+const PLOT_TOP = 28;
 export const PLOT_BOTTOM = 138;
 
 const HORIZONTAL_INSET = 22;

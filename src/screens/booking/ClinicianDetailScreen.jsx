@@ -5,6 +5,7 @@ import { useGetClinicianQuery } from '../../api/matchesApi';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -74,16 +75,11 @@ export function ClinicianDetailScreen({ navigation, route }) {
               />
             )}
             {canBook && hasNoOpenings && (
-              <Button
-                label={t('actions.contactCareTeam')}
+              <ContactCareTeamButton
                 variant="outline"
-                onPress={() =>
-                  navigation.navigate('Messages', {
-                    draft: t('booking:detail.noOpeningsDraft', {
-                      clinician: clinician.displayName,
-                    }),
-                  })
-                }
+                draft={t('booking:detail.noOpeningsDraft', {
+                  clinician: clinician.displayName,
+                })}
               />
             )}
           </>

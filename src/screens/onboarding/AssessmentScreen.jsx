@@ -12,12 +12,12 @@ import { CrisisBanner } from '../../components/CrisisBanner';
 import { Headline } from '../../components/Headline';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { StepCount } from '../../components/StepCount';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackOverride } from '../../hooks/useBackOverride';
 import { AnswerChoices, getInstructionKey } from './AnswerChoices';
 import { FormLoader } from './FormLoader';
-import { StepCount } from './StepCount';
 import { useAssessmentDraft } from './useAssessmentDraft';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 

@@ -11,13 +11,13 @@ import { Banner } from '../../components/Banner';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
+import { StepCount } from '../../components/StepCount';
 import { CoverageNotice } from './CoverageNotice';
 import { FormFooter } from './FormFooter';
 import { FormLoader } from './FormLoader';
 import { InsuranceFields } from './InsuranceFields';
 import { openAboveTabs } from './openAboveTabs';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
-import { StepCount } from './StepCount';
 import { useFinishEditing } from './useFinishEditing';
 import { useInsuranceForm } from './useInsuranceForm';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { Text } from './Text';
 
 /** "1 of 10", as a header action. */
 export function StepCount({ step, total }) {

@@ -21,6 +21,7 @@ import { getFirstName } from '../../../../utils/names';
 import { NoteHeader } from './NoteHeader';
 import { isNoteTextTooLong, NoteTextField } from './NoteTextField';
 import { useNoteDraft } from './useNoteDraft';
+import { PinnedArea } from '../../../../components/PinnedArea';
 
 const SAVE_STATUS_ICONS = {
   empty: 'cloud-outline',
@@ -65,24 +66,26 @@ export function NoteEditor({ note }) {
     <Screen
       title={t('chart:editor.title')}
       footer={
-        <Row gap="md">
-          <Stack fill>
-            <IconText
-              icon={SAVE_STATUS_ICONS[saveStatus]}
-              color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
-            >
-              {t(`chart:editor.saveStatus.${saveStatus}`)}
-            </IconText>
-          </Stack>
-          <Button
-            label={t('chart:editor.sign')}
-            icon="draw-pen"
-            isCompact
-            isDisabled={!note.canSign}
-            requiresConnection
-            onPress={requestSignature}
-          />
-        </Row>
+        <PinnedArea>
+          <Row gap="md">
+            <Stack fill>
+              <IconText
+                icon={SAVE_STATUS_ICONS[saveStatus]}
+                color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
+              >
+                {t(`chart:editor.saveStatus.${saveStatus}`)}
+              </IconText>
+            </Stack>
+            <Button
+              label={t('chart:editor.sign')}
+              icon="draw-pen"
+              isCompact
+              isDisabled={!note.canSign}
+              requiresConnection
+              onPress={requestSignature}
+            />
+          </Row>
+        </PinnedArea>
       }
     >
       <NoteHeader note={note} />

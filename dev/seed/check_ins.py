@@ -4,7 +4,6 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import CheckInKind
 from fernwell.check_ins.tests.factories import (
     CheckInFactory,
@@ -14,6 +13,7 @@ from fernwell.check_ins.tests.factories import (
     SafetyAlertFactory,
     build_answers,
 )
+from fernwell.core.local_time import get_today
 from seed.people import get_demo_patient
 
 # One group a week and one digit a day, ending yesterday. A dash is a day without an entry.
@@ -93,4 +93,4 @@ def add_doses(patient: User, name: str, clock_time: time, *, missed_days_ago: se
 
 
 def get_past_date(patient: User, days_ago: int) -> date:
-    return get_today(patient=patient) - timedelta(days=days_ago)
+    return get_today(time_zone=patient.time_zone) - timedelta(days=days_ago)

@@ -6,7 +6,7 @@ from itertools import cycle
 from django.utils import timezone
 
 from fernwell.clinicians.models import Clinician
-from fernwell.scheduling.local_time import convert_to_utc
+from fernwell.core.local_time import convert_to_utc
 from fernwell.scheduling.models import VisitType
 from fernwell.scheduling.services.availability import add_time_off, set_weekly_hours
 from seed.people import get_demo_clinician

@@ -15,11 +15,11 @@ from fernwell.accounts.models import User
 from fernwell.check_ins.tests.factories import SafetyAlertFactory
 from fernwell.clinicians.models import Clinician
 from fernwell.clinicians.tests.factories import PayerFactory
+from fernwell.core.local_time import convert_to_utc
 from fernwell.messaging.tests.factories import create_message
 from fernwell.patients.services.insurance import set_card_photo
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.tests.factories import RefillRequestFactory
-from fernwell.scheduling.local_time import convert_to_utc
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.tests.factories import AppointmentFactory
 

@@ -6,8 +6,8 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from fernwell.accounts.models import User
+from fernwell.core.local_time import convert_to_utc, get_today
 from fernwell.patients.selectors import get_assigned_patients
-from fernwell.scheduling.local_time import convert_to_utc, get_local_date
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Appointment, Slot, VisitType
 from fernwell.scheduling.selectors import get_next_visit_type, get_open_slots
 from fernwell.scheduling.services.booking import book_appointment
@@ -129,5 +129,5 @@ def get_overlapping_slots(start: datetime, visit_type: str) -> QuerySet[Slot]:
 
 def get_local_instant(*, day_offset: int, hour: int = 0) -> datetime:
     time_zone = get_demo_clinician().user.time_zone
-    day = get_local_date(instant=timezone.now(), time_zone=time_zone) + timedelta(days=day_offset)
+    day = get_today(time_zone=time_zone) + timedelta(days=day_offset)
     return convert_to_utc(day=day, minute=hour * 60, time_zone=time_zone)

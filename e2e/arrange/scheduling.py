@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
-from fernwell.scheduling.local_time import convert_to_utc, get_local_date
+from fernwell.core.local_time import convert_to_utc, get_today
 from fernwell.scheduling.services.availability import set_weekly_hours
 from fernwell.scheduling.tests.factories import AppointmentFactory
 from fernwell.scheduling.tests.scenarios import book_visit, build_daily_blocks
@@ -30,7 +30,7 @@ def book_slot(*, patient_id, clinician_id, days_ahead, hour):
     """Book the generated slot that starts at hour in the clinician's time zone."""
     clinician = Clinician.objects.get(id=clinician_id)
     time_zone = clinician.user.time_zone
-    day = get_local_date(instant=timezone.now(), time_zone=time_zone) + timedelta(days=days_ahead)
+    day = get_today(time_zone=time_zone) + timedelta(days=days_ahead)
     start = convert_to_utc(day=day, minute=hour * 60, time_zone=time_zone)
     appointment = book_visit(clinician, start, User.objects.get(id=patient_id))
     return {"id": appointment.id, "date": day}

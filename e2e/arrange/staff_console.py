@@ -7,8 +7,7 @@ from django_otp.oath import totp
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from fernwell.staff_console.management.commands import staff_account
-
-PASSWORD = "front-desk-fern-42"
+from fernwell.staff_console.tests.factories import PASSWORD
 
 
 def create_staff_account():

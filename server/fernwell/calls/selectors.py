@@ -56,5 +56,8 @@ def get_visit_room(*, appointment: Appointment, user: User) -> VisitRoom:
 
 def get_remembered_location(*, patient: User) -> VisitLocation:
     """Return the location that patient confirmed last, or an unsaved one in their home state."""
-    locations = VisitLocation.objects.filter(appointment__patient=patient)
-    return locations.order_by("created_at").last() or VisitLocation(state=patient.profile.state)
+    return find_latest_location(patient=patient) or VisitLocation(state=patient.profile.state)
+
+
+def find_latest_location(*, patient: User) -> VisitLocation | None:
+    return VisitLocation.objects.filter(appointment__patient=patient).order_by("created_at").last()

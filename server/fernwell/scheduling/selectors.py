@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
-from fernwell.scheduling.local_time import convert_to_utc, get_local_date
+from fernwell.core.local_time import convert_to_utc, get_today
 from fernwell.scheduling.models import Appointment, Slot, TimeOff, VisitType
 from fernwell.scheduling.timing import SLOT_PAGE_DURATION
 
@@ -28,7 +28,7 @@ def get_slot_page(
     *, clinician_id: UUID, patient: User, visit_type: str, start_date: date | None, time_zone: str
 ) -> QuerySet[Slot]:
     """Return the open slots of the 14 days from start_date (default today) in time_zone."""
-    start_date = start_date or get_local_date(instant=timezone.now(), time_zone=time_zone)
+    start_date = start_date or get_today(time_zone=time_zone)
     return get_open_slots(patient=patient, visit_type=visit_type).filter(
         clinician_id=clinician_id,
         start__gte=convert_to_utc(day=start_date, time_zone=time_zone),

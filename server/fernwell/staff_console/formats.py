@@ -1,4 +1,4 @@
-"""Turns values into the text that staff read."""
+"""Formats values as text, HTML and URLs for the console."""
 
 from datetime import date, datetime
 from typing import Literal

@@ -1,4 +1,4 @@
-"""What staff read when a service raises a DomainError."""
+"""The message that the console shows for each DomainError."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

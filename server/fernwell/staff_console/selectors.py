@@ -5,7 +5,6 @@ from django import forms
 from django.db.models import Q, QuerySet
 
 from fernwell.accounts.models import User
-from fernwell.calls.models import VisitLocation
 
 PHONE_PATTERN = re.compile(r"[\s()+.-]*(?:[0-9][\s()+.-]*){4,}")
 
@@ -33,7 +32,3 @@ def search_workforce(*, search: str) -> QuerySet[User]:
 
 def build_name_filter(*, field_path: str, search: str) -> Q:
     return Q(*[(f"{field_path}__unaccent__icontains", word.strip(",")) for word in search.split()])
-
-
-def find_latest_location(*, patient: User) -> VisitLocation | None:
-    return VisitLocation.objects.filter(appointment__patient=patient).order_by("created_at").last()

@@ -5,9 +5,8 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Exists, Q, QuerySet, Subquery
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import CheckIn, CheckInKind, MoodEntry, Questionnaire
-from fernwell.scheduling.local_time import convert_to_utc
+from fernwell.core.local_time import convert_to_utc, get_today
 from fernwell.scheduling.models import Appointment
 
 CHECK_IN_INTERVAL = datetime.timedelta(days=7)
@@ -23,7 +22,7 @@ class CheckInStatus:
 
 def get_check_in_status(*, patient: User) -> CheckInStatus:
     """Return today's mood and what is due, in one query."""
-    today = get_today(patient=patient)
+    today = get_today(time_zone=patient.time_zone)
     recent_check_ins = CheckIn.objects.filter(patient=patient, date__gt=today - CHECK_IN_INTERVAL)
     recent_weekly_check_ins = recent_check_ins.filter(kind=CheckInKind.WEEKLY).order_by("-date")
     visits_within_interval = Appointment.objects.filter(

@@ -6,8 +6,8 @@ from django.db.models import Prefetch, QuerySet
 from django.utils import timezone
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import DoseLog, DoseTime
+from fernwell.core.local_time import get_today
 from fernwell.prescriptions.models import Medication
 from fernwell.prescriptions.selectors import get_active_medications
 
@@ -23,7 +23,7 @@ class Adherence:
 
 def get_first_loggable_date(*, patient: User) -> date:
     """Return yesterday, because a bedtime dose is often taken after midnight."""
-    return get_today(patient=patient) - timedelta(days=1)
+    return get_today(time_zone=patient.time_zone) - timedelta(days=1)
 
 
 def get_dose_times(*, patient: User) -> QuerySet[DoseTime]:
@@ -43,7 +43,7 @@ def get_dose_schedule(*, patient: User) -> QuerySet[Medication]:
 
 def get_adherence(*, patient: User) -> list[Adherence]:
     """Count the recent doses of each active medication that had any scheduled."""
-    today = get_today(patient=patient)
+    today = get_today(time_zone=patient.time_zone)
     dates = [today - timedelta(days=offset) for offset in range(ADHERENCE_DAY_COUNT)]
     medications = get_active_medications(patient=patient).prefetch_related(
         Prefetch("dose_times__logs", DoseLog.objects.filter(date__in=dates))

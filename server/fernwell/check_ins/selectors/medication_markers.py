@@ -6,9 +6,9 @@ from django.db import models
 from django.db.models import OuterRef, Subquery
 
 from fernwell.accounts.models import User
+from fernwell.core.local_time import convert_to_utc, get_local_date
 from fernwell.prescriptions.models import MedicationChange
 from fernwell.prescriptions.selectors import get_medication_changes
-from fernwell.scheduling.local_time import convert_to_utc, get_local_date
 
 SIMPLE_DOSE = re.compile(r"(?P<amount>\d*\.?\d+)\s*(?P<unit>[a-z]+)")
 

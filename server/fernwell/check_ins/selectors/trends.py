@@ -2,12 +2,12 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import CheckIn, CheckInKind, MoodEntry, SafetyAlert
 from fernwell.check_ins.scoring import Band, Outcome, get_band, get_max_score, get_outcome
 from fernwell.check_ins.selectors.check_ins import get_check_ins
 from fernwell.check_ins.selectors.doses import Adherence, get_adherence
 from fernwell.check_ins.selectors.medication_markers import MedicationMarker, get_medication_markers
+from fernwell.core.local_time import get_today
 
 MAX_ALERT_COUNT = 10
 MAX_SCORE_POINT_COUNT = 12
@@ -58,7 +58,7 @@ def get_progress(*, patient: User) -> Progress:
 def get_trends(*, patient: User) -> Trends:
     phq9 = _find_score_trend(patient=patient, instrument=CheckInKind.PHQ9)
     gad7 = _find_score_trend(patient=patient, instrument=CheckInKind.GAD7)
-    mood_start = get_today(patient=patient) - MOOD_PERIOD
+    mood_start = get_today(time_zone=patient.time_zone) - MOOD_PERIOD
     moods = MoodEntry.objects.filter(patient=patient, date__gt=mood_start).order_by("date")
     score_starts = [trend.points[0].date for trend in (phq9, gad7) if trend]
     start_date = min([mood_start, *score_starts])

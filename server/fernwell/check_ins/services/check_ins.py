@@ -2,10 +2,10 @@ from django.db import transaction
 from django.utils import timezone
 
 from fernwell.accounts.models import User
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import CheckIn, MoodEntry
 from fernwell.check_ins.scoring import compute_score, get_self_harm_answer
 from fernwell.check_ins.services.safety_alerts import raise_safety_alert
+from fernwell.core.local_time import get_today
 from fernwell.notifications.live_updates import Topic
 from fernwell.patients.services.changes import record_patient_change
 
@@ -14,7 +14,7 @@ from fernwell.patients.services.changes import record_patient_change
 def record_mood(*, patient: User, mood: int) -> MoodEntry:
     """Set today's mood, replacing an earlier one."""
     entry, _ = MoodEntry.objects.update_or_create(
-        patient=patient, date=get_today(patient=patient), defaults={"mood": mood}
+        patient=patient, date=get_today(time_zone=patient.time_zone), defaults={"mood": mood}
     )
     record_patient_change(
         actor=patient,
@@ -43,7 +43,7 @@ def submit_check_in(*, patient: User, attempt_id: str, kind: str, answers: list[
         patient=patient,
         attempt_id=attempt_id,
         defaults=values,
-        create_defaults={**values, "date": get_today(patient=patient)},
+        create_defaults={**values, "date": get_today(time_zone=patient.time_zone)},
     )
     record_patient_change(
         actor=patient,

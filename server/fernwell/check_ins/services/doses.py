@@ -3,7 +3,6 @@ import datetime
 from django.db import transaction
 from django.utils import timezone
 
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.errors import (
     DoseDateOutOfRangeError,
     DuplicateDoseTimeError,
@@ -11,6 +10,7 @@ from fernwell.check_ins.errors import (
 )
 from fernwell.check_ins.models import DoseLog, DoseTime
 from fernwell.check_ins.selectors.doses import get_first_loggable_date
+from fernwell.core.local_time import get_today
 from fernwell.notifications.live_updates import Topic
 from fernwell.patients.services.changes import record_patient_change
 from fernwell.prescriptions.models import Medication
@@ -56,7 +56,11 @@ def remove_dose_time(*, dose_time: DoseTime) -> None:
 def set_dose_taken(*, dose_time: DoseTime, date: datetime.date, is_taken: bool) -> None:
     """Log the dose that was due on date, or undo its log. date is today or yesterday."""
     patient = dose_time.medication.patient
-    if not get_first_loggable_date(patient=patient) <= date <= get_today(patient=patient):
+    if (
+        not get_first_loggable_date(patient=patient)
+        <= date
+        <= get_today(time_zone=patient.time_zone)
+    ):
         raise DoseDateOutOfRangeError(f"date={date} is neither today nor yesterday.")
 
     if is_taken:

@@ -4,7 +4,6 @@ import uuid
 import factory
 from django.utils import timezone
 
-from fernwell.check_ins.dates import get_today
 from fernwell.check_ins.models import (
     CheckIn,
     CheckInKind,
@@ -15,6 +14,7 @@ from fernwell.check_ins.models import (
     SafetyAlert,
 )
 from fernwell.check_ins.scoring import ITEM_COUNTS, compute_score
+from fernwell.core.local_time import get_today
 from fernwell.patients.tests.factories import PatientFactory
 from fernwell.prescriptions.tests.factories import MedicationFactory
 
@@ -33,7 +33,7 @@ class MoodEntryFactory(factory.django.DjangoModelFactory):
         model = MoodEntry
 
     patient = factory.SubFactory(PatientFactory)
-    date = factory.LazyAttribute(lambda entry: get_today(patient=entry.patient))
+    date = factory.LazyAttribute(lambda entry: get_today(time_zone=entry.patient.time_zone))
     mood = MoodEntry.Mood.GOOD
 
 
@@ -65,7 +65,7 @@ class CheckInFactory(factory.django.DjangoModelFactory):
     patient = factory.SubFactory(PatientFactory)
     attempt_id = factory.LazyFunction(lambda: uuid.uuid4().hex)
     kind = CheckInKind.PHQ9
-    date = factory.LazyAttribute(lambda row: get_today(patient=row.patient))
+    date = factory.LazyAttribute(lambda row: get_today(time_zone=row.patient.time_zone))
     answers = factory.LazyAttribute(lambda row: build_answers(kind=row.kind, total=row.total))
     score = factory.LazyAttribute(lambda row: compute_score(kind=row.kind, answers=row.answers))
 
@@ -95,4 +95,6 @@ class DoseLogFactory(factory.django.DjangoModelFactory):
         model = DoseLog
 
     dose_time = factory.SubFactory(DoseTimeFactory)
-    date = factory.LazyAttribute(lambda log: get_today(patient=log.dose_time.medication.patient))
+    date = factory.LazyAttribute(
+        lambda log: get_today(time_zone=log.dose_time.medication.patient.time_zone)
+    )

@@ -1,5 +1,3 @@
-import json
-
 import pytest
 from django.core.management import CommandError, call_command
 
@@ -7,24 +5,9 @@ from fernwell.check_ins.errors import InvalidQuestionnaireError
 from fernwell.check_ins.models import Questionnaire
 from fernwell.check_ins.services.questionnaires import import_questionnaire
 from fernwell.check_ins.tests.factories import OPTION_LABELS
+from fernwell.check_ins.tests.fhir_files import build_extensions, build_file, build_item
 
 pytestmark = pytest.mark.django_db
-
-
-def build_extensions(score, name="ordinalValue"):
-    return [{"url": f"http://hl7.org/fhir/StructureDefinition/{name}", "valueDecimal": score}]
-
-
-def build_item(text="Sample item", labels=OPTION_LABELS, scores=(0, 1, 2, 3), **extension):
-    options = [
-        {"valueCoding": {"display": label}, "extension": build_extensions(score, **extension)}
-        for label, score in zip(labels, scores, strict=True)
-    ]
-    return {"type": "choice", "text": text, "answerOption": options}
-
-
-def build_file(items, **fields):
-    return json.dumps({"resourceType": "Questionnaire", "item": items, **fields}).encode()
 
 
 def import_phq9(items, **fields):

@@ -7,7 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from fernwell.clinicians.models import Clinician
-from fernwell.scheduling.local_time import convert_to_utc, get_local_date
+from fernwell.core.local_time import convert_to_utc, get_local_date
 from fernwell.scheduling.models import VISIT_DURATION_MINUTES, Slot, WeeklyHours
 from fernwell.scheduling.selectors import get_current_time_off
 from fernwell.scheduling.services.earlier_openings import withdraw_earlier_opening_alerts

@@ -7,7 +7,7 @@ from fernwell.accounts.models import User
 
 
 class ActionForm(forms.Form):
-    """One thing that staff can do to a record, shown as a card on the record's page.
+    """A staff action on a record, shown as a card on the record's page.
 
     A hidden field is always rendered with its initial value, so it describes the record as shown.
     """

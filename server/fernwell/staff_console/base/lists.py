@@ -14,7 +14,7 @@ from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.functional import cached_property
 
-from fernwell.scheduling.local_time import convert_to_utc
+from fernwell.core.local_time import convert_to_utc
 
 MAX_COUNTED_ROWS = 10_000
 

@@ -20,7 +20,7 @@ IS_READ = Q(action__endswith=".read")
 EMPTY_MESSAGE = "Nothing has been recorded yet."
 
 
-def select_value(rows: QuerySet, *, id_field: str, value_field: str) -> Subquery:
+def _select_value(rows: QuerySet, *, id_field: str, value_field: str) -> Subquery:
     """Audit rows hold ids without foreign keys, so names come from subqueries."""
     return Subquery(rows.filter(id=OuterRef(id_field)).order_by().values(value_field))
 
@@ -56,12 +56,12 @@ class AuditEventAdmin(ConsoleAdmin):
             (User.objects.filter(role=User.Role.STAFF), "email"),
         ]
         target_names = [
-            select_value(rows, id_field="target_id", value_field=field) for rows, field in targets
+            _select_value(rows, id_field="target_id", value_field=field) for rows, field in targets
         ]
         return AuditEvent.objects.annotate(
-            actor_name=select_value(users, id_field="actor_id", value_field="name"),
-            actor_role=select_value(users, id_field="actor_id", value_field="role"),
-            patient_name=select_value(users, id_field="patient_id", value_field="name"),
+            actor_name=_select_value(users, id_field="actor_id", value_field="name"),
+            actor_role=_select_value(users, id_field="actor_id", value_field="role"),
+            patient_name=_select_value(users, id_field="patient_id", value_field="name"),
             target_name=Coalesce(*target_names, output_field=TextField()),
         )
 

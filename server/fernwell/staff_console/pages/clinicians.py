@@ -99,7 +99,7 @@ class ClinicianAdmin(RecordAdmin):
     def response_add(
         self, request: HttpRequest, obj: Any, post_url_continue: Any = None
     ) -> HttpResponse:
-        transaction.on_commit(lambda: invite_new_clinician(request, obj))
+        transaction.on_commit(lambda: _invite_new_clinician(request, obj))
         return redirect(build_record_url(obj))
 
     def response_change(self, request: HttpRequest, obj: Any) -> HttpResponse:
@@ -110,7 +110,7 @@ class ClinicianAdmin(RecordAdmin):
         return {
             "title": record.display_name,
             "status": self.render_status(record),
-            "notice": describe_next_step(record),
+            "notice": _describe_next_step(record),
             "photo_url": ClinicianSummarySerializer(record).data["photo_url"],
             "facts": {
                 "Email": render_link(record.user.email, f"mailto:{record.user.email}"),
@@ -124,7 +124,7 @@ class ClinicianAdmin(RecordAdmin):
                 "Languages": ", ".join(
                     str(SpokenLanguage(code).label) for code in record.languages
                 ),
-                "Patients": render_patients_link(record),
+                "Patients": _render_patients_link(record),
             },
         }
 
@@ -149,7 +149,7 @@ class ClinicianAdmin(RecordAdmin):
         return render_pill("Current patients only", "info")
 
 
-def invite_new_clinician(request: HttpRequest, clinician: Clinician) -> None:
+def _invite_new_clinician(request: HttpRequest, clinician: Clinician) -> None:
     try:
         send_invitation_email(clinician=clinician)
     except InvitationNotSentError as error:
@@ -158,7 +158,7 @@ def invite_new_clinician(request: HttpRequest, clinician: Clinician) -> None:
         messages.success(request, f"{clinician} was added and invited by email.")
 
 
-def describe_next_step(clinician: Clinician) -> str:
+def _describe_next_step(clinician: Clinician) -> str:
     if not clinician.user.is_active or clinician.weekly_hours.exists():
         return ""
     return (
@@ -167,7 +167,7 @@ def describe_next_step(clinician: Clinician) -> str:
     )
 
 
-def render_patients_link(clinician: Clinician) -> str:
+def _render_patients_link(clinician: Clinician) -> str:
     patient_count = get_assigned_patients(clinician=clinician).filter(is_active=True).count()
     if patient_count == 0:
         return "None"

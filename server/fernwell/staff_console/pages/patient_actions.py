@@ -75,7 +75,7 @@ class MessageForm(ReplyForm):
 
 
 class PatientRequestForm(ActionForm):
-    """Something that a patient who cannot use the app asks for by phone or email."""
+    """An action that a patient without the app requests by phone or email."""
 
     record: PatientProfile
 

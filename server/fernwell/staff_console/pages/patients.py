@@ -83,7 +83,7 @@ class PatientAdmin(PatientRecordAdmin):
                 "Email": patient.email if patient.is_active else "",
                 "Language": patient.get_language_display(),
                 "Time zone": format_time_zone(patient.time_zone),
-                "Insurance": render_insurance(patient),
+                "Insurance": _render_insurance(patient),
                 "Pharmacy": record.preferred_pharmacy,
                 "Messages": thread and render_link("Open conversation", build_record_url(thread)),
             },
@@ -97,7 +97,7 @@ class PatientAdmin(PatientRecordAdmin):
         return format_date(profile.dob)
 
 
-def render_insurance(patient: User) -> str:
+def _render_insurance(patient: User) -> str:
     if not hasattr(patient, "insurance"):
         return "None on file"
     link = render_link(patient.insurance.payer_name, build_record_url(patient.insurance))

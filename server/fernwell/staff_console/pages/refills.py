@@ -44,7 +44,7 @@ class RefillRequestAdmin(PatientRecordAdmin):
         return {
             "title": "Refill request" if record.is_pending else "Refill order",
             "status": self.render_status(record),
-            "notice": describe_next_step(record),
+            "notice": _describe_next_step(record),
             "facts": {
                 "Medication": f"{record.medication.name} {record.dose}",
                 "Quantity": record.quantity,
@@ -72,7 +72,7 @@ class RefillRequestAdmin(PatientRecordAdmin):
         return DECIDED_STATUS_PILLS[refill.status]
 
 
-def describe_next_step(refill: RefillRequest) -> str:
+def _describe_next_step(refill: RefillRequest) -> str:
     if refill.is_pending:
         return (
             "Only the patient’s clinician can decide this request. "

@@ -4,6 +4,7 @@ from django.contrib import admin
 from django.http import HttpRequest
 
 from fernwell.accounts.models import User
+from fernwell.calls.selectors import find_latest_location
 from fernwell.check_ins.models import CheckInKind, SafetyAlert
 from fernwell.check_ins.selectors.safety_alerts import get_all_open_safety_alerts
 from fernwell.check_ins.services.safety_alerts import acknowledge_safety_alert
@@ -12,7 +13,6 @@ from fernwell.staff_console.base.lists import Tab
 from fernwell.staff_console.base.records import PatientRecordAdmin
 from fernwell.staff_console.fields import MultilineField
 from fernwell.staff_console.formats import format_instant, render_phone_link, render_pill
-from fernwell.staff_console.selectors import find_latest_location
 
 ANSWER_LABELS: dict[str, dict[int, str]] = {
     CheckInKind.WEEKLY: {1: "Once or twice", 2: "On many days", 3: "Every day, or right now"},
@@ -67,8 +67,8 @@ class SafetyAlertAdmin(PatientRecordAdmin):
                 "Reported in": record.get_kind_display(),
                 "Reported": self.format_answered_at(record),
                 "Emailed to staff": record.escalated_at and format_instant(record.escalated_at),
-                **get_emergency_facts(record.patient),
-                **get_acknowledgement_facts(record),
+                **_get_emergency_facts(record.patient),
+                **_get_acknowledgement_facts(record),
             },
         }
 
@@ -83,7 +83,7 @@ class SafetyAlertAdmin(PatientRecordAdmin):
         return render_pill("Acknowledged", "success")
 
 
-def get_emergency_facts(patient: User) -> dict[str, str]:
+def _get_emergency_facts(patient: User) -> dict[str, str]:
     location = find_latest_location(patient=patient)
     if location is None:
         return {"Emergency contact": "None on file"}
@@ -96,7 +96,7 @@ def get_emergency_facts(patient: User) -> dict[str, str]:
     }
 
 
-def get_acknowledgement_facts(alert: SafetyAlert) -> dict[str, str]:
+def _get_acknowledgement_facts(alert: SafetyAlert) -> dict[str, str]:
     actor = alert.acknowledged_by
     if actor is None or alert.acknowledged_at is None:
         return {}

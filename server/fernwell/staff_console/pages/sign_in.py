@@ -32,7 +32,7 @@ def is_verified(request: HttpRequest) -> bool:
     return getattr(request.user, "otp_device", None) is not None
 
 
-def audit_sign_in(request: HttpRequest) -> None:
+def _audit_sign_in(request: HttpRequest) -> None:
     record_audit_event(actor=get_actor(request), action="staff.sign_in", patient_id=None)
 
 
@@ -67,7 +67,7 @@ class SignInView(LoginView):
         response = super().form_valid(form)
         if settings.STAFF_SECOND_FACTOR_REQUIRED:
             return redirect_to_login(self.get_success_url(), "admin:verify")
-        audit_sign_in(self.request)
+        _audit_sign_in(self.request)
         return response
 
 
@@ -121,5 +121,5 @@ class SecondFactorView(RedirectURLMixin, FormView):
     def form_valid(self, form: CodeForm) -> HttpResponse:
         self.request.session.cycle_key()
         django_otp.login(self.request, self.authenticator)
-        audit_sign_in(self.request)
+        _audit_sign_in(self.request)
         return super().form_valid(form)

@@ -54,13 +54,13 @@ class Queue:
         return build_list_url(self.rows.model, show=self.tab_slug)
 
 
-def build_clinician_item(record: Any, waiting_since: datetime) -> WorkItem:
+def _build_clinician_item(record: Any, waiting_since: datetime) -> WorkItem:
     return WorkItem(
         record, record.patient, format_assigned_clinician(record.patient), waiting_since
     )
 
 
-def build_queues(work: WaitingWork) -> list[Queue]:
+def _build_queues(work: WaitingWork) -> list[Queue]:
     return [
         Queue(
             title="Safety alerts",
@@ -68,7 +68,7 @@ def build_queues(work: WaitingWork) -> list[Queue]:
             tone="danger",
             tab_slug="open",
             rows=work.safety_alerts,
-            build_item=lambda alert: build_clinician_item(alert, alert.created_at),
+            build_item=lambda alert: _build_clinician_item(alert, alert.created_at),
         ),
         Queue(
             title="Messages to answer",
@@ -76,7 +76,7 @@ def build_queues(work: WaitingWork) -> list[Queue]:
             tone="info",
             tab_slug="unanswered",
             rows=work.threads,
-            build_item=lambda thread: build_clinician_item(thread, thread.awaiting_reply_since),
+            build_item=lambda thread: _build_clinician_item(thread, thread.awaiting_reply_since),
         ),
         Queue(
             title="Insurance to verify",
@@ -100,7 +100,7 @@ def build_queues(work: WaitingWork) -> list[Queue]:
             tone="warning",
             tab_slug="overdue",
             rows=work.overdue_refills,
-            build_item=lambda refill: build_clinician_item(refill, refill.created_at),
+            build_item=lambda refill: _build_clinician_item(refill, refill.created_at),
         ),
         Queue(
             title="Visits that weren’t held",
@@ -126,7 +126,7 @@ class StartView(ConsolePageMixin, TemplateView):
 
     def get(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
         record_audit_event(actor=get_actor(request), action="patient_list.read", patient_id=None)
-        queues = build_queues(get_waiting_work())
+        queues = _build_queues(get_waiting_work())
         return super().get(
             request,
             title="Work waiting",

@@ -30,7 +30,7 @@ CANCELLATION_DESCRIPTIONS: dict[str | None, str] = {
 }
 
 
-def get_upcoming_visits() -> QuerySet[Appointment]:
+def _get_upcoming_visits() -> QuerySet[Appointment]:
     return Appointment.objects.filter(status__in=Appointment.UPCOMING_STATUSES).order_by("start")
 
 
@@ -40,7 +40,7 @@ def render_visit_status(visit: Appointment) -> str:
     return STATUS_PILLS[visit.status]
 
 
-def describe_cancellation(visit: Appointment) -> str:
+def _describe_cancellation(visit: Appointment) -> str:
     if visit.cancellation_reason == Reason.NOT_HELD and visit.patient_joined_at:
         return "The patient joined and waited, but the visit never started."
     return CANCELLATION_DESCRIPTIONS.get(visit.cancellation_reason, "")
@@ -55,7 +55,7 @@ class AppointmentAdmin(PatientRecordAdmin):
     description = "Patients can’t move or cancel a visit inside 24 hours, but you can."
     icon = "calendar"
     tabs = {
-        "upcoming": Tab("Upcoming", get_upcoming_visits, "No visit is booked."),
+        "upcoming": Tab("Upcoming", _get_upcoming_visits, "No visit is booked."),
         "not-held": Tab("Not held", get_unheld_visits, "Nobody is waiting for a new time."),
         "all": Tab("All", lambda: Appointment.objects.order_by("-start"), "No visits yet."),
     }
@@ -78,7 +78,7 @@ class AppointmentAdmin(PatientRecordAdmin):
                 "Patient’s local time": patient_time if patient_time != staff_time else "",
                 "Length": f"{record.duration_min} minutes",
                 "With": record.clinician,
-                "What happened": describe_cancellation(record),
+                "What happened": _describe_cancellation(record),
                 "Note": record.cancellation_note,
             },
         }

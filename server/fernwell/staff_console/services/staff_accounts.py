@@ -10,7 +10,7 @@ from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from fernwell.accounts.errors import EmailTakenError, IncorrectCodeError, InvalidCredentialsError
 from fernwell.accounts.models import User
-from fernwell.accounts.services.users import deactivate_user, update_user
+from fernwell.accounts.services.users import deactivate_user, lock_user, update_user
 from fernwell.audit.services import record_audit_event
 from fernwell.core.errors import RateLimitedError
 from fernwell.core.rate_limits import RateLimit
@@ -65,7 +65,7 @@ def authenticate_staff(*, email: str, password: str) -> User:
 @transaction.atomic
 def get_or_create_authenticator(*, user: User) -> TOTPDevice:
     """Return user's only authenticator, which is unconfirmed until it has produced a code."""
-    User.objects.select_for_update(no_key=True).get(id=user.id)
+    lock_user(user=user)
     authenticator, _ = TOTPDevice.objects.get_or_create(
         user=user, defaults={"name": "Authenticator app", "confirmed": False}
     )

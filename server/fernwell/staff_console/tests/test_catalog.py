@@ -4,7 +4,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from fernwell.audit.models import AuditEvent
-from fernwell.check_ins.tests.test_import_questionnaire import build_file, build_item
+from fernwell.check_ins.tests.fhir_files import build_file, build_item
 from fernwell.clinicians.models import Payer
 from fernwell.clinicians.tests.factories import PayerFactory
 from fernwell.core.tests.pdfs import build_blank_pdf

@@ -81,7 +81,7 @@ def test_handled_thread_leaves_the_queue(console, thread):
 
 def test_unseen_message_cannot_be_marked_as_handled(console, thread):
     page = RecordPage(console, thread)
-    create_message(patient=thread.patient, body="One more thing.")
+    create_message(patient=thread.patient, body="A second question.")
 
     page.submit_action("resolve")
 

@@ -31,14 +31,14 @@ def generate_code(authenticator):
     return f"{totp(authenticator.bin_key):06}"
 
 
-def can_enter(client):
+def can_open_console(client):
     return client.get("/staff/").status_code == 200
 
 
 def test_password_alone_does_not_open_the_console(client, staff_member, authenticator):
     submit_password(client, staff_member.email)
 
-    assert not can_enter(client)
+    assert not can_open_console(client)
 
 
 def test_password_and_code_open_the_console_however_they_are_typed(client, authenticator):
@@ -47,7 +47,7 @@ def test_password_and_code_open_the_console_however_they_are_typed(client, authe
     submit_password(client, f" {authenticator.user.email.upper()} ")
     submit_code(client, f"{code[:3]} {code[3:]}")
 
-    assert can_enter(client)
+    assert can_open_console(client)
 
 
 def test_first_sign_in_enrolls_an_authenticator(client, staff_member):
@@ -55,7 +55,7 @@ def test_first_sign_in_enrolls_an_authenticator(client, staff_member):
 
     submit_code(client, generate_code(TOTPDevice.objects.get(user=staff_member)))
 
-    assert can_enter(client)
+    assert can_open_console(client)
 
 
 def test_enrolled_key_is_never_shown_again(client, authenticator):
@@ -115,7 +115,7 @@ def test_sign_in_is_audited(client, authenticator):
 def test_session_ends_after_thirty_idle_minutes(console, time_machine):
     time_machine.move_to(timezone.now() + timedelta(minutes=31))
 
-    assert not can_enter(console)
+    assert not can_open_console(console)
 
 
 def test_activity_renews_the_session(console, time_machine):
@@ -123,13 +123,13 @@ def test_activity_renews_the_session(console, time_machine):
     console.get("/staff/")
     time_machine.shift(timedelta(minutes=20))
 
-    assert can_enter(console)
+    assert can_open_console(console)
 
 
 def test_sign_out_ends_the_session(console):
     console.post("/staff/logout/")
 
-    assert not can_enter(console)
+    assert not can_open_console(console)
 
 
 def test_changing_the_password_keeps_the_session(console):

@@ -24,29 +24,29 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> str:
         try:
-            return run_operation(options["operation"], AccountEmailField().clean(options["email"]))
+            return _run_operation(options["operation"], AccountEmailField().clean(options["email"]))
         except ValidationError as error:
             raise CommandError(" ".join(error.messages)) from error
         except EmailTakenError as error:
             raise CommandError(str(error)) from error
 
 
-def run_operation(operation: str, email: str) -> str:
+def _run_operation(operation: str, email: str) -> str:
     if operation == "create":
-        create_staff_account(email=email, password=prompt_for_password())
+        create_staff_account(email=email, password=_prompt_for_password())
         return f"Created {email}. The first sign-in enrolls an authenticator."
 
     user = User.objects.filter(email=email, role=User.Role.STAFF).first()
     if user is None:
         raise CommandError(f"No staff account has email={email}.")
     if operation == "reset":
-        reset_staff_account(user=user, password=prompt_for_password())
+        reset_staff_account(user=user, password=_prompt_for_password())
         return f"Reset {email}. The next sign-in enrolls a new authenticator."
     deactivate_staff_account(user=user)
     return f"Deactivated {email}."
 
 
-def prompt_for_password() -> str:
+def _prompt_for_password() -> str:
     password = getpass("Password: ")
     if password != getpass("Password (again): "):
         raise CommandError("The two passwords differ.")

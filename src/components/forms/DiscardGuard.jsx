@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -9,14 +9,11 @@ import { ConfirmSheet } from '../ConfirmSheet';
 export function DiscardGuard({ form, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
-    control: form.control,
-  });
+  const hasUnsavedChanges = useHasUnsavedChanges(form);
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(
-    isDirty && !isSubmitting && !isSubmitSuccessful,
-    ({ data }) => setBlockedAction(data.action),
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
   );
 
   function discardChanges() {
@@ -39,4 +36,19 @@ export function DiscardGuard({ form, onDiscard }) {
       onClose={() => setBlockedAction(null)}
     />
   );
+}
+
+/** False during a submission too, since a successful one may leave the screen. */
+function useHasUnsavedChanges({ control }) {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control,
+  });
+  const values = useWatch({ control });
+  const [submittedValues, setSubmittedValues] = useState(null);
+
+  if (isSubmitting && values !== submittedValues) {
+    setSubmittedValues(values);
+  }
+  const isSaved = isSubmitSuccessful && values === submittedValues;
+  return isDirty && !isSubmitting && !isSaved;
 }

@@ -17,11 +17,7 @@ export function CallBackdrop() {
         viewBox="0 0 390 844"
         preserveAspectRatio="xMidYMax slice"
       >
-        <VerticalFade
-          color={colors.primaryContainer}
-          topOpacity={0.2}
-          bottomOpacity={1}
-        />
+        <VerticalFade color={colors.primaryContainer} opacities={[0.2, 1]} />
         <G opacity={0.07}>
           <FernFrond
             color={colors.primary}
@@ -46,23 +42,29 @@ export function HeaderShade() {
       <Svg width="100%" height="100%">
         <VerticalFade
           color={colors.background}
-          topOpacity={0.95}
-          bottomOpacity={0}
+          opacities={[0.88, 0.8, 0.52, 0.14, 0]}
         />
       </Svg>
     </View>
   );
 }
 
-function VerticalFade({ color, topOpacity, bottomOpacity }) {
+/** `opacities` are evenly spaced from top to bottom. */
+function VerticalFade({ color, opacities }) {
   const gradientId = useId();
 
   return (
     <>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={topOpacity} />
-          <Stop offset="1" stopColor={color} stopOpacity={bottomOpacity} />
+          {opacities.map((opacity, index) => (
+            <Stop
+              key={index}
+              offset={index / (opacities.length - 1)}
+              stopColor={color}
+              stopOpacity={opacity}
+            />
+          ))}
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -72,5 +74,5 @@ function VerticalFade({ color, topOpacity, bottomOpacity }) {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0 },
-  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: 270 },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: '32%' },
 });

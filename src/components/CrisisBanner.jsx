@@ -4,12 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { createStyleHook } from '../theme/createStyleHook';
 import { radius, sizes, spacing } from '../theme/tokens';
+import { CRISIS_NUMBER, CRISIS_URLS } from '../utils/crisisLines';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from '../theme/useIsLargeText';
 
-export const CRISIS_NUMBER = '988';
 // A narrower phone needs the smallest buttons to keep each sentence on one line.
 const MIN_WIDTH_FOR_WIDE_BUTTONS = 360;
 
@@ -32,19 +32,19 @@ export function CrisisBanner() {
         <CrisisButton
           verb={t('crisis.call')}
           label={t('crisis.callLabel')}
-          scheme="tel"
+          url={CRISIS_URLS.call}
         />
         <CrisisButton
           verb={t('crisis.text')}
           label={t('crisis.textLabel')}
-          scheme="sms"
+          url={CRISIS_URLS.text}
         />
       </Row>
     </View>
   );
 }
 
-function CrisisButton({ verb, label, scheme }) {
+function CrisisButton({ verb, label, url }) {
   const openUrl = useOpenUrl();
   const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_WIDE_BUTTONS;
   const isLargeText = useIsLargeText();
@@ -53,7 +53,7 @@ function CrisisButton({ verb, label, scheme }) {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
+      onPress={() => openUrl(url)}
       style={[
         styles.button,
         isWide && styles.wideButton,

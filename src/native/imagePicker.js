@@ -1,5 +1,5 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
+import blobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 // iOS re-encodes HEIC as JPEG only when it resizes or compresses the photo.
@@ -34,7 +34,7 @@ export const imagePicker = {
   /** Deletes the picker's temporary copy. The system may have removed it already. */
   async deletePhoto(uri) {
     await Promise.allSettled([
-      ReactNativeBlobUtil.fs.unlink(decodeURI(uri.replace('file://', ''))),
+      blobUtil.fs.unlink(decodeURI(uri.replace('file://', ''))),
     ]);
   },
 };

@@ -1,5 +1,5 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
+import blobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { imagePicker } from './imagePicker';
@@ -73,7 +73,5 @@ test('Android does not launch the camera without its permission', async () => {
 test('deleting a photo unlinks its decoded path', async () => {
   await imagePicker.deletePhoto('file:///tmp/my%20card.jpg');
 
-  expect(ReactNativeBlobUtil.fs.unlink).toHaveBeenCalledWith(
-    '/tmp/my card.jpg',
-  );
+  expect(blobUtil.fs.unlink).toHaveBeenCalledWith('/tmp/my card.jpg');
 });

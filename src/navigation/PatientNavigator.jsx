@@ -1,6 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Logo } from '../components/Logo';
+import { LaunchScreen } from './LaunchScreen';
 import { getRoutes } from './routes/getRoutes';
 import { NativeStack, renderRoutes, STACK_OPTIONS } from './stack';
 import { PatientTabs } from './tabs';
@@ -19,15 +17,5 @@ export function PatientNavigator() {
 function OnboardingGate() {
   const isStepKnown = useResumeOnboarding();
 
-  return isStepKnown ? (
-    <PatientTabs />
-  ) : (
-    <View style={styles.launch}>
-      <Logo size={96} />
-    </View>
-  );
+  return isStepKnown ? <PatientTabs /> : <LaunchScreen />;
 }
-
-const styles = StyleSheet.create({
-  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useGetAccountQuery } from '../api/accountApi';
 import { useUser } from '../hooks/useUser';
-import { SafetyAnswerSender } from '../screens/checkIn/SafetyAnswerSender';
+import { SelfHarmAnswerSender } from '../screens/checkIn/SelfHarmAnswerSender';
 import { CallProvider } from '../screens/visit/CallProvider';
 import { useTheme } from '../theme/useTheme';
 import { navigationContainer } from './navigationContainer';
@@ -53,7 +53,7 @@ function SignedInNavigator({ role }) {
   return (
     <CallProvider>
       {role === 'patient' ? <PatientNavigator /> : <ClinicianNavigator />}
-      {role === 'patient' && <SafetyAnswerSender />}
+      {role === 'patient' && <SelfHarmAnswerSender />}
     </CallProvider>
   );
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Logo } from '../components/Logo';
 import { RecoveryScreen } from '../components/RecoveryScreen';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { restoreSession } from '../store/sessionThunks';
 import { createStyleHook } from '../theme/createStyleHook';
 import { useTheme } from '../theme/useTheme';
+import { LaunchScreen } from './LaunchScreen';
 
 /** Continues the native launch screen until the stored session has been read. */
 export function SessionGate({ children }) {
@@ -25,11 +25,7 @@ export function SessionGate({ children }) {
   return (
     <View style={styles.root}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {status === 'restoring' && (
-        <View style={styles.launch}>
-          <Logo size={96} />
-        </View>
-      )}
+      {status === 'restoring' && <LaunchScreen />}
       {status === 'restoreFailed' && (
         <RecoveryScreen
           title={t('launchFailed.title')}
@@ -45,5 +41,4 @@ export function SessionGate({ children }) {
 
 const useStyles = createStyleHook(colors => ({
   root: { flex: 1, backgroundColor: colors.background },
-  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -4,7 +4,7 @@ import { buildSafetyAlert } from '../../test/factories/checkIns';
 import { buildClinicianUser } from '../../test/factories/session';
 import { inMemoryServer } from '../../test/inMemoryServer';
 import { renderScreen } from '../../test/renderScreen';
-import { queueSafetyAnswer } from '../store/safetyAnswerQueue';
+import { queueSelfHarmAnswer } from '../store/selfHarmAnswerQueue';
 import { ClinicianTabs, PatientTabs } from './tabs';
 
 jest.useFakeTimers();
@@ -26,7 +26,11 @@ test('Home reports an unsent self-harm answer even if it fails to load', async (
 
   act(() =>
     store.dispatch(
-      queueSafetyAnswer({ attemptId: 'attempt-1', kind: 'weekly', answer: 1 }),
+      queueSelfHarmAnswer({
+        attemptId: 'attempt-1',
+        kind: 'weekly',
+        answer: 1,
+      }),
     ),
   );
 

@@ -18,7 +18,7 @@ import { startNotificationListeners } from './notificationListeners';
 import { notificationsSlice } from './notificationsSlice';
 import { subscribeToPushGateway } from './notificationThunks';
 import { startOfflineCache } from './offlineCache';
-import { startSafetyAnswerRetention } from './safetyAnswerQueue';
+import { startSelfHarmAnswerRetention } from './selfHarmAnswerQueue';
 import {
   selectUser,
   sessionRestored,
@@ -77,7 +77,7 @@ export function createStore(services) {
   });
   startNoteDraftSync(listenerMiddleware);
   startNotificationListeners(listenerMiddleware);
-  startSafetyAnswerRetention(listenerMiddleware);
+  startSelfHarmAnswerRetention(listenerMiddleware);
 
   const store = configureStore({
     reducer,

@@ -5,7 +5,7 @@ import { localValueChanged, selectLocalValue } from './localValuesSlice';
 
 const EMPTY_OUTBOX = [];
 
-const getOutboxName = patientId => `messageOutbox.${patientId}`;
+const getOutboxName = patientId => `messageOutbox:${patientId}`;
 
 /** Returns the `{ patientId, idempotencyKey, body }` of each message that the thread lacks so far. */
 export function selectOutbox(state, patientId) {

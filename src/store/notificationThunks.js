@@ -5,7 +5,7 @@ import {
   REMINDER_ENDPOINTS,
   updateReminders,
 } from './reminderThunks';
-import { sendSafetyAnswers } from './safetyAnswerQueue';
+import { sendSelfHarmAnswers } from './selfHarmAnswerQueue';
 import { selectUser } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
 
@@ -38,14 +38,14 @@ export const startPushGateway =
     };
   };
 
-/** Sends queued safety answers, delivers missed notifications and renews the local reminders. */
+/** Sends queued self-harm answers, delivers missed notifications and renews the local reminders. */
 export const syncInBackground =
   () =>
   async (dispatch, getState, { pushGateway }) => {
     await dispatch(restoreSession());
     const user = selectUser(getState());
     if (user) {
-      await dispatch(sendSafetyAnswers());
+      await dispatch(sendSelfHarmAnswers());
       await pushGateway.sync();
     }
     if (user?.role === 'patient') {

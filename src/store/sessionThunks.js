@@ -1,7 +1,7 @@
 import { api } from '../api/api';
 import { saveNoteDrafts } from './noteDrafts';
 import { readOfflineCache } from './offlineCache';
-import { sendSafetyAnswers } from './safetyAnswerQueue';
+import { sendSelfHarmAnswers } from './selfHarmAnswerQueue';
 import {
   selectSessionStatus,
   sessionRestored,
@@ -79,7 +79,7 @@ export const endSession =
 export const signOut =
   () =>
   async (dispatch, getState, { httpClient }) => {
-    await dispatch(sendSafetyAnswers());
+    await dispatch(sendSelfHarmAnswers());
     await dispatch(saveNoteDrafts());
     await Promise.allSettled([
       httpClient.request({

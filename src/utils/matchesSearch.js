@@ -1,3 +1,5 @@
+import { removeAccents } from './removeAccents';
+
 /** True if `text` contains every word of `searchText`, ignoring case, accents and punctuation. */
 export function matchesSearch(text, searchText) {
   const normalizedText = normalizeText(text).replace(/\s/g, '');
@@ -7,9 +9,7 @@ export function matchesSearch(text, searchText) {
 }
 
 function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  return removeAccents(text)
     .replace(/['’.,&()/-]/g, '')
     .toLowerCase();
 }

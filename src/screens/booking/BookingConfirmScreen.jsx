@@ -13,8 +13,8 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { openAboveTabs } from '../../utils/openAboveTabs';
 import { ConnectedCoverageNotice } from '../onboarding/CoverageNotice';
-import { openAboveTabs } from '../onboarding/openAboveTabs';
 import { BookingSummary } from './BookingSummary';
 
 export function BookingConfirmScreen({ navigation, route }) {

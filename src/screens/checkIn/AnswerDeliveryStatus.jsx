@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectUnsentSafetyAnswers } from '../../store/safetyAnswerQueue';
+import { selectUnsentSelfHarmAnswers } from '../../store/selfHarmAnswerQueue';
 import { UnsentAnswerBanner } from './UnsentAnswerBanner';
 
 /** Says whether the server has the self-harm answer. Mount it only after one was queued. */
 export function AnswerDeliveryStatus() {
   const { t } = useTranslation();
-  const isSent = useSelector(selectUnsentSafetyAnswers).length === 0;
+  const isSent = useSelector(selectUnsentSelfHarmAnswers).length === 0;
   useAnnouncement(
     isSent ? t('checkIn:safety.sent') : t('checkIn:safety.notSentTitle'),
   );

@@ -27,7 +27,7 @@ export function CheckInForm({
   const [submitCheckIn, submission] = useSubmitCheckInMutation();
   const { draft, selectAnswer, showQuestion, deleteDraft } =
     useCheckInDraft(kind);
-  const { attemptId, index, answers, hasSafetyAnswer } = draft;
+  const { attemptId, index, answers, hasSelfHarmAnswer } = draft;
   const question = questions[index];
   const isLastQuestion = index === questions.length - 1;
 
@@ -39,9 +39,9 @@ export function CheckInForm({
   });
 
   function answerQuestion(answer) {
-    const isSafetyAnswer = question.isAboutSelfHarm && answer > 0;
-    selectAnswer(answer, { isSafetyAnswer });
-    setIsHelpVisible(isSafetyAnswer);
+    const isSelfHarmAnswer = question.isAboutSelfHarm && answer > 0;
+    selectAnswer(answer, { isSelfHarmAnswer });
+    setIsHelpVisible(isSelfHarmAnswer);
   }
 
   function closeHelp() {
@@ -58,7 +58,7 @@ export function CheckInForm({
     return (
       <CheckInResult
         checkIn={submission.data}
-        hasSafetyAnswer={hasSafetyAnswer}
+        hasSelfHarmAnswer={hasSelfHarmAnswer}
         copyright={copyright}
       />
     );
@@ -108,7 +108,7 @@ export function CheckInForm({
         answer={answers[index]}
         onSelect={answerQuestion}
       />
-      {hasSafetyAnswer ? (
+      {hasSelfHarmAnswer ? (
         <SafetyNotice />
       ) : (
         <IconText icon="information-outline">

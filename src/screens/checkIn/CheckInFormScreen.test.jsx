@@ -9,15 +9,15 @@ import { inMemoryServer } from '../../../test/inMemoryServer';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CheckInFormScreen } from './CheckInFormScreen';
-import { SafetyAnswerSender } from './SafetyAnswerSender';
+import { SelfHarmAnswerSender } from './SelfHarmAnswerSender';
 
-const SAFETY_ROUTE = 'POST /self-harm-answers';
+const SELF_HARM_ROUTE = 'POST /self-harm-answers';
 
 function FormWithSender(props) {
   return (
     <>
       <CheckInFormScreen {...props} />
-      <SafetyAnswerSender />
+      <SelfHarmAnswerSender />
     </>
   );
 }
@@ -112,7 +112,7 @@ test('a self-harm answer is sent on selection', async () => {
   await selectAnswer('Often');
 
   await screen.findAllByText(/was sent to your care team/);
-  expect(inMemoryServer.getRequests(SAFETY_ROUTE)).toMatchObject([
+  expect(inMemoryServer.getRequests(SELF_HARM_ROUTE)).toMatchObject([
     { body: { kind: 'phq9', answer: 2 } },
   ]);
 });
@@ -122,7 +122,7 @@ test('a self-harm answer of zero is not sent on selection', async () => {
 
   await selectAnswer('Never');
 
-  expect(inMemoryServer.getRequests(SAFETY_ROUTE)).toEqual([]);
+  expect(inMemoryServer.getRequests(SELF_HARM_ROUTE)).toEqual([]);
 });
 
 test('a self-harm answer says that answers are not watched live', async () => {
@@ -136,7 +136,7 @@ test('a self-harm answer says that answers are not watched live', async () => {
 });
 
 test('crisis help places a call while the server is unreachable', async () => {
-  inMemoryServer.failNextRequest(SAFETY_ROUTE);
+  inMemoryServer.failNextRequest(SELF_HARM_ROUTE);
   await renderForm('phq9', { isOffline: true });
   await selectAnswer('Always');
 
@@ -146,7 +146,7 @@ test('crisis help places a call while the server is unreachable', async () => {
 });
 
 test('a self-harm answer shows as not sent until the connection returns', async () => {
-  inMemoryServer.failNextRequest(SAFETY_ROUTE);
+  inMemoryServer.failNextRequest(SELF_HARM_ROUTE);
   const { services } = await renderForm('phq9', { isOffline: true });
   await selectAnswer('Sometimes');
   await screen.findAllByText('Your answer is not sent yet');

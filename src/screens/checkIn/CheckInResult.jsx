@@ -11,7 +11,7 @@ import { SafetyNotice } from './SafetyNotice';
 
 export function CheckInResult({
   checkIn: { kind, score, maxScore, band },
-  hasSafetyAnswer,
+  hasSelfHarmAnswer,
   copyright,
 }) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function CheckInResult({
         </>
       }
     >
-      {hasSafetyAnswer ? (
+      {hasSelfHarmAnswer ? (
         <>
           <Headline title={title} subtitle={message} />
           <SafetyNotice />

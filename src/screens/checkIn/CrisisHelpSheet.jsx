@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { CRISIS_NUMBER } from '../../components/CrisisBanner';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { CRISIS_URLS } from '../../utils/crisisLines';
 import { AnswerDeliveryStatus } from './AnswerDeliveryStatus';
 
 export function CrisisHelpSheet({ isVisible, onClose }) {
@@ -24,28 +24,28 @@ export function CrisisHelpSheet({ isVisible, onClose }) {
         <Button
           label={t('crisis.callLabel')}
           icon="phone-outline"
-          onPress={() => openUrl(`tel:${CRISIS_NUMBER}`)}
+          onPress={() => openUrl(CRISIS_URLS.call)}
         />
         <ButtonRow>
           <Button
             label={t('crisis.textLabel')}
             variant="tonal"
             isCompact
-            onPress={() => openUrl(`sms:${CRISIS_NUMBER}`)}
+            onPress={() => openUrl(CRISIS_URLS.text)}
           />
           <Button
             label={t('checkIn:safety.chat')}
             variant="tonal"
             isCompact
             requiresConnection
-            onPress={() => openUrl('https://988lifeline.org')}
+            onPress={() => openUrl(CRISIS_URLS.chat)}
           />
         </ButtonRow>
         <Button
           label={t('checkIn:safety.callEmergency')}
           variant="danger"
           isCompact
-          onPress={() => openUrl('tel:911')}
+          onPress={() => openUrl(CRISIS_URLS.emergency)}
         />
       </Stack>
       <AnswerDeliveryStatus />

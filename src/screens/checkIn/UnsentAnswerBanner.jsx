@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner';
 import { useUser } from '../../hooks/useUser';
-import { selectUnsentSafetyAnswers } from '../../store/safetyAnswerQueue';
+import { selectUnsentSelfHarmAnswers } from '../../store/selfHarmAnswerQueue';
 
 /** Renders nothing unless a self-harm answer is still queued. */
 export function UnsentAnswerBanner() {
   const { t } = useTranslation();
   const user = useUser();
-  const unsentAnswers = useSelector(selectUnsentSafetyAnswers);
+  const unsentAnswers = useSelector(selectUnsentSelfHarmAnswers);
 
   if (unsentAnswers.length === 0) {
     return null;

@@ -7,7 +7,7 @@ import {
   localValueChanged,
   selectLocalValue,
 } from '../../store/localValuesSlice';
-import { queueSafetyAnswer } from '../../store/safetyAnswerQueue';
+import { queueSelfHarmAnswer } from '../../store/selfHarmAnswerQueue';
 
 // Older answers no longer describe the period that the questions ask about.
 const DRAFT_LIFETIME_MS = 24 * 60 * 60 * 1000;
@@ -27,15 +27,17 @@ export function useCheckInDraft(kind) {
     dispatch(localValueChanged({ name, value }));
   }
 
-  function selectAnswer(answer, { isSafetyAnswer }) {
-    if (isSafetyAnswer) {
-      dispatch(queueSafetyAnswer({ attemptId: draft.attemptId, kind, answer }));
+  function selectAnswer(answer, { isSelfHarmAnswer }) {
+    if (isSelfHarmAnswer) {
+      dispatch(
+        queueSelfHarmAnswer({ attemptId: draft.attemptId, kind, answer }),
+      );
     }
     const answers = [...draft.answers];
     answers[draft.index] = answer;
     updateDraft({
       answers,
-      hasSafetyAnswer: draft.hasSafetyAnswer || isSafetyAnswer,
+      hasSelfHarmAnswer: draft.hasSelfHarmAnswer || isSelfHarmAnswer,
     });
   }
 
@@ -58,6 +60,6 @@ function restoreDraft(state, name) {
     startedAt: now,
     index: 0,
     answers: [],
-    hasSafetyAnswer: false,
+    hasSelfHarmAnswer: false,
   };
 }

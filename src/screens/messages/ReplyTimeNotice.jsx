@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CRISIS_NUMBER } from '../../components/CrisisBanner';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
@@ -9,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import { CRISIS_URLS } from '../../utils/crisisLines';
 
 export function ReplyTimeNotice() {
   const { t } = useTranslation();
@@ -25,24 +25,20 @@ export function ReplyTimeNotice() {
           <Text variant="caption" color="warning">
             {t('messages:crisisQuestion')}
           </Text>
-          <CrisisLink label={t('crisis.callLabel')} scheme="tel" />
-          <CrisisLink label={t('crisis.textLabel')} scheme="sms" />
+          <CrisisLink label={t('crisis.callLabel')} url={CRISIS_URLS.call} />
+          <CrisisLink label={t('crisis.textLabel')} url={CRISIS_URLS.text} />
         </Row>
       </Stack>
     </Row>
   );
 }
 
-function CrisisLink({ label, scheme }) {
+function CrisisLink({ label, url }) {
   const openUrl = useOpenUrl();
   const styles = useStyles();
 
   return (
-    <Touchable
-      role="link"
-      onPress={() => openUrl(`${scheme}:${CRISIS_NUMBER}`)}
-      style={styles.link}
-    >
+    <Touchable role="link" onPress={() => openUrl(url)} style={styles.link}>
       <Text variant="captionBold" style={styles.linkText} color="warning">
         {label}
       </Text>

@@ -5,11 +5,11 @@ import {
   useGetDocumentQuery,
   useMarkDocumentReadMutation,
 } from '../../api/recordsApi';
+import { PdfViewer } from '../../components/pdf/PdfViewer';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { TextSkeleton } from '../../components/TextSkeleton';
 import { useListFallback } from '../../hooks/useListFallback';
-import { PdfViewer } from './PdfViewer';
 import { RetractedCard } from './RetractedCard';
 
 export function DocumentScreen({ route }) {

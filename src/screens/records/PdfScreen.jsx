@@ -1,4 +1,4 @@
-import { PdfViewer } from './PdfViewer';
+import { PdfViewer } from '../../components/pdf/PdfViewer';
 
 export function PdfScreen({ route }) {
   const { title, path, fileName } = route.params;

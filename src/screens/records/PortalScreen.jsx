@@ -6,15 +6,15 @@ import { useGetPracticeQuery } from '../../api/practiceApi';
 import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LoadFailure } from '../../components/LoadFailure';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { DetailSkeleton } from '../../components/TextSkeleton';
+import { useOpenEmbeddedLink } from '../../hooks/useOpenEmbeddedLink';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
-import { LoadFailure } from './LoadFailure';
-import { useOpenLink } from './useOpenLink';
 
 export function PortalScreen() {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ function PortalBrowser({ url }) {
   const { t } = useTranslation();
   const { PortalView } = useServices();
   const styles = useStyles();
-  const openLink = useOpenLink();
+  const openLink = useOpenEmbeddedLink();
   const [status, setStatus] = useState('loading');
   // A web view also reports the load of an HTTP error page, after the error.
   const finishLoading = () =>

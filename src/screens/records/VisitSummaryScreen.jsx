@@ -11,13 +11,13 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
+import { buildFileName } from '../../components/pdf/buildFileName';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/TextSkeleton';
 import { useListFallback } from '../../hooks/useListFallback';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AskButton } from './AskButton';
-import { buildFileName } from './buildFileName';
 import { SignedNote } from './SignedNote';
 import { useMarkRead } from './useMarkRead';
 

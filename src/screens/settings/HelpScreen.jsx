@@ -8,12 +8,13 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { CRISIS_URLS } from '../../utils/crisisLines';
 
 const CRISIS_LINES = [
-  { name: 'chat', icon: 'chat-outline', url: 'https://988lifeline.org' },
-  { name: 'spanish', icon: 'translate', url: 'tel:988' },
-  { name: 'veterans', icon: 'shield-star-outline', url: 'tel:988' },
-  { name: 'emergency', icon: 'ambulance', url: 'tel:911' },
+  { name: 'chat', icon: 'chat-outline', url: CRISIS_URLS.chat },
+  { name: 'spanish', icon: 'translate', url: CRISIS_URLS.call },
+  { name: 'veterans', icon: 'shield-star-outline', url: CRISIS_URLS.call },
+  { name: 'emergency', icon: 'ambulance', url: CRISIS_URLS.emergency },
 ];
 
 export function HelpScreen() {

@@ -1,5 +1,5 @@
 import { useRetractDocumentMutation } from '../../../../api/chartApi';
-import { PdfViewer } from '../../../records/PdfViewer';
+import { PdfViewer } from '../../../../components/pdf/PdfViewer';
 import { RecordFooter } from './RecordFooter';
 
 export function ChartDocumentScreen({ route }) {

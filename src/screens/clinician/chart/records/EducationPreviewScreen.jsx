@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useShareEducationMaterialMutation } from '../../../../api/chartApi';
 import { Button } from '../../../../components/Button';
 import { IconText } from '../../../../components/IconText';
+import { PdfViewer } from '../../../../components/pdf/PdfViewer';
 import { useAction } from '../../../../hooks/useAction';
 import { useToast } from '../../../../hooks/useToast';
 import { getFirstName } from '../../../../utils/names';
-import { PdfViewer } from '../../../records/PdfViewer';
 
 export function EducationPreviewScreen({ navigation, route }) {
   const { material, patient } = route.params;

@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNotAvailableError } from '../../api/apiErrors';
-import { ErrorState } from '../../components/ErrorState';
-import { IconButton } from '../../components/IconButton';
-import { IconText } from '../../components/IconText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { TextSkeleton } from '../../components/TextSkeleton';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { ErrorState } from '../ErrorState';
+import { IconButton } from '../IconButton';
+import { IconText } from '../IconText';
+import { LoadFailure } from '../LoadFailure';
+import { ProgressBar } from '../ProgressBar';
+import { Screen } from '../Screen';
+import { Skeleton } from '../Skeleton';
+import { TextSkeleton } from '../TextSkeleton';
 import { buildFileName } from './buildFileName';
-import { LoadFailure } from './LoadFailure';
 import { PdfPages } from './PdfPages';
 import { usePdfDownload } from './usePdfDownload';
 

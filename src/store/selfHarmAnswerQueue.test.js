@@ -5,10 +5,10 @@ import { buildTokens, buildUser } from '../../test/factories/session';
 import { inMemoryServer } from '../../test/inMemoryServer';
 import { syncInBackground } from './notificationThunks';
 import {
-  queueSafetyAnswer,
-  selectUnsentSafetyAnswers,
-  sendSafetyAnswers,
-} from './safetyAnswerQueue';
+  queueSelfHarmAnswer,
+  selectUnsentSelfHarmAnswers,
+  sendSelfHarmAnswers,
+} from './selfHarmAnswerQueue';
 import { endSession, signOut, startSession } from './sessionThunks';
 
 const ROUTE = 'POST /self-harm-answers';
@@ -18,13 +18,13 @@ let store;
 
 beforeEach(async () => {
   ({ store } = await createTestStore());
-  store.dispatch(queueSafetyAnswer(ANSWER));
+  store.dispatch(queueSelfHarmAnswer(ANSWER));
 });
 
 test('a confirmed answer leaves the queue', async () => {
-  await store.dispatch(sendSafetyAnswers());
+  await store.dispatch(sendSelfHarmAnswers());
 
-  expect(selectUnsentSafetyAnswers(store.getState())).toEqual([]);
+  expect(selectUnsentSelfHarmAnswers(store.getState())).toEqual([]);
 });
 
 test.each([
@@ -33,18 +33,18 @@ test.each([
 ])('an answer stays queued after %s', async (_, failure) => {
   inMemoryServer.failNextRequest(ROUTE, failure);
 
-  await store.dispatch(sendSafetyAnswers());
+  await store.dispatch(sendSelfHarmAnswers());
 
-  expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([ANSWER]);
+  expect(selectUnsentSelfHarmAnswers(store.getState())).toMatchObject([ANSWER]);
 });
 
 test('an answer queued during a request is kept', async () => {
-  const sending = store.dispatch(sendSafetyAnswers());
+  const sending = store.dispatch(sendSelfHarmAnswers());
 
-  store.dispatch(queueSafetyAnswer({ ...ANSWER, answer: 3 }));
+  store.dispatch(queueSelfHarmAnswer({ ...ANSWER, answer: 3 }));
   await sending;
 
-  expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([
+  expect(selectUnsentSelfHarmAnswers(store.getState())).toMatchObject([
     { answer: 3 },
   ]);
 });
@@ -62,14 +62,16 @@ describe('after the session is revoked', () => {
   beforeEach(() => store.dispatch(endSession()));
 
   test('the answer is still reported as unsent', () => {
-    expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([ANSWER]);
+    expect(selectUnsentSelfHarmAnswers(store.getState())).toMatchObject([
+      ANSWER,
+    ]);
   });
 
   test('the answer is queued again for the same patient', async () => {
     await signIn(buildUser());
 
     await waitFor(() =>
-      expect(selectUnsentSafetyAnswers(store.getState())).toMatchObject([
+      expect(selectUnsentSelfHarmAnswers(store.getState())).toMatchObject([
         ANSWER,
       ]),
     );
@@ -80,7 +82,7 @@ describe('after the session is revoked', () => {
 
     await store.dispatch(syncInBackground());
 
-    expect(selectUnsentSafetyAnswers(store.getState())).toEqual([]);
+    expect(selectUnsentSelfHarmAnswers(store.getState())).toEqual([]);
     expect(inMemoryServer.getRequests(ROUTE)).toEqual([]);
   });
 });

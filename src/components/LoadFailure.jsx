@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
 /** The error page of content that is never cached. It retries when the connection returns. */
 export function LoadFailure({

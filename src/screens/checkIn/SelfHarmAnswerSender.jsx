@@ -3,16 +3,16 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
-  selectUnsentSafetyAnswers,
-  sendSafetyAnswers,
-} from '../../store/safetyAnswerQueue';
+  selectUnsentSelfHarmAnswers,
+  sendSelfHarmAnswers,
+} from '../../store/selfHarmAnswerQueue';
 
 const RETRY_INTERVAL_MS = 15000;
 
 /** Sends queued self-harm answers on selection, launch and reconnection, and then on a timer. */
-export function SafetyAnswerSender() {
+export function SelfHarmAnswerSender() {
   const dispatch = useDispatch();
-  const unsentAnswers = useSelector(selectUnsentSafetyAnswers);
+  const unsentAnswers = useSelector(selectUnsentSelfHarmAnswers);
   // A change triggers an attempt. It never prevents one, since the phone's report can be wrong.
   const isOffline = useIsOffline();
 
@@ -20,9 +20,9 @@ export function SafetyAnswerSender() {
     if (unsentAnswers.length === 0) {
       return undefined;
     }
-    dispatch(sendSafetyAnswers());
+    dispatch(sendSelfHarmAnswers());
     const timer = setInterval(
-      () => dispatch(sendSafetyAnswers()),
+      () => dispatch(sendSelfHarmAnswers()),
       RETRY_INTERVAL_MS,
     );
     return () => clearInterval(timer);

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Pill } from '../../components/Pill';
+import { useOpenEmbeddedLink } from '../../hooks/useOpenEmbeddedLink';
 import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
-import { useOpenLink } from './useOpenLink';
+import { Pill } from '../Pill';
 
 /** The pages of the local PDF at `uri`, with a floating page number. */
 export function PdfPages({ uri, onOpen, onError }) {
   const { t } = useTranslation();
   const { PdfView } = useServices();
   const styles = useStyles();
-  const openLink = useOpenLink();
+  const openLink = useOpenEmbeddedLink();
   const [position, setPosition] = useState(null);
 
   function handlePageChange(nextPosition) {

@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '../components/Logo';
+
+/** A copy of the native launch screen. */
+export function LaunchScreen() {
+  return (
+    <View style={styles.screen}>
+      <Logo size={96} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -7,6 +7,15 @@ const {
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
+const { installPortraitCamera } = require('../support/portraitCamera');
+
+// A call's first frames are blurred.
+const ENCODER_RAMP_UP_MS = 3000;
+
+async function openRoomWithPortrait(page, visit, role = 'patient') {
+  await installPortraitCamera(page, role);
+  return openVisitRoom(page, visit);
+}
 
 async function captureState(page, text, name) {
   await getVisibleText(page, text).first().waitFor();
@@ -15,7 +24,7 @@ async function captureState(page, text, name) {
 
 test('visit: before the call', async ({ arrange, openApp }) => {
   const visit = await arrange('visits.create_visit', { minutesAhead: 25 });
-  const page = await openVisitRoom(await openApp(visit.patient), visit);
+  const page = await openRoomWithPortrait(await openApp(visit.patient), visit);
   await captureState(page, 'You’re early', 'ready-early');
   await pressButton(page, 'Change location');
   await captureState(page, 'Where are you today?', 'ready-location');
@@ -44,7 +53,7 @@ test('visit: alone, without a camera and with a long name', async ({
     clinicianName:
       'Maria Guadalupe Fernanda de los Santos Villanueva-Rutherford',
   });
-  const page = await openVisitRoom(
+  const page = await openRoomWithPortrait(
     await openApp(visit.patient, { permissions: ['microphone'] }),
     visit,
   );
@@ -64,6 +73,13 @@ test('visit: alone, without a camera and with a long name', async ({
   await setAirplaneMode(page, false);
   await leaveCall(page);
   await captureState(page, 'You left the visit', 'ended-left');
+  await pressButton(page, 'Rejoin visit');
+  await joinCall(page);
+  await arrange('visits.advance_time', {
+    appointmentId: visit.id,
+    minutes: -120,
+  });
+  await captureState(page, 'This visit was moved', 'ended-moved');
 });
 
 test('visit: connecting and unreachable', async ({ arrange, openApp }) => {
@@ -71,17 +87,24 @@ test('visit: connecting and unreachable', async ({ arrange, openApp }) => {
   const page = await openApp(visit.patient);
   await page.routeWebSocket(/socket\.io/, () => {});
   await page.reload();
-  await joinCall(await openVisitRoom(page, visit));
+  await joinCall(await openRoomWithPortrait(page, visit));
   await captureState(page, 'Connecting…', 'call-connecting');
   await captureState(page, 'We can’t reach your visit', 'call-unreachable');
 });
 
 test('visit: both participants', async ({ arrange, openApp }) => {
   const visit = await arrange('visits.create_visit');
-  const clinician = await openVisitRoom(await openApp(visit.clinician), visit);
+  const clinician = await openRoomWithPortrait(
+    await openApp(visit.clinician),
+    visit,
+    'clinician',
+  );
   await joinCall(clinician);
   await captureState(clinician, 'Waiting for Maya', 'call-waiting-clinician');
-  const patient = await openVisitRoom(await openApp(visit.patient), visit);
+  const patient = await openRoomWithPortrait(
+    await openApp(visit.patient),
+    visit,
+  );
   await captureState(patient, 'Dr. Okafor is here', 'ready');
 
   await pressButton(patient, 'Change location');
@@ -101,7 +124,9 @@ test('visit: both participants', async ({ arrange, openApp }) => {
   await captureState(patient, 'isn’t licensed in Vermont', 'ready-unlicensed');
 
   await joinCall(patient);
-  await captureState(patient, 'Encrypted ·', 'call');
+  await getVisibleText(patient, 'Encrypted ·').waitFor();
+  await patient.waitForTimeout(ENCODER_RAMP_UP_MS);
+  await captureScreen(patient, 'visit-call');
   await pressButton(patient, 'Mute');
   await captureState(clinician, 'Maya is muted', 'call-clinician');
   await patient.evaluate(() => {

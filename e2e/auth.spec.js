@@ -1,13 +1,16 @@
 const { randomUUID } = require('node:crypto');
 
 const { test, expect } = require('./support/fixtures');
-const { getVisibleText, pressButton } = require('./support/phone');
+const {
+  getField,
+  getVisibleText,
+  pressButton,
+  pressRow,
+} = require('./support/phone');
 const {
   enterEmailedCode,
-  getField,
   openSignIn,
   PASSWORD,
-  pressRow,
   signInWithPassword,
 } = require('./support/signIn');
 

@@ -9,10 +9,9 @@ const {
   fillField,
   fillInsurance,
   getChoice,
-  openMatch,
   selectOption,
 } = require('./support/onboardingSteps');
-const { getVisibleText, pressButton } = require('./support/phone');
+const { getVisibleText, openCard, pressButton } = require('./support/phone');
 
 const CLINICIAN_NAME = 'Lena Park';
 
@@ -58,7 +57,7 @@ test('a new patient gets from Welcome to a booked visit on Home', async ({
   await fillInsurance(page, network);
   await addCardFront(page);
   await pressButton(page, 'See my matches');
-  await openMatch(page, CLINICIAN_NAME);
+  await openCard(page, CLINICIAN_NAME);
   await continueWithTime(page, '5:30 PM');
   await pressButton(page, 'Confirm');
   await pressButton(page, 'Go to Home');
@@ -120,7 +119,7 @@ test('check 3: the second patient sees "Slot taken" and returns to the picker', 
   const firstPage = await openApp(await createPatient(arrange, network));
   const secondPage = await openApp(await createPatient(arrange, network));
   for (const page of [firstPage, secondPage]) {
-    await openMatch(page, CLINICIAN_NAME);
+    await openCard(page, CLINICIAN_NAME);
     await continueWithTime(page, '10:00 AM');
   }
 
@@ -141,13 +140,13 @@ test('check 4: a slot held 6 minutes ago is open to others', async ({
   const { email } = await createPatient(arrange, network);
   await arrange('onboarding.create_hold', { email, slotId: network.slotId });
   const page = await openApp(await createPatient(arrange, network));
-  await openMatch(page, CLINICIAN_NAME);
+  await openCard(page, CLINICIAN_NAME);
   await expect(getChoice(page, '11:00 AM')).toBeVisible();
   await expect(getChoice(page, '10:00 AM')).toHaveCount(0);
 
   await arrange('onboarding.age_hold', { slotId: network.slotId, minutes: 6 });
   await pressButton(page, 'Back');
-  await openMatch(page, CLINICIAN_NAME);
+  await openCard(page, CLINICIAN_NAME);
 
   await expect(getChoice(page, '10:00 AM')).toBeVisible();
 });

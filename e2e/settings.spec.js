@@ -1,6 +1,11 @@
 const { test, expect } = require('./support/fixtures');
-const { getVisibleText, pressButton } = require('./support/phone');
-const { getField, PASSWORD, pressRow } = require('./support/signIn');
+const {
+  getField,
+  getVisibleText,
+  pressButton,
+  pressRow,
+} = require('./support/phone');
+const { PASSWORD } = require('./support/signIn');
 
 let patient;
 

@@ -9,9 +9,14 @@ const {
   fillDetails,
   fillField,
   fillInsurance,
-  openMatch,
 } = require('./support/onboardingSteps');
-const { getVisibleText, openTab, pressButton } = require('./support/phone');
+const { createAssignedPatient } = require('./support/people');
+const {
+  getVisibleText,
+  openCard,
+  openTab,
+  pressButton,
+} = require('./support/phone');
 const { enterEmailedCode, openSignIn, PASSWORD } = require('./support/signIn');
 const {
   expandAction,
@@ -35,13 +40,9 @@ function createSuffix() {
   return randomUUID().slice(0, 6);
 }
 
-async function createAssignedPatient(arrange) {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    name: `Robin ${createSuffix()}`,
-    clinicianId: clinician.id,
-  });
-  return { clinician, patient };
+/** The unique name lets the console's search find only this patient. */
+function createSearchablePatient(arrange) {
+  return createAssignedPatient(arrange, { name: `Robin ${createSuffix()}` });
 }
 
 async function addPayer(page, payerName) {
@@ -96,7 +97,7 @@ async function signUpAndBook(patientPage, { email, clinician }) {
   await pressButton(patientPage, 'Continue');
   await fillInsurance(patientPage, clinician);
   await pressButton(patientPage, 'See my matches');
-  await openMatch(patientPage, clinician.name);
+  await openCard(patientPage, clinician.name);
   await continueWithTime(patientPage, '9:00 AM');
   await pressButton(patientPage, 'Confirm');
   await pressButton(patientPage, 'Go to Home');
@@ -137,7 +138,7 @@ test('rejecting insurance shows the reason in the patient’s open app', async (
   page,
 }) => {
   const reason = 'The member ID doesn’t match the card.';
-  const { patient } = await createAssignedPatient(arrange);
+  const { patient } = await createSearchablePatient(arrange);
   const patientPage = await openApp(patient);
   await getVisibleText(patientPage, 'Robin').waitFor();
 
@@ -154,7 +155,7 @@ test('a reply from staff reaches the patient’s open conversation', async ({
   openApp,
   page,
 }) => {
-  const { patient } = await createAssignedPatient(arrange);
+  const { patient } = await createSearchablePatient(arrange);
   await arrange('notifications.send_message', {
     patientId: patient.id,
     senderEmail: patient.email,
@@ -175,7 +176,7 @@ test('a reply submitted after the session ended is restored at sign-in', async (
   arrange,
   page,
 }) => {
-  const { patient } = await createAssignedPatient(arrange);
+  const { patient } = await createSearchablePatient(arrange);
   const messageField = page.getByRole('textbox', { name: 'Message' });
   await openRecord(page, 'Patients', patient.name);
   await expandAction(page, 'Send a message');
@@ -193,7 +194,7 @@ test('a cancellation three hours ahead reaches the patient’s open visit', asyn
   openApp,
   page,
 }) => {
-  const { clinician, patient } = await createAssignedPatient(arrange);
+  const { clinician, patient } = await createSearchablePatient(arrange);
   await arrange('scheduling.create_appointment', {
     patientId: patient.id,
     clinicianId: clinician.id,

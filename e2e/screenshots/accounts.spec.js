@@ -2,18 +2,14 @@ const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
 const {
+  getField,
   navigateTo,
   openTab,
   pressButton,
+  pressRow,
   setAirplaneMode,
 } = require('../support/phone');
-const {
-  enterEmailedCode,
-  getField,
-  openSignIn,
-  PASSWORD,
-  pressRow,
-} = require('../support/signIn');
+const { enterEmailedCode, openSignIn, PASSWORD } = require('../support/signIn');
 
 test('welcome, sign-up and sign-in', async ({ openApp }) => {
   const page = await openApp();

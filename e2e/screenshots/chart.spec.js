@@ -3,11 +3,11 @@ const { test } = require('../support/fixtures');
 const {
   getVisibleText,
   navigateTo,
+  openCard,
   openTab,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-const { openCard } = require('../support/records');
 
 async function openDemoPatients({ arrange, openApp }) {
   const { clinician } = await arrange('demo.load_demo');

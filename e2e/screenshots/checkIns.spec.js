@@ -1,6 +1,7 @@
 const { captureScreen } = require('../support/captureScreen');
 const { answerQuestions, selectAnswer } = require('../support/checkIns');
 const { test, expect } = require('../support/fixtures');
+const { createAssignedPatient } = require('../support/people');
 const {
   navigateTo,
   openTab,
@@ -32,10 +33,8 @@ test('check-in tab', async ({ arrange, openApp }) => {
 });
 
 test('check-in tab states', async ({ arrange, openApp }) => {
-  const clinician = await arrange('people.create_clinician');
-  const page = await openApp(
-    await arrange('people.create_patient', { clinicianId: clinician.id }),
-  );
+  const { patient } = await createAssignedPatient(arrange);
+  const page = await openApp(patient);
   const pendingRoutes = [];
   await page.route(TAB_ROUTES, route => pendingRoutes.push(route));
   await openTab(page, 'Check in');
@@ -55,10 +54,8 @@ test('check-in tab states', async ({ arrange, openApp }) => {
 });
 
 test('check-in form', async ({ arrange, openApp }) => {
-  const clinician = await arrange('people.create_clinician');
-  const page = await openApp(
-    await arrange('people.create_patient', { clinicianId: clinician.id }),
-  );
+  const { patient } = await createAssignedPatient(arrange);
+  const page = await openApp(patient);
   await page.getByRole('button', { name: /Weekly check-in/ }).click();
   await answerQuestions(page, 5);
   await selectAnswer(page, 'Small steps');

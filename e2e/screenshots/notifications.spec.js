@@ -1,6 +1,7 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
+const { createAssignedPatient } = require('../support/people');
 const {
   getVisibleText,
   navigateTo,
@@ -11,20 +12,6 @@ const {
 
 const LONG_NAME =
   'María de los Ángeles Featherstonehaugh-Cholmondeley de Núñez';
-
-async function captureWhenVisible(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
-
-async function arrangePeople(arrange, patientFields) {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-    ...patientFields,
-  });
-  return { clinician, patient };
-}
 
 /** Answers read receipts in the browser, so that the demo keeps its unread messages. */
 function blockReadReceipts(page) {
@@ -38,13 +25,13 @@ test('demo patient', async ({ arrange, openApp }) => {
   await blockReadReceipts(page);
 
   await navigateTo(page, 'Notifications');
-  await captureWhenVisible(page, 'Mark all as read', 'notifications-list');
+  await captureWithText(page, 'Mark all as read', 'notifications-list');
   await pressButton(page, 'Notification settings');
-  await captureWhenVisible(page, 'Tell me about', 'notifications-settings');
+  await captureWithText(page, 'Tell me about', 'notifications-settings');
   await navigateTo(page, 'Messages');
-  await captureWhenVisible(page, 'That’s real progress', 'messages-thread');
+  await captureWithText(page, 'That’s real progress', 'messages-thread');
   await setAirplaneMode(page, true);
-  await captureWhenVisible(page, 'You’re offline', 'messages-thread-offline');
+  await captureWithText(page, 'You’re offline', 'messages-thread-offline');
 });
 
 test('demo clinician', async ({ arrange, openApp }) => {
@@ -52,15 +39,15 @@ test('demo clinician', async ({ arrange, openApp }) => {
   await blockReadReceipts(page);
 
   await openTab(page, 'Messages');
-  await captureWhenVisible(page, 'Needs reply', 'messages-inbox');
+  await captureWithText(page, 'Needs reply', 'messages-inbox');
   await getVisibleText(page, 'I travel on Saturday').click();
-  await captureWhenVisible(
+  await captureWithText(
     page,
     'A cup in the morning',
     'messages-thread-clinician',
   );
   await navigateTo(page, 'Notifications');
-  await captureWhenVisible(
+  await captureWithText(
     page,
     'New refill request',
     'notifications-list-clinician',
@@ -68,23 +55,23 @@ test('demo clinician', async ({ arrange, openApp }) => {
 });
 
 test('permission and empty states', async ({ arrange, openApp }) => {
-  const { clinician } = await arrangePeople(arrange);
+  const { clinician } = await createAssignedPatient(arrange);
   const page = await openApp(clinician);
   await page.evaluate(() =>
     localStorage.setItem('notificationPermission', 'denied'),
   );
   await page.reload();
 
-  await captureWhenVisible(
+  await captureWithText(
     page,
     'Turn on notifications',
     'notifications-permission',
   );
   await pressButton(page, 'Not now');
   await openTab(page, 'Messages');
-  await captureWhenVisible(page, 'No messages yet', 'messages-inbox-empty');
+  await captureWithText(page, 'No messages yet', 'messages-inbox-empty');
   await navigateTo(page, 'Notifications');
-  await captureWhenVisible(
+  await captureWithText(
     page,
     'You’re all caught up',
     'notifications-list-empty',
@@ -92,7 +79,7 @@ test('permission and empty states', async ({ arrange, openApp }) => {
 });
 
 test('thread states', async ({ arrange, openApp }) => {
-  const { patient } = await arrangePeople(arrange);
+  const { patient } = await createAssignedPatient(arrange);
   const page = await openApp(patient);
   const messagesUrl = `${API_URL}/threads/*/messages`;
 
@@ -104,22 +91,18 @@ test('thread states', async ({ arrange, openApp }) => {
   await captureScreen(page, 'messages-thread-loading');
   await page.route(messagesUrl, route => route.abort());
   await (await heldRequest).abort();
-  await captureWhenVisible(
-    page,
-    'We couldn’t load this',
-    'messages-thread-error',
-  );
+  await captureWithText(page, 'We couldn’t load this', 'messages-thread-error');
   await page.route(messagesUrl, route =>
     route.request().method() === 'POST' ? route.abort() : route.continue(),
   );
   await pressButton(page, 'Retry');
-  await captureWhenVisible(page, 'How can we help?', 'messages-thread-empty');
+  await captureWithText(page, 'How can we help?', 'messages-thread-empty');
   await pressButton(page, 'Send');
-  await captureWhenVisible(page, 'Not sent', 'messages-thread-failed');
+  await captureWithText(page, 'Not sent', 'messages-thread-failed');
 });
 
 test('long name and banner', async ({ arrange, openApp }) => {
-  const { clinician, patient } = await arrangePeople(arrange, {
+  const { clinician, patient } = await createAssignedPatient(arrange, {
     name: LONG_NAME,
   });
   const page = await openApp(clinician);
@@ -130,11 +113,11 @@ test('long name and banner', async ({ arrange, openApp }) => {
     senderEmail: patient.email,
     body: `Is this article right? https://example.com/${'long'.repeat(30)}`,
   });
-  await captureWhenVisible(
+  await captureWithText(
     page,
     'You have a new message',
     'messages-inbox-long-name',
   );
   await getVisibleText(page, 'Is this article right?').click();
-  await captureWhenVisible(page, 'Mark as done', 'messages-thread-long-name');
+  await captureWithText(page, 'Mark as done', 'messages-thread-long-name');
 });

@@ -8,11 +8,11 @@ const {
   fillField,
   fillInsurance,
   getChoice,
-  openMatch,
   selectOption,
 } = require('../support/onboardingSteps');
 const {
   navigateTo,
+  openCard,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
@@ -96,7 +96,7 @@ test('matches and booking', async ({ arrange, openApp }) => {
     }),
   );
   await captureWithText(page, 'clinicians fit you', 'booking-matches');
-  await openMatch(page, 'Priya Natarajan');
+  await openCard(page, 'Priya Natarajan');
   await selectFirstTime(page);
   await captureScreen(page, 'booking-clinician');
   await page.getByRole('button', { name: 'Continue with' }).click();
@@ -151,7 +151,7 @@ test('Spanish, with a long name, no openings and rejected insurance', async ({
     }),
   );
   await captureWithText(page, clinicianName, 'booking-matches-rejected');
-  await openMatch(page, clinicianName);
+  await openCard(page, clinicianName);
   await captureWithText(page, 'No hay horarios', 'booking-clinician-empty');
 });
 
@@ -159,7 +159,7 @@ test('follow-up', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
   const page = await openApp(patient);
   await navigateTo(page, 'Matches');
-  await openMatch(page, /Okafor.*Spanish/);
+  await openCard(page, /Okafor.*Spanish/);
   await pressButton(page, 'Later dates');
   await selectFirstTime(page);
   await captureScreen(page, 'booking-clinician-follow-up');

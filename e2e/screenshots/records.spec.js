@@ -1,13 +1,14 @@
 const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
+const { createAssignedPatient } = require('../support/people');
 const {
   getVisibleText,
   navigateTo,
+  openCard,
   openTab,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-const { openCard } = require('../support/records');
 
 test('records of the demo patient', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
@@ -40,10 +41,7 @@ test('records that are empty, loading or failing', async ({
   arrange,
   openApp,
 }) => {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
+  const { patient } = await createAssignedPatient(arrange);
   const document = await arrange('records.create_document', {
     patientId: patient.id,
   });
@@ -98,13 +96,8 @@ test('records that are long or retracted', async ({ arrange, openApp }) => {
   await captureWithText(page, 'Usual range', 'records-lab-text');
 });
 
-async function createAssignedPatient(arrange) {
-  const clinician = await arrange('people.create_clinician');
-  return arrange('people.create_patient', { clinicianId: clinician.id });
-}
-
 test('the last of 500 lab results', async ({ arrange, openApp }) => {
-  const patient = await createAssignedPatient(arrange);
+  const { patient } = await createAssignedPatient(arrange);
   await arrange('records.create_weekly_lab_results', {
     patientId: patient.id,
     resultCount: 500,
@@ -124,7 +117,7 @@ test('the last of 500 lab results', async ({ arrange, openApp }) => {
 });
 
 test('a note of 5,000 characters', async ({ arrange, openApp }) => {
-  const patient = await createAssignedPatient(arrange);
+  const { patient } = await createAssignedPatient(arrange);
   const paragraph = 'Worry has eased since the last visit. '.repeat(11);
   await arrange('records.create_signed_note', {
     patientId: patient.id,

@@ -1,6 +1,7 @@
 const { captureScreen } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
+const { createAssignedPatient } = require('../support/people');
 const {
   getVisibleText,
   navigateTo,
@@ -40,10 +41,8 @@ test('refills: history and detail', async ({ arrange, openApp }) => {
 });
 
 test('refills: new patient', async ({ arrange, openApp }) => {
-  const clinician = await arrange('people.create_clinician');
-  const page = await openApp(
-    await arrange('people.create_patient', { clinicianId: clinician.id }),
-  );
+  const { patient } = await createAssignedPatient(arrange);
+  const page = await openApp(patient);
   await openTab(page, 'Refills');
   await captureAtText(page, 'Nothing to refill', 'list-empty');
   await navigateTo(page, 'HealthHistory');

@@ -1,6 +1,7 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
-const { test, expect } = require('../support/fixtures');
+const { test } = require('../support/fixtures');
+const { createAssignedPatient } = require('../support/people');
 const {
   getVisibleText,
   navigateTo,
@@ -13,18 +14,12 @@ const LONG_PATIENT_NAME =
 const LONG_CLINICIAN_NAME =
   'Bartholomew Alexander Montgomery Wolfeschlegel-Papadopoulos';
 
-async function waitForText(page, text) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-}
-
 async function createPeople(arrange, { patientName, clinicianName } = {}) {
-  const clinician = await arrange('people.create_clinician', {
-    name: clinicianName,
-  });
-  const patient = await arrange('people.create_patient', {
-    name: patientName,
-    clinicianId: clinician.id,
-  });
+  const { clinician, patient } = await createAssignedPatient(
+    arrange,
+    { name: patientName },
+    { name: clinicianName },
+  );
   const createVisit = fields =>
     arrange('scheduling.create_appointment', {
       patientId: patient.id,
@@ -38,8 +33,7 @@ test('appointments of the demo patient', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
   const page = await openApp(patient);
   await openTab(page, 'Appointments');
-  await waitForText(page, 'Reschedule');
-  await captureScreen(page, 'appointments-list-upcoming');
+  await captureWithText(page, 'Reschedule', 'appointments-list-upcoming');
 
   await page.getByRole('button', { name: 'Details' }).last().click();
   await captureScreen(page, 'appointments-detail-scheduled');
@@ -68,8 +62,7 @@ test('appointments in other states', async ({ arrange, openApp }) => {
   });
   const page = await openApp(patient);
   await openTab(page, 'Appointments');
-  await waitForText(page, 'No upcoming visits');
-  await captureScreen(page, 'appointments-list-empty');
+  await captureWithText(page, 'No upcoming visits', 'appointments-list-empty');
 
   const cancelledVisit = await createVisit({
     minutesAhead: 3000,
@@ -78,24 +71,25 @@ test('appointments in other states', async ({ arrange, openApp }) => {
     cancellationNote: 'I’m out sick that day. Please pick any time next week.',
   });
   await navigateTo(page, 'AppointmentDetail', { id: cancelledVisit.id });
-  await waitForText(page, 'out sick');
-  await captureScreen(page, 'appointments-detail-cancelled');
+  await captureWithText(page, 'out sick', 'appointments-detail-cancelled');
 
   const closedVisit = await createVisit({ minutesAhead: -40 });
   await navigateTo(page, 'AppointmentDetail', { id: closedVisit.id });
-  await waitForText(page, 'The time to join has passed');
-  await captureScreen(page, 'appointments-detail-join-closed');
+  await captureWithText(
+    page,
+    'The time to join has passed',
+    'appointments-detail-join-closed',
+  );
 
   const soonVisit = await createVisit({ minutesAhead: 1200 });
   await navigateTo(page, 'AppointmentDetail', { id: soonVisit.id });
-  await waitForText(page, 'Add to calendar');
+  await getVisibleText(page, 'Add to calendar').waitFor();
   await pressButton(page, 'Cancel visit');
   await captureScreen(page, 'appointments-detail-late-cancel');
 
   await page.reload();
   await openTab(page, 'Appointments');
-  await waitForText(page, 'Details');
-  await captureScreen(page, 'appointments-list-long-name');
+  await captureWithText(page, 'Details', 'appointments-list-long-name');
 });
 
 test('appointment loading and error', async ({ arrange, openApp }) => {
@@ -109,23 +103,19 @@ test('appointment loading and error', async ({ arrange, openApp }) => {
   await navigateTo(page, 'AppointmentDetail', { id });
   await captureScreen(page, 'appointments-detail-loading');
   await (await pendingRoute).abort();
-  await waitForText(page, 'Retry');
-  await captureScreen(page, 'appointments-detail-error');
+  await captureWithText(page, 'Retry', 'appointments-detail-error');
 });
 
 test('schedule of the demo clinician', async ({ arrange, openApp }) => {
   const { clinician } = await arrange('demo.load_demo');
   const page = await openApp(clinician);
-  await waitForText(page, 'Sam Kowalski');
-  await captureScreen(page, 'schedule-day');
+  await captureWithText(page, 'Sam Kowalski', 'schedule-day');
   await openTab(page, 'Week');
   await pressButton(page, 'Next week');
-  await waitForText(page, 'Follow-up');
-  await captureScreen(page, 'schedule-week');
+  await captureWithText(page, 'Follow-up', 'schedule-week');
 
   await page.getByRole('button', { name: 'Availability' }).click();
-  await waitForText(page, 'Evaluations');
-  await captureScreen(page, 'availability-hours');
+  await captureWithText(page, 'Evaluations', 'availability-hours');
   await page.getByRole('button', { name: 'Evaluations' }).first().click();
   await captureScreen(page, 'availability-hours-edit');
   await pressButton(page, 'Done');
@@ -141,8 +131,7 @@ test('schedule in other states', async ({ arrange, openApp }) => {
     clinicianName: LONG_CLINICIAN_NAME,
   });
   const page = await openApp(clinician);
-  await waitForText(page, 'Set your weekly hours');
-  await captureScreen(page, 'schedule-empty');
+  await captureWithText(page, 'Set your weekly hours', 'schedule-empty');
 
   await createVisit({ minutesAhead: -3000, status: 'completed' });
   await createVisit({ minutesAhead: 24 * 60 });
@@ -154,12 +143,10 @@ test('schedule in other states', async ({ arrange, openApp }) => {
     visitType: 'follow_up',
   });
   await page.reload();
-  await waitForText(page, 'Join visit');
-  await captureScreen(page, 'schedule-long-names');
+  await captureWithText(page, 'Join visit', 'schedule-long-names');
 
   await navigateTo(page, 'AppointmentDetail', { id: lateVisit.id });
-  await waitForText(page, 'Mark as no-show');
-  await captureScreen(page, 'schedule-visit-late');
+  await captureWithText(page, 'Mark as no-show', 'schedule-visit-late');
   await pressButton(page, 'Cancel visit');
   await captureScreen(page, 'schedule-visit-cancel');
   await pressButton(page, 'Close');
@@ -169,20 +156,25 @@ test('schedule in other states', async ({ arrange, openApp }) => {
     .getByRole('dialog')
     .getByRole('button', { name: 'Record' })
     .click();
-  await waitForText(page, 'Visit note');
-  await captureScreen(page, 'schedule-visit-completed');
+  await captureWithText(page, 'Visit note', 'schedule-visit-completed');
   await pressButton(page, 'Book a follow-up');
   await page.getByRole('radio', { name: /[AP]M/ }).first().click();
   await captureScreen(page, 'schedule-book-follow-up');
 
   await navigateTo(page, 'Availability');
   await openTab(page, 'Time off');
-  await waitForText(page, 'No time off planned');
-  await captureScreen(page, 'availability-time-off-empty');
+  await captureWithText(
+    page,
+    'No time off planned',
+    'availability-time-off-empty',
+  );
   await pressButton(page, 'Add time off');
   await pressButton(page, 'Save time off');
-  await waitForText(page, '1 visit is still booked');
-  await captureScreen(page, 'availability-time-off-overlap');
+  await captureWithText(
+    page,
+    '1 visit is still booked',
+    'availability-time-off-overlap',
+  );
 });
 
 test('schedule in Spanish', async ({ arrange, openApp }) => {
@@ -199,6 +191,5 @@ test('schedule in Spanish', async ({ arrange, openApp }) => {
     type: 'evaluation',
   });
   const page = await openApp(clinician, { locale: 'es-US' });
-  await waitForText(page, 'Entrar a la cita');
-  await captureScreen(page, 'schedule-day-spanish');
+  await captureWithText(page, 'Entrar a la cita', 'schedule-day-spanish');
 });

@@ -2,12 +2,13 @@ const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
 const {
+  getField,
   navigateTo,
   openTab,
   pressButton,
   setAirplaneMode,
 } = require('../support/phone');
-const { getField, PASSWORD, signInWithPassword } = require('../support/signIn');
+const { PASSWORD, signInWithPassword } = require('../support/signIn');
 
 // The areas' own specs capture these states for Home, Check in and the refill queue.
 const TABS = [

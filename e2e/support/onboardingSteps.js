@@ -1,4 +1,4 @@
-const { chooseFile, pressButton } = require('./phone');
+const { chooseFile, pressButton, pressRow } = require('./phone');
 
 const ASSESSMENT_ANSWERS = [
   'Anxiety',
@@ -27,7 +27,7 @@ function fillField(page, name, text) {
 }
 
 async function selectOption(page, fieldName, optionName) {
-  await page.getByRole('button', { name: new RegExp(`^${fieldName}`) }).click();
+  await pressRow(page, fieldName);
   await getChoice(page, optionName).click();
 }
 
@@ -63,10 +63,6 @@ async function addCardFront(page) {
   });
 }
 
-function openMatch(page, clinicianName) {
-  return page.getByRole('button', { name: clinicianName }).first().click();
-}
-
 async function continueWithTime(page, time) {
   await getChoice(page, time).first().click();
   await page.getByRole('button', { name: 'Continue with' }).click();
@@ -80,6 +76,5 @@ module.exports = {
   fillField,
   fillInsurance,
   getChoice,
-  openMatch,
   selectOption,
 };

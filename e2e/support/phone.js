@@ -32,6 +32,20 @@ function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Presses a row, whose accessible name is its title followed by its subtitle. */
+function pressRow(page, title) {
+  return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+/** Presses the first button whose name contains `name`. */
+function openCard(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function getField(page, label) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
 function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
@@ -50,9 +64,12 @@ async function chooseFile(page, buttonName, file) {
 
 module.exports = {
   chooseFile,
+  getField,
   getVisibleText,
   navigateTo,
+  openCard,
   openTab,
   pressButton,
+  pressRow,
   setAirplaneMode,
 };

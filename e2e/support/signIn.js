@@ -1,13 +1,9 @@
 const { expect } = require('@playwright/test');
 
 const { readEmailedCode } = require('./email');
-const { pressButton } = require('./phone');
+const { getField, pressButton } = require('./phone');
 
 const PASSWORD = 'quiet-harbor-42';
-
-function getField(page, label) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
 
 async function openSignIn(page, email) {
   await pressButton(page, 'Sign in');
@@ -26,16 +22,9 @@ async function enterEmailedCode(page, email) {
   await codeField.pressSequentially(readEmailedCode(email));
 }
 
-/** Presses a row, whose accessible name is its title followed by its subtitle. */
-function pressRow(page, title) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
 module.exports = {
   enterEmailedCode,
-  getField,
   openSignIn,
   PASSWORD,
-  pressRow,
   signInWithPassword,
 };

@@ -24,6 +24,11 @@ export function useAction(action, onError) {
     try {
       await action(...parameters);
     } catch (error) {
+      // API and adapter failures have a `code`. Any other Error is a fault in the app.
+      if (error instanceof Error && !error.code) {
+        // eslint-disable-next-line no-console
+        console.error(error);
+      }
       (onError ?? showErrorToast)(error);
     } finally {
       isRunningRef.current = false;

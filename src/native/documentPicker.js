@@ -5,7 +5,8 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import blobUtil from 'react-native-blob-util';
+
+import { deleteFile } from './deleteFile';
 
 export const documentPicker = {
   /** Resolves to a FormData file part with a `name` and a `size`, or to null if cancelled. */
@@ -33,8 +34,7 @@ export const documentPicker = {
   /** Deletes the copy that iOS imports. An Android content: URI is the user's original. */
   async releaseFile(uri) {
     if (Platform.OS === 'ios') {
-      const path = decodeURIComponent(uri.replace('file://', ''));
-      await Promise.allSettled([blobUtil.fs.unlink(path)]);
+      await deleteFile(uri);
     }
   },
 };

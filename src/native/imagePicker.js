@@ -1,6 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import blobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+
+import { deleteFile } from './deleteFile';
 
 // iOS re-encodes HEIC as JPEG only when it resizes or compresses the photo.
 const PICKER_OPTIONS = {
@@ -31,12 +32,8 @@ export const imagePicker = {
     return { uri, file: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
   },
 
-  /** Deletes the picker's temporary copy. The system may have removed it already. */
-  async deletePhoto(uri) {
-    await Promise.allSettled([
-      blobUtil.fs.unlink(decodeURI(uri.replace('file://', ''))),
-    ]);
-  },
+  /** Deletes the picker's temporary copy. */
+  deletePhoto: deleteFile,
 };
 
 async function choosePhoto() {

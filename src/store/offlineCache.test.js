@@ -145,13 +145,21 @@ test('a rejected read of the encryption key does not replace the key', async () 
   expect(getDraft(await restartApp(services))).toBe(DRAFT);
 });
 
-test('sign-out erases the cache and its key', async () => {
-  const { store, services } = await createStoreWithCache();
+test('sign-out erases the cache', async () => {
+  const { store } = await createStoreWithCache();
 
   await store.dispatch(signOut());
   await flushWrites();
 
   expect(await readStorage()).toEqual({});
+});
+
+test('sign-out erases the encryption key', async () => {
+  const { store, services } = await createStoreWithCache();
+
+  await store.dispatch(signOut());
+  await flushWrites();
+
   expect(await services.secureStorage.getItem('storageKey')).toBeNull();
 });
 

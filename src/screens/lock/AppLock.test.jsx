@@ -139,7 +139,9 @@ test('a cancelled prompt is not repeated when the app becomes active again', asy
 });
 
 test('a failed prompt is explained', async () => {
-  services.deviceLock.authenticate.mockRejectedValue(new Error('Lockout'));
+  services.deviceLock.authenticate.mockRejectedValue({
+    code: 'E_BIOMETRIC_LOCKOUT',
+  });
 
   await launchApp(buildClinicianUser());
 

@@ -51,7 +51,7 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.scrim, { paddingTop: insets.top + spacing.sm }]}
       >
         {/* A Pressable here would take the focus that belongs to the sheet. */}
         <View

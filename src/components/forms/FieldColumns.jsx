@@ -9,7 +9,7 @@ export function FieldColumns({ children }) {
   const cellStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
 
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row wrap gap="md" align="stretch">
       {Children.toArray(children).map(field => (
         <View key={field.key} style={cellStyle}>
           {field}

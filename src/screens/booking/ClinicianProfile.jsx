@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useGetAssessmentQuery } from '../../api/assessmentApi';
 import { Avatar } from '../../components/Avatar';
@@ -17,23 +18,30 @@ import {
 import { NetworkPill } from './NetworkPill';
 
 const AVATAR_SIZE = 76;
+// With large text the name wraps below the photo.
+const MIN_NAME_WIDTH = 180;
 const MAX_TITLE_LENGTH = 24;
 const BIO_PREVIEW_LENGTH = 125;
 
 export function ClinicianProfile({ clinician }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const concerns = useGetAssessmentQuery().data?.answers.concerns ?? [];
   const isLongName = clinician.name.length > MAX_TITLE_LENGTH;
 
   return (
     <>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <Avatar
           name={clinician.name}
           photoUrl={clinician.photoUrl}
           size={AVATAR_SIZE}
         />
-        <Stack fill gap="xs" align="flex-start">
+        <Stack
+          gap="xs"
+          align="flex-start"
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+        >
           <Text role="heading" variant={isLongName ? 'heading' : 'title'}>
             {formatNameWithCredential(clinician)}
           </Text>
@@ -105,3 +113,7 @@ export function ClinicianProfileSkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1 },
+});

@@ -93,7 +93,7 @@ function AddedPhoto({ name, uri, onRemove }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  field: { flex: 1 },
+  field: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     gap: spacing.xs,

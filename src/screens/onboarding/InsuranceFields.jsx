@@ -5,9 +5,9 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { IconText } from '../../components/IconText';
-import { Row } from '../../components/Row';
 import { CardPhotoField } from './CardPhotoField';
 import { UNLISTED_PAYER_ID } from './useInsuranceForm';
+import { FieldColumns } from '../../components/forms/FieldColumns';
 
 const PRINTED_CODE_PROPS = {
   autoCapitalize: 'characters',
@@ -73,10 +73,10 @@ export function InsuranceFields({ form, payers }) {
         enterKeyHint="done"
       />
       <FieldFrame label={t('onboarding:card.title')}>
-        <Row gap="md" align="stretch">
+        <FieldColumns>
           <CardPhotoField form={form} name="cardFront" />
           <CardPhotoField form={form} name="cardBack" />
-        </Row>
+        </FieldColumns>
       </FieldFrame>
       <IconText icon="lock-outline">
         {t('onboarding:insurance.privacy')}

@@ -19,12 +19,7 @@ export function CallHeader({
 
   return (
     <Stack gap="xs" align="flex-start" style={styles.header}>
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-      >
+      <Text role="heading" variant="heading" numberOfLines={2}>
         {peer.displayName}
       </Text>
       <IconText icon="lock" color="text">

@@ -19,6 +19,7 @@ import { CallStatusMessage } from './CallStatusMessage';
 import { ClinicianTools } from './ClinicianTools';
 import { LeaveSheet } from './LeaveSheet';
 import { SelfView } from './SelfView';
+import { PinnedArea } from '../../../components/PinnedArea';
 
 export function CallView({ call, callState, room }) {
   const { t } = useTranslation();
@@ -46,38 +47,40 @@ export function CallView({ call, callState, room }) {
       ) : (
         <CallBackdrop />
       )}
-      <Stack
-        fill
-        gap="sm"
-        style={[
-          styles.content,
-          {
-            paddingTop: insets.top + spacing.md,
-            paddingBottom: Math.max(insets.bottom, spacing.md),
-          },
-        ]}
-      >
-        <Stack fill>
-          <CallHeader peer={peer} callState={callState} />
-          {!remoteStream && (
-            <CallStatusMessage
-              callState={callState}
-              room={room}
-              onRetry={call.retry}
-            />
+      <PinnedArea>
+        <Stack
+          fill
+          gap="sm"
+          style={[
+            styles.content,
+            {
+              paddingTop: insets.top + spacing.md,
+              paddingBottom: Math.max(insets.bottom, spacing.md),
+            },
+          ]}
+        >
+          <Stack fill>
+            <CallHeader peer={peer} callState={callState} />
+            {!remoteStream && (
+              <CallStatusMessage
+                callState={callState}
+                room={room}
+                onRetry={call.retry}
+              />
+            )}
+            <SelfView callState={callState} />
+          </Stack>
+          {callState.status === 'connected' && (
+            <CallNotice call={call} callState={callState} peer={peer} />
           )}
-          <SelfView callState={callState} />
+          {role === 'clinician' && <ClinicianTools room={room} />}
+          <CallControls
+            call={call}
+            callState={callState}
+            onLeave={() => setIsLeaving(true)}
+          />
         </Stack>
-        {callState.status === 'connected' && (
-          <CallNotice call={call} callState={callState} peer={peer} />
-        )}
-        {role === 'clinician' && <ClinicianTools room={room} />}
-        <CallControls
-          call={call}
-          callState={callState}
-          onLeave={() => setIsLeaving(true)}
-        />
-      </Stack>
+      </PinnedArea>
       {isLeaving && (
         <LeaveSheet
           appointment={room.appointment}

@@ -8,11 +8,14 @@ import { TextLink } from '../../../components/TextLink';
 import { useTheme } from '../../../theme/useTheme';
 import { LicenseNotice } from '../LicenseNotice';
 import { PatientInfoSheet } from './PatientInfoSheet';
+import { useIsShortScreen } from '../../../theme/useIsShortScreen';
 
 export function ClinicianTools({ room }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { colors } = useTheme();
+  // Without icons the tools fit one row, which leaves more of the video in view.
+  const hasIcons = !useIsShortScreen();
   const [isInfoVisible, setIsInfoVisible] = useState(false);
   const [acknowledgedState, setAcknowledgedState] = useState(null);
   const patientState = room.location?.state;
@@ -50,14 +53,15 @@ export function ClinicianTools({ room }) {
         />
       )}
       <ButtonRow>
-        {tools.map(({ name, ...buttonProps }) => (
+        {tools.map(({ name, icon, onPress }) => (
           <Button
             key={name}
             label={t(`visit:tools.${name}`)}
             variant="tonal"
             isCompact
             style={{ backgroundColor: colors.callScrim }}
-            {...buttonProps}
+            icon={hasIcons ? icon : undefined}
+            onPress={onPress}
           />
         ))}
       </ButtonRow>

@@ -2,6 +2,7 @@ const moment = require('moment-timezone');
 
 const { joinCall, openVisitRoom } = require('./support/calls');
 const { test, expect } = require('./support/fixtures');
+const { createAssignedPatient } = require('./support/people');
 const { getVisibleText, openTab, pressButton } = require('./support/phone');
 
 /** Returns a clinician who offers evaluations every day at 9, 10 and 11 AM. */
@@ -34,10 +35,7 @@ test('check 5: cancelling 20 hours ahead is blocked with the contact message', a
   arrange,
   openApp,
 }) => {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
+  const { clinician, patient } = await createAssignedPatient(arrange);
   await arrange('scheduling.create_appointment', {
     patientId: patient.id,
     clinicianId: clinician.id,
@@ -143,10 +141,7 @@ test('an open Schedule shows that a patient has started waiting', async ({
   arrange,
   openApp,
 }) => {
-  const clinician = await arrange('people.create_clinician');
-  const patient = await arrange('people.create_patient', {
-    clinicianId: clinician.id,
-  });
+  const { clinician, patient } = await createAssignedPatient(arrange);
   const visit = await arrange('scheduling.create_appointment', {
     patientId: patient.id,
     clinicianId: clinician.id,

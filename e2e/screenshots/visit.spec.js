@@ -1,5 +1,5 @@
 const { joinCall, leaveCall, openVisitRoom } = require('../support/calls');
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
 const {
   getVisibleText,
@@ -17,9 +17,8 @@ async function openRoomWithPortrait(page, visit, role = 'patient') {
   return openVisitRoom(page, visit);
 }
 
-async function captureState(page, text, name) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, `visit-${name}`);
+function captureState(page, text, name) {
+  return captureWithText(page, text, `visit-${name}`);
 }
 
 test('visit: before the call', async ({ arrange, openApp }) => {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
@@ -34,7 +35,7 @@ test('crisis lines stay reachable after a render error', () => {
 test('"Back to start" mounts the content again', async () => {
   shouldThrow = false;
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back to start' }));
+  await pressButton('Back to start');
 
   expect(screen.getByText('Recovered content')).toBeOnTheScreen();
 });

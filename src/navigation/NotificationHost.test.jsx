@@ -10,6 +10,7 @@ import {
 } from '../../test/factories/session';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { inMemoryServer } from '../../test/inMemoryServer';
+import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { endSession, startSession } from '../store/sessionThunks';
 import { navigationContainer } from './navigationContainer';
@@ -146,9 +147,7 @@ describe('permission sheet', () => {
   test('a clinician who accepts gets the system’s prompt', async () => {
     await renderApp({ services, user: buildClinicianUser() });
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'Turn on notifications' }),
-    );
+    await pressButton('Turn on notifications');
 
     expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -156,9 +155,7 @@ describe('permission sheet', () => {
   test('"Not now" closes the sheet without the system’s prompt', async () => {
     await renderApp({ services, user: buildClinicianUser() });
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'Not now' }),
-    );
+    await pressButton('Not now');
 
     await waitFor(() =>
       expect(screen.queryByText('Not now')).not.toBeOnTheScreen(),

@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildOnboarding } from '../../test/factories/onboarding';
 import { inMemoryServer } from '../../test/inMemoryServer';
+import { pressButton } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 
 // The tab navigator updates its state on a timer.
@@ -29,7 +30,7 @@ test('Back from a resumed step reaches the tabs', async () => {
   await renderApp();
   await screen.findByText('Add your insurance');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

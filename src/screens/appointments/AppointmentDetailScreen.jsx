@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isNotAvailableError } from '../../api/apiErrors';
+import { getAvailableData } from '../../api/apiErrors';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { QueryState } from '../../components/QueryState';
@@ -23,8 +23,7 @@ export function AppointmentDetailScreen({ navigation, route }) {
   const now = useNow(CLOCK_INTERVAL_MS);
   const isPatient = useUser().role === 'patient';
   const Details = isPatient ? PatientVisitDetails : ClinicianVisitDetails;
-  const isLoaded =
-    query.currentData !== undefined && !isNotAvailableError(query.error);
+  const isLoaded = getAvailableData(query) !== undefined;
 
   function renderFooter(appointment) {
     const { id, patientId, start, status, isPatientAssigned } = appointment;
@@ -55,10 +54,7 @@ export function AppointmentDetailScreen({ navigation, route }) {
             <Button
               label={t('appointments:detail.visitNote')}
               onPress={() =>
-                navigation.navigate('VisitNote', {
-                  patientId,
-                  appointmentId: id,
-                })
+                navigation.navigate('VisitNote', { appointmentId: id })
               }
             />
           )}

@@ -7,9 +7,9 @@ import { Quote } from '../../components/Quote';
 import { VisitHero } from '../../components/VisitHero';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useUser } from '../../hooks/useUser';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { isUpcoming } from './appointmentState';
 import { JoinButton } from './JoinButton';
-import { useVisitFormat } from './useVisitFormat';
 
 /** When the visit is, with Join if it is upcoming, or the reason if it did not take place. */
 export function AppointmentHeader({ appointment }) {

@@ -4,9 +4,9 @@ import { IconText } from '../../components/IconText';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 import { isUpcoming } from './appointmentState';
-import { useVisitFormat } from './useVisitFormat';
 
 /** The clinician, status and time at the top of a patient's appointment card. */
 export function AppointmentSummary({ appointment }) {

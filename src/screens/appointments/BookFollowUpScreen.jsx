@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookPatientAppointmentMutation } from '../../api/slotsApi';
 import { useToast } from '../../hooks/useToast';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { useSlotPicker } from '../booking/useSlotPicker';
 import { SlotChoiceScreen } from './SlotChoiceScreen';
-import { useVisitFormat } from './useVisitFormat';
 
 /** A clinician books the next visit of their patient. */
 export function BookFollowUpScreen({ navigation, route }) {

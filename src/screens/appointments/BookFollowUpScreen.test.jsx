@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addMinutes } from '../../../test/factories/appointments';
 import { buildClinicianUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { BookFollowUpScreen } from './BookFollowUpScreen';
 
@@ -16,7 +16,7 @@ test('books the chosen slot for the patient', async () => {
     user: buildClinicianUser(),
   });
 
-  await userEvent.press(await screen.findByRole('radio', { name: /[AP]M/ }));
+  await pressControl('radio', /[AP]M/);
   await pressButton(/^Continue with/);
   await pressButton('Book visit');
 

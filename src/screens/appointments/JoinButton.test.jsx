@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   addMinutes,
   buildAppointment,
 } from '../../../test/factories/appointments';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { clockOffsetMeasured } from '../../store/deviceSlice';
 import { JoinButton } from './JoinButton';
@@ -59,7 +60,7 @@ test('opens the room of a visit in progress', async () => {
     joinClosesAt: addMinutes(20),
   });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Rejoin visit' }));
+  await pressButton('Rejoin visit');
 
   expect(onNavigate).toHaveBeenCalledWith('VisitRoom', { id: 'appointment-1' });
 });

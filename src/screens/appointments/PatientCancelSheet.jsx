@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCancelAppointmentMutation } from '../../api/appointmentsApi';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useToast } from '../../hooks/useToast';
-import { useVisitFormat } from './useVisitFormat';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 
 export function PatientCancelSheet({ appointment, onClose }) {
   const { t } = useTranslation();

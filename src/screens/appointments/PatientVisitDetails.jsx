@@ -6,13 +6,13 @@ import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { canPatientChange, getJoinState, isUpcoming } from './appointmentState';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 import { CalendarRow } from './CalendarRow';
 import { DeviceTestRow } from './DeviceTestRow';
 import { EarlierOpeningSwitch } from './EarlierOpeningSwitch';
 import { useContactCareTeam } from './useContactCareTeam';
-import { useVisitFormat } from './useVisitFormat';
 import { VisitModeRow } from './VisitModeRow';
 import { VisitSummaryRow } from './VisitSummaryRow';
 

@@ -8,11 +8,11 @@ import { ListRow } from '../../components/ListRow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToast } from '../../hooks/useToast';
 import { useUser } from '../../hooks/useUser';
-import { getLocalDate } from '../booking/slotDays';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
+import { getLocalDate } from '../../utils/calendarDates';
 import { useSlotPicker } from '../booking/useSlotPicker';
 import { canPatientChangeAfterMove } from './appointmentState';
 import { SlotChoiceScreen } from './SlotChoiceScreen';
-import { useVisitFormat } from './useVisitFormat';
 
 /** `offeredStart` is the time of an earlier-opening alert, which starts out selected. */
 export function RescheduleForm({ appointment, offeredStart, now }) {

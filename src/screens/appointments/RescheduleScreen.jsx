@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isNotAvailableError } from '../../api/apiErrors';
+import { getAvailableData } from '../../api/apiErrors';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
@@ -20,9 +20,7 @@ export function RescheduleScreen({ navigation, route }) {
   const query = useAppointment(id);
   const now = useNow(DEADLINE_CHECK_INTERVAL_MS);
   const isPatient = useUser().role === 'patient';
-  const appointment = isNotAvailableError(query.error)
-    ? undefined
-    : query.currentData;
+  const appointment = getAvailableData(query);
   const canMove =
     appointment?.status === 'scheduled' &&
     (!isPatient || canPatientChange(appointment, now));

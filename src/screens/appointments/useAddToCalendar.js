@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { useAction } from '../../hooks/useAction';
+import { useLocalValue } from '../../hooks/useLocalValue';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import {
-  localValueChanged,
-  selectLocalValue,
-} from '../../store/localValuesSlice';
 
 /**
  * Returns `{ addToCalendar, isAdding, label }`. Adding a visit again, such as after a move,
@@ -16,10 +12,8 @@ import {
 export function useAddToCalendar({ id, start, end }) {
   const { t } = useTranslation();
   const { calendar } = useServices();
-  const dispatch = useDispatch();
   const showToast = useToast();
-  const valueName = `calendarEvent:${id}`;
-  const savedEvent = useSelector(state => selectLocalValue(state, valueName));
+  const [savedEvent, setSavedEvent] = useLocalValue(`calendarEvent:${id}`);
   const isOutdated = savedEvent !== undefined && savedEvent.start !== start;
 
   const [addToCalendar, isAdding] = useAction(async () => {
@@ -30,9 +24,7 @@ export function useAddToCalendar({ id, start, end }) {
       start,
       end,
     });
-    dispatch(
-      localValueChanged({ name: valueName, value: { id: eventId, start } }),
-    );
+    setSavedEvent({ id: eventId, start });
     showToast(t('appointments:calendar.done'));
   });
 

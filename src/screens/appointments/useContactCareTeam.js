@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useVisitFormat } from './useVisitFormat';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 
 /** Returns a function that opens Messages with the draft `topic` about `appointment`. */
 export function useContactCareTeam(appointment) {

@@ -14,13 +14,14 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { radius } from '../../theme/tokens';
+import { getLocalDate } from '../../utils/calendarDates';
 import {
   formatMatchReasons,
   formatNameWithCredential,
   formatProfessionAndLanguages,
 } from './clinicianText';
 import { NetworkPill } from './NetworkPill';
-import { getLocalDate, getPageIndex } from './slotDays';
+import { getPageIndex } from './slotDays';
 import { useToday } from './useToday';
 
 const AVATAR_SIZE = 52;

@@ -1,20 +1,12 @@
 import moment from 'moment-timezone';
 
+import { addDays, getLocalDate } from '../../utils/calendarDates';
 import { getTimeOfDay } from '../../utils/getTimeOfDay';
 
 export const PAGE_DAY_COUNT = 14;
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 const FIRST_WEEKEND_ISO_DAY = 6;
 const TIMES_OF_DAY = ['morning', 'afternoon', 'evening'];
-
-export function getLocalDate(instant, timeZone) {
-  return moment.tz(instant, timeZone).format(DATE_FORMAT);
-}
-
-export function addDays(date, dayCount) {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
-}
 
 export function getPageIndex({ date, today }) {
   const dayCount = moment.utc(date).diff(moment.utc(today), 'days');

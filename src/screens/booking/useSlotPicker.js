@@ -2,13 +2,8 @@ import { useState } from 'react';
 
 import { useGetSlotsQuery } from '../../api/slotsApi';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import {
-  addDays,
-  getLocalDate,
-  getPageIndex,
-  groupSlotsByDay,
-  PAGE_DAY_COUNT,
-} from './slotDays';
+import { addDays, getLocalDate } from '../../utils/calendarDates';
+import { getPageIndex, groupSlotsByDay, PAGE_DAY_COUNT } from './slotDays';
 import { useToday } from './useToday';
 
 const HORIZON_DAY_COUNT = 90;

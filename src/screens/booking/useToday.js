@@ -1,6 +1,6 @@
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { getLocalDate } from './slotDays';
+import { getLocalDate } from '../../utils/calendarDates';
 
 const CLOCK_INTERVAL_MS = 60000;
 

@@ -1,20 +1,20 @@
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useFormatVisit } from './useFormatVisit';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 
 // More than two lines can show, and little enough for a screen reader to speak.
 const PREVIEW_LENGTH = 240;
 
 /** A signed note in a list, with its first lines. */
 export function NoteCard({ note, trailing, onPress }) {
-  const formatVisit = useFormatVisit();
+  const { formatVisitTitle } = useVisitFormat();
 
   return (
     <Card onPress={onPress}>
       <ListRow
         icon="clipboard-text-outline"
-        title={formatVisit(note.visit)}
+        title={formatVisitTitle(note.visit)}
         subtitle={note.clinician.displayName}
         trailing={trailing}
         hasChevron

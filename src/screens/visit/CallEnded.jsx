@@ -6,8 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStartBooking } from '../../hooks/useStartBooking';
-import { useVisitFormat } from '../appointments/useVisitFormat';
-import { CareTeamButton } from './CareTeamButton';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
+import { AskAboutVisitButton } from './AskAboutVisitButton';
 import { useParticipants } from './useParticipants';
 
 const REASON_ICONS = {
@@ -54,7 +54,7 @@ export function CallEnded({ appointment, reason, onRejoin }) {
     return (
       <>
         {needsCareTeam && (
-          <CareTeamButton appointment={appointment} topic="notHeld" />
+          <AskAboutVisitButton appointment={appointment} topic="notHeld" />
         )}
         <Button
           label={t('visit:ended.viewVisit')}
@@ -116,7 +116,7 @@ function ClinicianNextSteps({ appointment: { id, patientId } }) {
       <Button
         label={t('visit:ended.writeNote')}
         icon="note-edit-outline"
-        onPress={() => navigate('VisitNote', { patientId, appointmentId: id })}
+        onPress={() => navigate('VisitNote', { appointmentId: id })}
       />
       <Button
         label={t('visit:ended.bookFollowUp')}

@@ -33,23 +33,32 @@ async function setPatientAppState(appState) {
   await flushEvents();
 }
 
-test('muting disables the sent track and tells the peer', async () => {
-  const { patient, clinician } = await connectBoth();
+test('muting disables the sent track', async () => {
+  const { patient } = await connectBoth();
 
   await patient.call.setMicrophoneOn(false);
 
   expect(getSentTrack(patient, 'audio').enabled).toBe(false);
-  expect(clinician.call.getState().peerMedia.isMicrophoneOn).toBe(false);
 });
 
-test('turning the camera off releases it and tells the peer', async () => {
-  const { patient, clinician } = await connectBoth();
+test('turning the camera off releases it', async () => {
+  const { patient } = await connectBoth();
   const { videoStream } = patient.call.getState();
 
   await patient.call.setCameraOn(false);
 
   expect(videoStream).toMatchObject(RELEASED_STREAM);
-  expect(clinician.call.getState().peerMedia.isCameraOn).toBe(false);
+});
+
+test.each([
+  ['setMicrophoneOn', 'isMicrophoneOn'],
+  ['setCameraOn', 'isCameraOn'],
+])('%s(false) reaches the peer', async (control, field) => {
+  const { patient, clinician } = await connectBoth();
+
+  await patient.call[control](false);
+
+  expect(clinician.call.getState().peerMedia[field]).toBe(false);
 });
 
 test('flipping sends the rear camera', async () => {

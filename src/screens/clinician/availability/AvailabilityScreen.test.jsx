@@ -1,10 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAppointment } from '../../../../test/factories/appointments';
 import { buildTimeOff } from '../../../../test/factories/availability';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton } from '../../../../test/interactions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AvailabilityScreen } from './AvailabilityScreen';
 
@@ -12,12 +16,12 @@ const renderAvailability = () =>
   renderScreen(AvailabilityScreen, { user: buildClinicianUser() });
 
 async function pressSwitch(name) {
-  await userEvent.press(await screen.findByRole('switch', { name }));
+  await pressControl('switch', name);
 }
 
 async function pickValue(label, value) {
   await pressButton(new RegExp(`^${label},`));
-  fireEvent.changeText(screen.getByLabelText(label), value);
+  await fillField(label, value);
 }
 
 describe('weekly hours', () => {
@@ -90,7 +94,7 @@ describe('time off', () => {
   async function renderTimeOff(periods = []) {
     inMemoryServer.setResponse('GET /time-off', periods);
     await renderAvailability();
-    await userEvent.press(screen.getByRole('tab', { name: 'Time off' }));
+    await pressControl('tab', 'Time off');
   }
 
   test('a whole day runs between local midnights across daylight saving', async () => {

@@ -10,7 +10,7 @@ import {
   buildDay,
   findOverlappingBlock,
   formatBlockTimes,
-  formatClockTime,
+  formatPickerTime,
   parseEndTime,
   parseStartTime,
   suggestBlock,
@@ -81,14 +81,14 @@ export function HoursSheet({
           {
             label: t('availability:hours.start'),
             mode: 'time',
-            value: formatClockTime(block.startMinute),
+            value: formatPickerTime(block.startMinute),
             onChange: time =>
               updateBlock({ startMinute: parseStartTime(time) }),
           },
           {
             label: t('availability:hours.end'),
             mode: 'time',
-            value: formatClockTime(block.endMinute),
+            value: formatPickerTime(block.endMinute),
             onChange: time => updateBlock({ endMinute: parseEndTime(time) }),
           },
         ]}

@@ -11,7 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { useToast } from '../../../hooks/useToast';
-import { useVisitFormat } from '../../appointments/useVisitFormat';
+import { useVisitFormat } from '../../../hooks/useVisitFormat';
 
 export function TimeOffCard({ timeOff }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import {
   getErrorMessage,
   getFieldErrorMessage,
 } from '../../../i18n/errorMessages';
-import { addDays, getLocalDate } from '../../booking/slotDays';
+import { addDays, getLocalDate } from '../../../utils/calendarDates';
 
 export function TimeOffSheet({ onClose }) {
   const { t } = useTranslation();

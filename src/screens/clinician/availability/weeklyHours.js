@@ -54,7 +54,7 @@ export function findOverlappingBlock(block, otherBlocks) {
 }
 
 /** Converts 870 to "14:30". */
-export function formatClockTime(minute) {
+export function formatPickerTime(minute) {
   return formatMinute(minute, 'HH:mm');
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useVisitFormat } from '../../appointments/useVisitFormat';
+import { useVisitFormat } from '../../../hooks/useVisitFormat';
 
 export function OverdueNotes({ appointments }) {
   const { t } = useTranslation();
@@ -23,10 +23,7 @@ export function OverdueNotes({ appointments }) {
             title={patient.name}
             subtitle={formatVisitTime(start)}
             onPress={() =>
-              navigation.navigate('VisitNote', {
-                patientId: patient.id,
-                appointmentId: id,
-              })
+              navigation.navigate('VisitNote', { appointmentId: id })
             }
           />
         ))}

@@ -11,11 +11,11 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { useVisitFormat } from '../../../hooks/useVisitFormat';
 import { MAX_FONT_SCALE, spacing } from '../../../theme/tokens';
 import { getJoinState } from '../../appointments/appointmentState';
 import { AppointmentStatusPill } from '../../appointments/AppointmentStatusPill';
 import { JoinButton } from '../../appointments/JoinButton';
-import { useVisitFormat } from '../../appointments/useVisitFormat';
 
 const TIME_COLUMN_WIDTH = 46;
 

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildAppointment,
@@ -7,7 +7,7 @@ import {
 } from '../../../../test/factories/appointments';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton } from '../../../../test/interactions';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
@@ -64,7 +64,7 @@ test('lists a visit of another local day only in the week', async () => {
   await renderSchedule({ entries: [{ start: '2027-02-09T02:00:00Z' }] });
   await screen.findByText('No visits this day');
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Week' }));
+  await pressControl('tab', 'Week');
 
   expect(
     screen.getByRole('heading', { name: 'Monday, February 8' }),
@@ -73,7 +73,7 @@ test('lists a visit of another local day only in the week', async () => {
 
 test('requests the next week from its Monday', async () => {
   await renderSchedule();
-  await userEvent.press(screen.getByRole('tab', { name: 'Week' }));
+  await pressControl('tab', 'Week');
 
   await pressButton('Next week');
 
@@ -91,7 +91,6 @@ test('opens the note of an earlier visit', async () => {
   await pressButton(/Maya Reyes/);
 
   expect(onNavigate).toHaveBeenCalledWith('VisitNote', {
-    patientId: 'patient-1',
     appointmentId: 'appointment-1',
   });
 });

@@ -14,7 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { CLOCK_INTERVAL_MS } from '../../appointments/appointmentState';
-import { CareTeamButton } from '../CareTeamButton';
+import { AskAboutVisitButton } from '../AskAboutVisitButton';
 import { useParticipants } from '../useParticipants';
 
 /** Explains why the other participant's video is not on screen. */
@@ -61,7 +61,7 @@ export function CallStatusMessage({
         />
       )}
       {callState.status === 'waiting' && isCareTeamOffered && (
-        <CareTeamButton
+        <AskAboutVisitButton
           appointment={appointment}
           topic="waiting"
           style={styles.button}

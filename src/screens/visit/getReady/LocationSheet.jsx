@@ -2,9 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmVisitLocationMutation } from '../../../api/visitsApi';
-import { Button } from '../../../components/Button';
-import { FormError } from '../../../components/forms/FormError';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Sheet } from '../../../components/Sheet';
 import { StateField } from '../../../components/forms/StateField';
@@ -58,11 +57,11 @@ export function LocationSheet({ appointmentId, location, isVisible, onClose }) {
         onSubmitEditing={submit}
       />
       <OfflineBanner />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('actions.save')}
         isLoading={isSubmitting}
-        requiresConnection
+
         onPress={submit}
       />
     </Sheet>

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/Card';
 import { Pill } from '../../../../components/Pill';
-import { useFormatVisit } from '../../../records/useFormatVisit';
+import { useVisitFormat } from '../../../../hooks/useVisitFormat';
 import { PatientRow } from '../../patients/PatientRow';
 
 export function NoteHeader({ note: { patient, visit }, isSigned }) {
   const { t } = useTranslation();
-  const formatVisit = useFormatVisit();
+  const { formatVisitTitle } = useVisitFormat();
 
   return (
     <Card>
       <PatientRow
         patient={patient}
-        subtitle={formatVisit(visit)}
+        subtitle={formatVisitTitle(visit)}
         trailing={
           isSigned ? (
             <Pill

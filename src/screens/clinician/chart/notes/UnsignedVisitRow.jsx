@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/ListRow';
 import { Pill } from '../../../../components/Pill';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
-import { useFormatVisit } from '../../../records/useFormatVisit';
+import { useVisitFormat } from '../../../../hooks/useVisitFormat';
 
 const PILL_TONES = { draft: 'info', due: 'warning', upcoming: 'neutral' };
 
@@ -17,12 +17,12 @@ function getNoteState(visit) {
 export function UnsignedVisitRow({ visit, onPress }) {
   const { t } = useTranslation();
   const { formatTimeWithZone } = useTimeFormat();
-  const formatVisit = useFormatVisit();
+  const { formatVisitTitle } = useVisitFormat();
   const noteState = getNoteState(visit);
 
   return (
     <ListRow
-      title={formatVisit(visit)}
+      title={formatVisitTitle(visit)}
       subtitle={formatTimeWithZone(visit.start)}
       trailing={
         <Pill

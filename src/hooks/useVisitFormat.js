@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from './useTimeFormat';
 
 export function useVisitFormat() {
   const { t } = useTranslation();
-  const { formatDay, formatTimeWithZone } = useTimeFormat();
+  const { formatDay, formatShortDate, formatTimeWithZone } = useTimeFormat();
 
   return {
     /** Follow-up · 30 min */
@@ -13,6 +13,9 @@ export function useVisitFormat() {
         type: t(`visitTypes.${type}`),
         minutes: durationMin,
       }),
+    /** Follow-up · Feb 9 */
+    formatVisitTitle: ({ type, start }) =>
+      `${t(`visitTypes.${type}`)} · ${formatShortDate(start)}`,
     /** Tue, Feb 9 at 10:00 AM EST */
     formatVisitTime: instant =>
       t('appointments:dayAndTime', {

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 /** Opens the care team's thread with a draft about `appointment`. `topic` is waiting or notHeld. */
-export function CareTeamButton({ appointment, topic, ...buttonProps }) {
+export function AskAboutVisitButton({ appointment, topic, ...buttonProps }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatShortDate, formatTimeWithZone } = useTimeFormat();
   const draft = t(`visit:careTeamDrafts.${topic}`, {
     date: formatShortDate(appointment.start),
@@ -15,10 +13,9 @@ export function CareTeamButton({ appointment, topic, ...buttonProps }) {
   });
 
   return (
-    <Button
-      label={t('actions.contactCareTeam')}
+    <ContactCareTeamButton
       icon="message-text-outline"
-      onPress={() => navigation.navigate('Messages', { draft })}
+      draft={draft}
       {...buttonProps}
     />
   );

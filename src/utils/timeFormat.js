@@ -1,8 +1,6 @@
 import moment from 'moment-timezone';
-import 'moment/locale/es-us';
 
-// Importing a locale makes it moment's default. Formatters choose theirs explicitly.
-moment.locale('en');
+import '../i18n/momentLocales';
 
 const RELATIVE_DAY_KEYS = {
   '-1': 'time:yesterday',

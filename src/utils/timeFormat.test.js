@@ -47,3 +47,9 @@ test('dates follow the language', () => {
     ),
   ).toBe('Martes, 12 de enero');
 });
+
+test('a short Spanish date has no period, so it can end a sentence', () => {
+  expect(createFormat('America/New_York', 'es').formatDay('2027-01-13')).toBe(
+    'Mié 13 ene',
+  );
+});

@@ -13,7 +13,7 @@ afterEach(() =>
 );
 
 /**
- * Resolves to `{ store, services }` after a launch with `user` signed in, or nobody if null.
+ * Resolves to `{ store, services }` after a launch with `user` signed in, or signed out if it is null.
  * Passing the `services` of an earlier call simulates a restart on the same phone.
  */
 export async function createTestStore({

@@ -4,7 +4,7 @@ import { accountRoutes } from '../src/navigation/routes/accountRoutes';
 import { selectUser } from '../src/store/sessionSlice';
 import { renderScreen } from './renderScreen';
 
-/** Renders `component` with nobody signed in, among the other signed-out routes. */
+/** Renders `component` without a session, among the other signed-out routes. */
 export async function renderSignedOutScreen(component, options) {
   const { store } = await renderScreen(component, {
     user: null,

@@ -8,7 +8,7 @@ export function isNotAvailableError(error) {
   return error?.status === 404 || error?.status === 403;
 }
 
-/** Returns the data of a query result. Cached data outranks an outage, but not a 403 or 404. */
+/** Returns the data of a query result. Cached data is kept after an outage, but not after a 403 or 404. */
 export function getAvailableData({ currentData, error }) {
   return isNotAvailableError(error) ? undefined : currentData;
 }

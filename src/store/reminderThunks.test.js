@@ -73,7 +73,7 @@ test('cancels visit reminders when they are muted', async () => {
   expect(notifier.scheduled).toEqual([]);
 });
 
-test('earlier dose reminders never crowd out a visit reminder', async () => {
+test('visit reminders have priority over earlier dose reminders', async () => {
   await syncWithResponse('GET /dose-schedule', [buildMedicationDoses()]);
 
   expect(notifier.scheduled).toHaveLength(40);

@@ -17,7 +17,7 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 
-// A short phone gives up decoration so that the crisis lines fit without scrolling.
+// A short screen omits decoration so that the crisis lines fit without scrolling.
 const MIN_HEIGHT_FOR_DISPLAY_TITLE = 700;
 
 export function WelcomeScreen({ navigation }) {

@@ -13,6 +13,7 @@ import { SkeletonBlock } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useToday } from '../../hooks/useToday';
 import { radius } from '../../theme/tokens';
 import { getLocalDate } from '../../utils/calendarDates';
 import {
@@ -22,7 +23,6 @@ import {
 } from './clinicianText';
 import { NetworkPill } from './NetworkPill';
 import { getPageIndex } from './slotDays';
-import { useToday } from './useToday';
 
 const AVATAR_SIZE = 52;
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useGetSlotsQuery } from '../../api/slotsApi';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useToday } from '../../hooks/useToday';
 import { addDays, getLocalDate } from '../../utils/calendarDates';
 import { getPageIndex, groupSlotsByDay, PAGE_DAY_COUNT } from './slotDays';
-import { useToday } from './useToday';
 
 const HORIZON_DAY_COUNT = 90;
 const LAST_PAGE_INDEX = Math.floor(HORIZON_DAY_COUNT / PAGE_DAY_COUNT);

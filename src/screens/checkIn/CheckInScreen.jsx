@@ -17,6 +17,7 @@ import {
 } from '../../components/trends/TrendCard';
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { getLocalDate } from '../../utils/calendarDates';
 import { DosesCard } from './DosesCard';
 import { DueCheckIns } from './DueCheckIns';
 import { MoodCard } from './MoodCard';
@@ -28,13 +29,13 @@ const CLOCK_INTERVAL_MS = 60000;
 export function CheckInScreen({ route }) {
   const { isDoseReminder = false } = route.params ?? {};
   const { t } = useTranslation();
-  const { toLocal } = useTimeFormat();
+  const { timeZone } = useTimeFormat();
   const now = useNow(CLOCK_INTERVAL_MS);
   const statusQuery = useGetCheckInStatusQuery();
   const trendsQuery = useGetTrendsQuery();
   const scheduleQuery = useGetDoseScheduleQuery();
   const status = statusQuery.data;
-  const today = toLocal(now).format('YYYY-MM-DD');
+  const today = getLocalDate(now, timeZone);
 
   const refetchQueries = () =>
     Promise.all(

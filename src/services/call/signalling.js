@@ -1,4 +1,4 @@
 import { io } from 'socket.io-client';
 
-/** A service, so that tests can hand in the echo fake instead. */
+/** A service, so that tests can inject the echo fake. */
 export const signalling = { openSocket: io };

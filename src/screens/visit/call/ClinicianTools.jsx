@@ -34,7 +34,7 @@ export function ClinicianTools({ room }) {
     {
       name: 'note',
       icon: 'note-edit-outline',
-      onPress: () => navigate('VisitNote', { patientId, appointmentId }),
+      onPress: () => navigate('VisitNote', { appointmentId }),
     },
   ];
 

@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 
 import { usePostLabResultMutation } from '../../../../api/chartApi';
 import { DateTimeFields } from '../../../../components/forms/DateTimeFields';
 import { FormChipField } from '../../../../components/forms/FormChipField';
 import { FormTextField } from '../../../../components/forms/FormTextField';
-import { useTimeFormat } from '../../../../hooks/useTimeFormat';
-import { getServerTime } from '../../../../store/deviceSlice';
+import { useToday } from '../../../../hooks/useToday';
 import { getFirstName } from '../../../../utils/names';
 import { ChartFormScreen } from '../ChartFormScreen';
 import { suggestFlag } from './suggestFlag';
@@ -21,8 +19,7 @@ const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false };
 export function PostLabResultScreen({ route }) {
   const { patient } = route.params;
   const { t } = useTranslation();
-  const store = useStore();
-  const { toLocal } = useTimeFormat();
+  const today = useToday();
   const [postLabResult] = usePostLabResultMutation();
   const form = useForm({
     defaultValues: {
@@ -31,9 +28,7 @@ export function PostLabResultScreen({ route }) {
       unit: '',
       range: '',
       flag: null,
-      collectedAt: toLocal(getServerTime(store.getState())).format(
-        'YYYY-MM-DD',
-      ),
+      collectedAt: today,
       comment: '',
     },
   });

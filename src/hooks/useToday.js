@@ -1,6 +1,6 @@
-import { useNow } from '../../hooks/useNow';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { getLocalDate } from '../../utils/calendarDates';
+import { getLocalDate } from '../utils/calendarDates';
+import { useNow } from './useNow';
+import { useTimeFormat } from './useTimeFormat';
 
 const CLOCK_INTERVAL_MS = 60000;
 

@@ -34,7 +34,14 @@ module.exports = defineConfig({
   timeout: 120000,
   expect: { timeout: 15000 },
   projects: [
-    { name: 'app', testDir: 'e2e', testMatch: /e2e\/[^/]+\.spec\.js$/ },
+    // First, because its first journey starts from the empty database.
+    { name: 'console', testMatch: 'e2e/staffConsole.spec.js', testDir: 'e2e' },
+    {
+      name: 'app',
+      testDir: 'e2e',
+      testIgnore: 'staffConsole.spec.js',
+      testMatch: /e2e\/[^/]+\.spec\.js$/,
+    },
     { name: 'relay', testDir: 'e2e/relay' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 400000 },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 400000 },

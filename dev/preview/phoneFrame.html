@@ -15,10 +15,15 @@
     iframe {
       width: min(390px, 100vw);
       height: min(844px, 100vh);
+      box-sizing: border-box;
+      /* Stands in for the status bar. */
+      padding-top: 20px;
+      background: #f9f9ff;
       border: 0;
       border-radius: 28px;
       box-shadow: 0 12px 40px rgb(17 24 39 / 18%);
     }
+    @media (prefers-color-scheme: dark) { body { background: #26302b; } iframe { background: #0d1210; } }
   </style>
   <iframe title="Fernwell" src="/app" allow="camera; microphone"></iframe>
 </html>

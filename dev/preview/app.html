@@ -34,7 +34,9 @@
     * {
       scrollbar-width: none;
     }
-    textarea { field-sizing: content; }
+    textarea {
+      field-sizing: content;
+    }
   </style>
   <div id="root"></div>
   <script src="/dev/index.bundle?platform=web&dev=true"></script>

@@ -23,7 +23,14 @@
       border-radius: 28px;
       box-shadow: 0 12px 40px rgb(17 24 39 / 18%);
     }
-    @media (prefers-color-scheme: dark) { body { background: #26302b; } iframe { background: #0d1210; } }
+    @media (prefers-color-scheme: dark) {
+      body {
+        background: #26302b;
+      }
+      iframe {
+        background: #0d1210;
+      }
+    }
   </style>
   <iframe title="Fernwell" src="/app" allow="camera; microphone"></iframe>
 </html>

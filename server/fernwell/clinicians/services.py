@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from typing import Any
 
+from django.conf import settings
 from django.contrib.auth.hashers import make_password
 from django.core.files.base import File
 from django.db import transaction
@@ -16,13 +17,20 @@ PHOTO_EDGE_PIXELS = 600
 
 @transaction.atomic
 def create_clinician(
-    *, actor: User | None, email: str, time_zone: str, payers: Iterable[Payer], **details: Any
+    *,
+    actor: User | None,
+    email: str,
+    time_zone: str,
+    payers: Iterable[Payer],
+    language: str = settings.LANGUAGE_CODE,
+    **details: Any,
 ) -> Clinician:
     """Create a clinician without a password; their first sign-in uses an emailed code."""
     user, is_created = User.objects.get_or_create(
         email=email.strip().lower(),
         defaults={
             "role": User.Role.CLINICIAN,
+            "language": language,
             "time_zone": time_zone,
             "is_email_verified": True,
             "password": make_password(None),

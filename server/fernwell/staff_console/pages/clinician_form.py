@@ -2,6 +2,7 @@ import re
 from typing import Any
 
 from django import forms
+from django.conf import settings
 from django.core.files import File
 
 from fernwell.accounts.models import User
@@ -79,4 +80,9 @@ class ClinicianForm(forms.ModelForm):
 class NewClinicianForm(ClinicianForm):
     time_zone = forms.ChoiceField(
         choices=US_TIME_ZONES, help_text="For their working hours. They can change it in the app."
+    )
+    language = forms.ChoiceField(
+        label="App language",
+        choices=settings.LANGUAGES,
+        help_text="For their invitation and the app, where they can change it.",
     )

@@ -68,9 +68,11 @@ class ClinicianAdmin(RecordAdmin):
         return super().get_form(request, obj, change, form=form, **kwargs)
 
     def get_fieldsets(self, request: HttpRequest, obj: Any = None) -> Any:
-        account_row = ("email",) if obj else ("email", "time_zone")
+        account_rows = [("name", "family_name"), ("credential", "npi"), ("email",)]
+        if not obj:
+            account_rows.append(("time_zone", "language"))
         return [
-            ("Account", {"fields": [("name", "family_name"), ("credential", "npi"), account_row]}),
+            ("Account", {"fields": account_rows}),
             (
                 "Profile",
                 {"fields": [("gender", "photo_upload"), "bio", "specialties", "languages"]},

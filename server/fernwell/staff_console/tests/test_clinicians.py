@@ -22,6 +22,7 @@ def submit_form(console, clinician=None, **overrides):
         "npi": "1234-567-893",
         "email": clinician.user.email if clinician else "Varga@Example.com",
         "time_zone": "America/Chicago",
+        "language": "en",
         "gender": "female",
         "bio": "I help adults with anxiety.",
         "specialties": ["anxiety"],
@@ -56,6 +57,17 @@ def test_new_clinician_is_invited(console, mailoutbox, django_capture_on_commit_
     [invitation] = mailoutbox
     assert invitation.to == ["varga@example.com"]
     assert "Email me a code instead" in invitation.body
+
+
+def test_invitation_is_in_the_chosen_language(
+    console, mailoutbox, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        submit_form(console, language="es")
+
+    [invitation] = mailoutbox
+    assert invitation.subject == "Te damos la bienvenida a Fernwell"
+    assert "Escribe varga@example.com" in invitation.body
 
 
 @pytest.mark.django_db(transaction=True)

@@ -1,18 +1,26 @@
 import unicodedata
+from itertools import groupby
 from pathlib import Path
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase import pdfmetrics
+from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = TTFont("Manrope-Medium", str(FONT_DIRECTORY / "Manrope-Medium.ttf"))
 BOLD_FONT = TTFont("Manrope-Bold", str(FONT_DIRECTORY / "Manrope-Bold.ttf"))
-pdfmetrics.registerFont(REGULAR_FONT)
-pdfmetrics.registerFont(BOLD_FONT)
+# Standard CJK fonts, which the PDF viewer supplies. Each covers its encoding's character set.
+CJK_FONT_BY_ENCODING = {
+    "gbk": UnicodeCIDFont("STSong-Light"),
+    "shift_jis": UnicodeCIDFont("HeiseiMin-W3"),
+    "cp949": UnicodeCIDFont("HYGothic-Medium"),
+}
+for font in [REGULAR_FONT, BOLD_FONT, *CJK_FONT_BY_ENCODING.values()]:
+    pdfmetrics.registerFont(font)
 
 PRIMARY_COLOR = HexColor("#006B2C")
 TEXT_COLOR = HexColor("#111827")
@@ -63,14 +71,32 @@ SUBSTITUTES = {
     "⅛": "(1/8)",
 }
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Mn"}
+FULL_WIDTH_CLASSES = {"W", "F"}
 
 
 def build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """Return text as a paragraph. Markup in text is printed literally; line breaks are kept."""
     # ReportLab does not position combining marks, so letters must be precomposed.
     lines = unicodedata.normalize("NFC", text).splitlines()
-    drawable_lines = ("".join(map(_get_drawable_text, line)) for line in lines)
-    return Paragraph("<br/>".join(map(escape, drawable_lines)), style)
+    return Paragraph("<br/>".join(map(_build_markup, lines)), style)
+
+
+def _build_markup(line: str) -> str:
+    fragments = []
+    for cjk_font_name, characters in groupby(line, key=_find_cjk_font_name):
+        if cjk_font_name:
+            fragments.append(f'<font name="{cjk_font_name}">{"".join(characters)}</font>')
+        else:
+            fragments.append(escape("".join(map(_get_drawable_text, characters))))
+    return "".join(fragments)
+
+
+def _find_cjk_font_name(character: str) -> str | None:
+    if unicodedata.east_asian_width(character) in FULL_WIDTH_CLASSES:
+        for encoding, font in CJK_FONT_BY_ENCODING.items():
+            if character.encode(encoding, errors="ignore"):
+                return font.fontName
+    return None
 
 
 def _get_drawable_text(character: str) -> str:

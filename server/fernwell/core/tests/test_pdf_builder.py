@@ -20,6 +20,21 @@ def test_name_with_diacritics_is_intact(name, normal_form):
     assert name in render_paragraph(unicodedata.normalize(normal_form, name))
 
 
+@pytest.mark.parametrize("name", ["王小明", "張偉", "田中さくら", "マリー・タナカ", "김민준"])
+def test_cjk_name_is_intact(name):
+    assert f"Patient {name} & family" in render_paragraph(f"Patient {name} & family")
+
+
+def test_cjk_note_without_spaces_wraps_over_pages():
+    pdf = PdfBuilder(title="Title")
+    pdf.add_paragraph("睡眠改善。" * 1000)
+
+    content = pdf.render()
+
+    assert len(PdfReader(BytesIO(content)).pages) > 1
+    assert extract_pdf_text(content).count("睡") == 1000
+
+
 @pytest.mark.parametrize("text", ["<0.1 & >5", "<b>unclosed", '<img src="missing.png"/>', "&amp;"])
 def test_markup_is_printed_literally(text):
     assert text in render_paragraph(text)
@@ -30,7 +45,7 @@ def test_markup_is_printed_literally(text):
     [
         ("Olúṣẹ́gun", "Olúsẹgun"),
         ("Ka\u02bbiulani", "Ka‘iulani"),
-        ("王", "[U+738B]"),
+        ("\N{ARABIC LETTER MEEM}", "[U+0645]"),
         ("10:00\u202fAM", "10:00 AM"),
         ("zero\u200bwidth", "zerowidth"),
         ("5 ≮ 3", "5 [not less-than] 3"),

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TONES } from '../theme/colors';
 import { radius, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -24,6 +25,7 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const flexBasis = MIN_TEXT_WIDTH * fontScale;
   useAnnouncement(viewProps.role === 'alert' && (title ?? message));
 
@@ -33,7 +35,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
       {...viewProps}
     >
-      {icon && <Icon name={icon} color={foreground} />}
+      {icon && !isLargeText && <Icon name={icon} color={foreground} />}
       <Row wrap style={styles.content}>
         <Stack style={[styles.text, { flexBasis }]}>
           {title ? (

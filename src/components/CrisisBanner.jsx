@@ -71,6 +71,8 @@ const useStyles = createStyleHook(colors => ({
   banner: {
     borderRadius: radius.button,
     backgroundColor: colors.infoContainer,
+    // The outline separates the banner from a MeshBackground of a similar tint.
+    boxShadow: `0 0 0 1.5px ${colors.surface}`,
   },
   inline: {
     flexDirection: 'row',

@@ -10,6 +10,7 @@ export function IconButton({
   icon,
   label,
   color,
+  size = 26,
   badgeCount,
   isDisabled = false,
   onPress,
@@ -28,7 +29,7 @@ export function IconButton({
       <View>
         <Icon
           name={icon}
-          size={26}
+          size={size}
           color={isDisabled ? 'inputBorder' : color}
         />
         <CountBadge count={badgeCount} />

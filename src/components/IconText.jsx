@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** One line of text after a small icon, such as a footnote or a date. */
+/** Text after a small icon, such as a footnote or a date. */
 export function IconText({
   icon,
   variant = 'caption',
@@ -14,7 +14,12 @@ export function IconText({
 }) {
   return (
     <Row style={styles.row}>
-      <Icon name={icon} size={18} color={iconColor} />
+      <InlineIcon
+        textVariant={variant}
+        name={icon}
+        size={18}
+        color={iconColor}
+      />
       <Text variant={variant} color={color}>
         {children}
       </Text>

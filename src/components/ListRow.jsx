@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -11,12 +11,13 @@ import { useIsLargeText } from '../theme/useIsLargeText';
 // `trailing` wraps below the text rather than squeeze it under this width.
 const MIN_TEXT_WIDTH = 110;
 const MIN_LONG_TEXT_WIDTH = 200;
-const LONG_TITLE_LENGTH = 36;
+const LONG_LINE_LENGTH = 36;
 
 /**
  * `icon` and `tone` draw a leading tile; `leading` is any other element, such as an
  * avatar. Large text takes their space. `onPress` makes the row a button with a chevron.
- * `trailing` wraps below the text when space is short; `accessory` stays at the right edge.
+ * `trailing` wraps below the text when space is short or the text large; `accessory` stays
+ * at the right edge.
  */
 export function ListRow({
   title,
@@ -30,15 +31,13 @@ export function ListRow({
   hasChevron = Boolean(onPress),
   ...viewProps
 }) {
-  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const minTextWidth =
-    title.length > LONG_TITLE_LENGTH ? MIN_LONG_TEXT_WIDTH : MIN_TEXT_WIDTH;
+  const flexBasis = isLargeText ? '100%' : getMinTextWidth(title, subtitle);
   const content = (
     <>
       {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Row wrap style={styles.content}>
-        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+        <View style={[styles.text, { flexBasis }]}>
           <Text variant="label">{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
@@ -69,6 +68,13 @@ export function ListRow({
       {content}
     </View>
   );
+}
+
+function getMinTextWidth(title, subtitle) {
+  const lines = `${title}\n${subtitle ?? ''}`.split('\n');
+  return lines.some(line => line.length > LONG_LINE_LENGTH)
+    ? MIN_LONG_TEXT_WIDTH
+    : MIN_TEXT_WIDTH;
 }
 
 const styles = StyleSheet.create({

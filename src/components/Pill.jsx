@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TONES } from '../theme/colors';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -16,7 +16,14 @@ export function Pill({ label, icon, tone = 'neutral' }) {
       gap="xs"
       style={[styles.pill, { backgroundColor: colors[background] }]}
     >
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && (
+        <InlineIcon
+          textVariant="pill"
+          name={icon}
+          size={14}
+          color={foreground}
+        />
+      )}
       <Text variant="pill" color={foreground}>
         {label}
       </Text>

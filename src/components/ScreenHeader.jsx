@@ -18,6 +18,7 @@ export function ScreenHeader({ title, action }) {
         {navigation.canGoBack() && (
           <IconButton
             icon="chevron-left"
+            size={32}
             label={t('actions.back')}
             onPress={navigation.goBack}
           />

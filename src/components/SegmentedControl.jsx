@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '../theme/createStyleHook';
 import { MAX_PINNED_FONT_SCALE, radius, sizes, spacing } from '../theme/tokens';
@@ -7,10 +7,18 @@ import { GradientLayer } from './GradientLayer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// With less room than this for each segment, the segments are sized by their labels.
+const MIN_EQUAL_SEGMENT_WIDTH = 125;
+
 /** `options` is `[{ value, label, badgeCount? }]`. A count above 0 shows a dot. */
 export function SegmentedControl({ options, value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const segmentSize =
+    width / fontScale / options.length >= MIN_EQUAL_SEGMENT_WIDTH
+      ? { flexBasis: 0 }
+      : { minWidth: `${75 / options.length}%` };
 
   return (
     <View role="tablist" style={styles.control}>
@@ -31,7 +39,7 @@ export function SegmentedControl({ options, value, onChange }) {
             }
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { minWidth: `${75 / options.length}%` }]}
+            style={[styles.segment, segmentSize]}
           >
             {isSelected && (
               <View style={styles.selection}>

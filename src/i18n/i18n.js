@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 
 import { en } from './locales/en';
 import { es } from './locales/es';
+import { addDayArticle, addTimeArticle } from './spanishArticles';
 
 export function getDeviceLanguage() {
   return Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es')
@@ -23,3 +24,7 @@ i18n.init({
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// Formats of the Spanish catalog, as in "a {{time, timeArticle}}".
+i18n.services.formatter.add('timeArticle', addTimeArticle);
+i18n.services.formatter.add('dayArticle', addDayArticle);

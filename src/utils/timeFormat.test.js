@@ -14,8 +14,8 @@ test('an instant is shown on the day that it has in the user’s zone', () => {
 });
 
 test.each([
-  ['2027-03-12T19:00:00Z', '12:00\u00a0PM MST'],
-  ['2027-03-14T18:00:00Z', '11:00\u00a0AM MST'],
+  ['2027-03-12T19:00:00Z', '12:00\u00a0PM\u00a0MST'],
+  ['2027-03-14T18:00:00Z', '11:00\u00a0AM\u00a0MST'],
 ])(
   '%s is %s in Phoenix, which has no daylight saving',
   (instant, expectedTime) => {

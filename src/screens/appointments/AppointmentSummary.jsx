@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { IconText } from '../../components/IconText';
@@ -5,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useVisitFormat } from '../../hooks/useVisitFormat';
+import { spacing } from '../../theme/tokens';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 import { isUpcoming } from './appointmentState';
 
@@ -30,7 +33,7 @@ export function AppointmentSummary({ appointment }) {
         trailing={<AppointmentStatusPill appointment={appointment} />}
       />
       <Divider />
-      <Row wrap gap="lg">
+      <Row wrap gap="lg" style={styles.dayAndTime}>
         <IconText icon="calendar-blank-outline" {...textProps}>
           {isUpcoming(appointment)
             ? formatRelativeDay(start)
@@ -43,3 +46,7 @@ export function AppointmentSummary({ appointment }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dayAndTime: { rowGap: spacing.xs },
+});

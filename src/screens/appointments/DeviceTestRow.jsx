@@ -10,6 +10,7 @@ export function DeviceTestRow() {
   return (
     <ListRow
       icon="video-check-outline"
+      tone="info"
       title={t('appointments:deviceTest.title')}
       subtitle={t('appointments:deviceTest.subtitle')}
       onPress={() => navigation.navigate('DeviceTest')}

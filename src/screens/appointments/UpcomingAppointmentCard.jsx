@@ -18,7 +18,7 @@ export function UpcomingAppointmentCard({ appointment }) {
   return (
     <Card>
       <AppointmentSummary appointment={appointment} />
-      <ButtonRow>
+      <ButtonRow prefersEqualWidths>
         <Button
           label={t('appointments:details')}
           variant="outline"

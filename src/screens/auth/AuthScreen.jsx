@@ -8,13 +8,16 @@ import { IconTile } from '../../components/IconTile';
 import { MeshBackground } from '../../components/MeshBackground';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../theme/tokens';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 
 /** One step of signing in, on a card. `alternative` is the `{ label, onPress }` of a link below it. */
 export function AuthScreen({ icon, title, subtitle, alternative, children }) {
+  const isShortScreen = useIsShortScreen();
+
   return (
     <Screen background={<MeshBackground />}>
       <Card style={styles.card}>
-        {icon && <IconTile icon={icon} />}
+        {icon && !isShortScreen && <IconTile icon={icon} />}
         <Headline title={title} subtitle={subtitle} />
         {children}
       </Card>

@@ -119,5 +119,5 @@ function Portrait() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 96, maxHeight: 320 },
+  frame: { flexGrow: 1, minHeight: 64, maxHeight: 320 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CrisisBanner } from '../../components/CrisisBanner';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Logo } from '../../components/Logo';
 import { MeshBackground } from '../../components/MeshBackground';
 import { Pill } from '../../components/Pill';
@@ -12,18 +12,17 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 import { WelcomeIllustration } from './WelcomeIllustration';
-import { useIsShortScreen } from '../../theme/useIsShortScreen';
-import { useIsLargeText } from '../../theme/useIsLargeText';
 
-// A short screen omits decoration so that the crisis lines fit without scrolling.
+// A short screen has smaller type so that the crisis lines fit without scrolling.
 const MIN_HEIGHT_FOR_DISPLAY_TITLE = 700;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
 
   const header = (
@@ -65,7 +64,7 @@ export function WelcomeScreen({ navigation }) {
       isFooterPlain
     >
       <UnsentAnswerBanner />
-      {!isShortScreen && <WelcomeIllustration />}
+      {!isLargeText && <WelcomeIllustration />}
       <Text
         role="heading"
         variant={height < MIN_HEIGHT_FOR_DISPLAY_TITLE ? 'title' : 'display'}
@@ -91,10 +90,18 @@ export function WelcomeScreen({ navigation }) {
 }
 
 function Benefit({ icon, text }) {
+  const isShortScreen = useIsShortScreen();
+  const variant = isShortScreen ? 'caption' : 'body';
+
   return (
     <Row gap="md">
-      <Icon name={icon} color="primary" />
-      <Text>{text}</Text>
+      <InlineIcon
+        name={icon}
+        size={isShortScreen ? 18 : 22}
+        color="primary"
+        textVariant={variant}
+      />
+      <Text variant={variant}>{text}</Text>
     </Row>
   );
 }

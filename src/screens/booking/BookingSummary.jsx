@@ -7,7 +7,7 @@ import { IconText } from '../../components/IconText';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useNow } from '../../hooks/useNow';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { BookingHero } from './BookingHero';
 import { formatNameWithCredential } from './clinicianText';
 import { NetworkPill } from './NetworkPill';
@@ -68,14 +68,14 @@ export function BookingSummary({ clinician, slot }) {
 
 function ChangePolicy({ deadline }) {
   const { t } = useTranslation();
-  const { formatDay, formatTimeWithZone } = useTimeFormat();
+  const { formatVisitTime } = useVisitFormat();
   const now = useNow(MINUTE_MS);
 
   return (
     <IconText icon="information-outline">
       {now < deadline
         ? t('booking:confirm.changeUntil', {
-            time: `${formatDay(deadline)}, ${formatTimeWithZone(deadline)}`,
+            time: formatVisitTime(deadline),
           })
         : t('booking:confirm.changeByCareTeam')}
     </IconText>

@@ -76,7 +76,7 @@ test.each([
 );
 
 test.each([
-  ['2027-01-15T01:30:00Z', /until Wed, Jan 13, 5:30 PM PST/],
+  ['2027-01-15T01:30:00Z', /until Wed, Jan 13 at 5:30 PM PST/],
   ['2027-01-12T01:30:00Z', /To change it after booking, contact the care team/],
 ])(
   'Booking confirm states the change policy of a visit at %s',

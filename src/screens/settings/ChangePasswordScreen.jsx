@@ -6,6 +6,7 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -30,7 +31,6 @@ export function ChangePasswordScreen({ navigation }) {
       form={form}
       label={t('settings:password.submit')}
       isLoading={isSubmitting}
-
       onPress={submit}
     />
   );
@@ -42,24 +42,26 @@ export function ChangePasswordScreen({ navigation }) {
       }
       footer={footer}
     >
-      <Text color="textSecondary">{t('settings:password.message')}</Text>
-      {hasPassword && (
+      <Stack gap="lg">
+        <Text color="textSecondary">{t('settings:password.message')}</Text>
+        {hasPassword && (
+          <PasswordField
+            form={form}
+            name="currentPassword"
+            label={t('auth:fields.currentPassword')}
+            hint={t('settings:password.forgotten')}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('newPassword')}
+          />
+        )}
         <PasswordField
           form={form}
-          name="currentPassword"
-          label={t('auth:fields.currentPassword')}
-          hint={t('settings:password.forgotten')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          name="newPassword"
+          label={t('auth:fields.newPassword')}
+          isNew
+          onSubmitEditing={submit}
         />
-      )}
-      <PasswordField
-        form={form}
-        name="newPassword"
-        label={t('auth:fields.newPassword')}
-        isNew
-        onSubmitEditing={submit}
-      />
+      </Stack>
       <DiscardGuard form={form} />
     </Screen>
   );

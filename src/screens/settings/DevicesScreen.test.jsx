@@ -16,7 +16,7 @@ test('signs out the chosen device', async () => {
 
   await pressButton('Sign out now');
 
-  await screen.findByText('Signed out');
+  await screen.findByText('Pixel 9 is signed out');
   const [request] = inMemoryServer.getRequests(
     'DELETE /account/devices/{deviceId}',
   );

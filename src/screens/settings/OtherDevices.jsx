@@ -68,6 +68,9 @@ export function OtherDevices({ devices }) {
           title={t('settings:devices.confirmOne', {
             name: getDeviceName(selectedDevice, t),
           })}
+          doneMessage={t('settings:devices.signedOutOne', {
+            name: getDeviceName(selectedDevice, t),
+          })}
           onConfirm={() => signOutDevice(selectedDevice.id).unwrap()}
           onClose={() => setSelectedDevice(null)}
         />
@@ -75,6 +78,7 @@ export function OtherDevices({ devices }) {
       {isConfirmingAll && (
         <RemoteSignOutSheet
           title={t('settings:devices.confirmOthers')}
+          doneMessage={t('settings:devices.signedOutOthers')}
           onConfirm={() => signOutOtherDevices().unwrap()}
           onClose={() => setIsConfirmingAll(false)}
         />
@@ -83,13 +87,13 @@ export function OtherDevices({ devices }) {
   );
 }
 
-function RemoteSignOutSheet({ title, onConfirm, onClose }) {
+function RemoteSignOutSheet({ title, doneMessage, onConfirm, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
 
   async function confirmSignOut() {
     await onConfirm();
-    showToast(t('settings:devices.signedOut'));
+    showToast(doneMessage);
   }
 
   return (

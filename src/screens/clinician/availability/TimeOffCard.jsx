@@ -34,7 +34,7 @@ export function TimeOffCard({ timeOff }) {
         icon="calendar-remove-outline"
         title={period}
         subtitle={duration}
-        trailing={
+        accessory={
           <IconButton
             icon="trash-can-outline"
             color="textSecondary"

@@ -1,24 +1,23 @@
-{% load i18n %}{% get_current_language as language %}<!doctype html>
+{% load i18n static %}{% get_current_language as language %}<!doctype html>
 <html lang="{{ language }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{% translate "Delete your Fernwell account" %}</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="{% static 'staff_console/logo.svg' %}" />
+    <link rel="stylesheet" href="{% static 'staff_console/theme.css' %}" />
     <style>
-      body { margin: 0; background: #f9f9ff; color: #111827; font: 16px/1.5 system-ui, sans-serif; }
-      header { padding: 32px 0; background: linear-gradient(90deg, #006b2c, #00853a); color: #fff; }
-      h1, main { max-width: 640px; margin: 0 auto; padding: 0 16px; }
-      h1 { font-size: 28px; line-height: 1.2; }
-      h2 { margin: 0; font-size: 18px; }
-      section { margin: 16px 0; padding: 20px; border: 1px solid #ececf3; border-radius: 18px; background: #fff; }
-      p, ol { margin: 8px 0 0; color: #5b6472; }
-      a { color: #006b2c; font-weight: 700; }
+      body { max-width: 640px; margin: 0 auto; padding: 16px; }
+      header { display: flex; align-items: center; gap: 8px; margin: 8px 0 24px; font-size: 1.375rem; font-weight: 700; }
+      section { margin: 16px 0; padding: 20px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); }
+      p, ol { margin: 8px 0 0; color: var(--text-secondary); }
+      a { font-weight: 700; }
     </style>
   </head>
   <body>
-    <header><h1>{% translate "Delete your Fernwell account" %}</h1></header>
+    <header><img src="{% static 'staff_console/logo.svg' %}" alt="" width="34" height="34" />Fernwell</header>
     <main>
+      <h1>{% translate "Delete your Fernwell account" %}</h1>
       <section>
         <h2>{% translate "In the app" %}</h2>
         <ol>

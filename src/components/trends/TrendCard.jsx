@@ -66,6 +66,7 @@ export function TrendCard({ trends }) {
         />
       )}
       <TrendChart
+        key={series.key}
         series={series}
         medicationMarkers={trends.medicationMarkers}
       />

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { DetailRow } from '../DetailRow';
+import { Row } from '../Row';
 import { Stack } from '../Stack';
+import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { CHART_HEIGHT } from './chartLayout';
+import { MarkerStepper } from './MarkerStepper';
 import { TrendPlot } from './TrendPlot';
 
 /** One of buildTrendSeries' series with its medication changes, as a chart or as a list. */
@@ -15,6 +18,7 @@ export function TrendChart({ series, medicationMarkers }) {
   const { formatShortDate } = useTimeFormat();
   const [isList, setIsList] = useState(false);
   const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(null);
 
   const markers = medicationMarkers
     .filter(({ date }) => date >= series.points[0].date)
@@ -22,6 +26,9 @@ export function TrendChart({ series, medicationMarkers }) {
       date,
       label: t(`checkIn:trends.markers.${kind}`, { name, dose }),
     }));
+  const markerIndex = markers[selectedIndex]
+    ? selectedIndex
+    : markers.length - 1;
   const entries = series.points
     .map(({ date, value }) => ({ date, label: series.formatValue(value) }))
     .concat(markers)
@@ -32,6 +39,7 @@ export function TrendChart({ series, medicationMarkers }) {
       .map(({ date, label }) => `${formatShortDate(date)}: ${label}`)
       .join('. '),
   });
+  const hasStepper = markers.length > 1 && !isList;
 
   return (
     <Stack gap="md">
@@ -48,20 +56,38 @@ export function TrendChart({ series, medicationMarkers }) {
           style={styles.plot}
         >
           {width > 0 && (
-            <TrendPlot series={series} markers={markers} width={width} />
+            <TrendPlot
+              series={series}
+              markers={markers}
+              markerIndex={markerIndex}
+              width={width}
+            />
           )}
         </View>
       )}
-      <Stack align="center">
-        <TextLink
-          label={
-            isList
-              ? t('checkIn:trends.showChart')
-              : t('checkIn:trends.showList')
-          }
-          onPress={() => setIsList(!isList)}
-        />
-      </Stack>
+      {entries.length === 1 ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('checkIn:trends.firstEntry')}
+        </Text>
+      ) : (
+        <Row wrap gap="lg" justify={hasStepper ? 'space-between' : 'center'}>
+          {hasStepper && (
+            <MarkerStepper
+              index={markerIndex}
+              count={markers.length}
+              onChange={setSelectedIndex}
+            />
+          )}
+          <TextLink
+            label={
+              isList
+                ? t('checkIn:trends.showChart')
+                : t('checkIn:trends.showList')
+            }
+            onPress={() => setIsList(!isList)}
+          />
+        </Row>
+      )}
     </Stack>
   );
 }

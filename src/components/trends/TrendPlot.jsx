@@ -11,15 +11,21 @@ import Svg, {
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { fonts, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { CHART_HEIGHT, computeChartLayout, PLOT_BOTTOM } from './chartLayout';
-import { InlineMarkerLabel, MarkerLegend } from './MarkerLabels';
+import {
+  CHART_HEIGHT,
+  computeChartLayout,
+  PLOT_BOTTOM,
+  PLOT_TOP,
+} from './chartLayout';
+import { MarkerLabel } from './MarkerLabel';
 
 const AXIS_FONT_SIZE = 12;
 const AXIS_CHARACTER_WIDTH = 7;
 const MAX_DOT_COUNT = 12;
+const UNSELECTED_OPACITY = 0.5;
 
-/** The drawing of a TrendChart. Each marker is a dashed line. */
-export function TrendPlot({ series, markers, width }) {
+/** The drawing of a TrendChart. Each marker is a dashed line; the one at `markerIndex` has a label. */
+export function TrendPlot({ series, markers, markerIndex, width }) {
   const { colors } = useTheme();
   const tickLength = Math.max(...series.ticks.map(({ label }) => label.length));
   const left = tickLength * AXIS_CHARACTER_WIDTH + spacing.sm;
@@ -27,8 +33,8 @@ export function TrendPlot({ series, markers, width }) {
 
   return (
     <>
-      {markers.length === 1 && (
-        <InlineMarkerLabel marker={layout.markers[0]} width={width} />
+      {markers.length > 0 && (
+        <MarkerLabel marker={layout.markers[markerIndex]} width={width} />
       )}
       <Svg width={width} height={CHART_HEIGHT}>
         <Area points={layout.points} />
@@ -43,9 +49,10 @@ export function TrendPlot({ series, markers, width }) {
             key={index}
             x1={x}
             x2={x}
-            y1={spacing.xs}
+            y1={index === markerIndex ? spacing.xs : PLOT_TOP}
             y2={PLOT_BOTTOM}
             stroke={colors.textSecondary}
+            strokeOpacity={index === markerIndex ? 1 : UNSELECTED_OPACITY}
             strokeDasharray="3 3"
           />
         ))}
@@ -54,7 +61,6 @@ export function TrendPlot({ series, markers, width }) {
           <DateLabel key={date} x={x} date={date} />
         ))}
       </Svg>
-      {markers.length > 1 && <MarkerLegend markers={layout.markers} />}
     </>
   );
 }

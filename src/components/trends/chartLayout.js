@@ -1,6 +1,6 @@
-export const CHART_HEIGHT = 164;
-const PLOT_TOP = 28;
-export const PLOT_BOTTOM = 138;
+export const CHART_HEIGHT = 150;
+export const PLOT_TOP = 26;
+export const PLOT_BOTTOM = 124;
 
 const HORIZONTAL_INSET = 22;
 const MIN_DATE_LABEL_DISTANCE = 50;

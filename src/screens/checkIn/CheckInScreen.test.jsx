@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCheckInStatus,
@@ -97,6 +97,35 @@ test('the chart can be shown as a list', async () => {
   await pressButton('Show as a list');
 
   expect(screen.getByText('17 of 27')).toBeOnTheScreen();
+});
+
+describe('a chart with several medication changes', () => {
+  beforeEach(async () => {
+    inMemoryServer.setResponse(
+      'GET /trends',
+      buildTrends({
+        phq9: buildScoreTrend(),
+        medicationMarkers: [
+          { date: '2020-01-13', kind: 'stopped', name: 'Sertraline', dose: '' },
+          { date: '2020-01-20', kind: 'stopped', name: 'Trazodone', dose: '' },
+        ],
+      }),
+    );
+    await renderLoadedScreen();
+    await fireEvent(screen.getByRole('img'), 'layout', {
+      nativeEvent: { layout: { width: 320 } },
+    });
+  });
+
+  test('labels only the latest', () => {
+    expect(screen.getByText(/stopped/)).toHaveTextContent('Trazodone stopped');
+  });
+
+  test('moves the label to the previous change', async () => {
+    await pressButton('Previous medication change');
+
+    expect(screen.getByText(/stopped/)).toHaveTextContent('Sertraline stopped');
+  });
 });
 
 test('trends load after Retry', async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useRecordMoodMutation } from '../../api/checkInApi';
 import { Card } from '../../components/Card';
 import { CrisisBanner } from '../../components/CrisisBanner';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -12,6 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 const MOODS = [
   { value: 1, icon: 'emoticon-cry-outline' },
@@ -24,6 +25,8 @@ const MOODS = [
 /** `mood` is the one recorded on `date`, which is today, or null. */
 export function MoodCard({ mood, date }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [recordMood] = useRecordMoodMutation();
   const [selectMood] = useAction(value =>
     recordMood({ mood: value, date }).unwrap(),
@@ -33,11 +36,10 @@ export function MoodCard({ mood, date }) {
     <>
       <Card>
         <SectionHeader isInCard title={t('checkIn:mood.question')} />
-        <Row
+        <View
           role="radiogroup"
           aria-label={t('checkIn:mood.question')}
-          wrap
-          gap="xs"
+          style={!isLargeText && styles.horizontalScale}
         >
           {MOODS.map(({ value, icon }) => (
             <MoodChoice
@@ -48,7 +50,7 @@ export function MoodCard({ mood, date }) {
               onPress={() => selectMood(value)}
             />
           ))}
-        </Row>
+        </View>
       </Card>
       {mood === MOODS[0].value && <CrisisBanner />}
     </>
@@ -58,6 +60,7 @@ export function MoodCard({ mood, date }) {
 function MoodChoice({ icon, label, isSelected, onPress }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'primary' : 'textSecondary';
 
   return (
@@ -66,10 +69,14 @@ function MoodChoice({ icon, label, isSelected, onPress }) {
       aria-checked={isSelected}
       disabled={isOffline}
       onPress={onPress}
-      style={[styles.choice, isSelected && styles.selected]}
+      style={[
+        styles.choice,
+        isLargeText ? styles.rowChoice : styles.columnChoice,
+        isSelected && styles.selected,
+      ]}
     >
       <Icon name={icon} size={32} color={isOffline ? 'inputBorder' : color} />
-      <Text variant="pill" color={color}>
+      <Text variant="pill" color={color} align="center">
         {label}
       </Text>
     </Touchable>
@@ -77,14 +84,19 @@ function MoodChoice({ icon, label, isSelected, onPress }) {
 }
 
 const useStyles = createStyleHook(colors => ({
+  horizontalScale: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   choice: {
-    flexGrow: 1,
     alignItems: 'center',
-    minWidth: sizes.touchTarget,
     paddingVertical: spacing.sm,
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.button,
+  },
+  columnChoice: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget },
+  rowChoice: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
   selected: {
     borderColor: colors.primary,

@@ -9,6 +9,7 @@ import { Pill } from '../../../components/Pill';
 import { Stack } from '../../../components/Stack';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { WEEKLY_TOPICS } from '../../checkIn/weeklyTopics';
+import { ItemScores } from './ItemScores';
 
 export function CheckInCard({ checkIn, questionnaire }) {
   const { t } = useTranslation();
@@ -38,29 +39,18 @@ export function CheckInCard({ checkIn, questionnaire }) {
       )}
       <Divider />
       <Stack gap="sm">
-        {describeAnswers(checkIn, questionnaire, t).map((row, index) => (
-          <DetailRow key={index} {...row} />
-        ))}
+        {kind === 'weekly' ? (
+          WEEKLY_TOPICS.map((topic, index) => (
+            <DetailRow
+              key={topic}
+              label={t(`checkIn:weekly.${topic}.topic`)}
+              value={t(`checkIn:weekly.${topic}.${answers[index]}`)}
+            />
+          ))
+        ) : (
+          <ItemScores checkIn={checkIn} questionnaire={questionnaire} />
+        )}
       </Stack>
     </Card>
   );
-}
-
-/** Returns `{ label, value }` rows. `questionnaire` is undefined if its wording is not imported. */
-function describeAnswers({ kind, answers }, questionnaire, t) {
-  if (kind === 'weekly') {
-    return WEEKLY_TOPICS.map((topic, index) => ({
-      label: t(`checkIn:weekly.${topic}.topic`),
-      value: t(`checkIn:weekly.${topic}.${answers[index]}`),
-    }));
-  }
-  if (questionnaire) {
-    return questionnaire.items.map(({ text }, index) => ({
-      label: text,
-      value: String(answers[index]),
-    }));
-  }
-  return [
-    { label: t('checkIn:history.itemScores'), value: answers.join(' · ') },
-  ];
 }

@@ -29,6 +29,7 @@ export function MedicationRow({ medication, onPress }) {
       title={title}
       subtitle={medication.sig}
       trailing={<RefillsLeftPill count={medication.refillsLeft} />}
+      hasChevron={false}
       onPress={onPress}
     />
   );

@@ -27,7 +27,7 @@ export function PharmacyChoices({ pharmacies, selectedId, onSelect, onAdd }) {
       <Button
         label={t('refills:pharmacies.add')}
         icon="plus"
-        variant="tonal"
+        variant={pharmacies.length === 0 ? 'tonal' : 'text'}
         isCompact
         requiresConnection
         onPress={onAdd}

@@ -34,7 +34,6 @@ export function ChartFormScreen({
           form={form}
           label={submitLabel}
           isLoading={isSubmitting}
-
           onPress={submit}
         />
       }

@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { DetailSkeleton } from '../../../components/TextSkeleton';
 import { MedicationsTab } from '../medications/MedicationsTab';
+import { PatientAlertBanners } from '../safety/SafetyAlertBanners';
 import { ChartHeader } from './ChartHeader';
 import { AddNoteButton } from './notes/AddNoteButton';
 import { NotesTab } from './notes/NotesTab';
@@ -66,6 +67,7 @@ export function ChartScreen({ navigation, route }) {
         {() => (
           <>
             <ChartHeader chart={chart} />
+            <PatientAlertBanners patientId={patientId} />
             <SegmentedControl
               options={TABS.map(value => ({
                 value,
@@ -77,7 +79,7 @@ export function ChartScreen({ navigation, route }) {
             {tab === 'summary' && <SummaryTab chart={chart} />}
             {tab === 'notes' && <NotesTab chart={chart} />}
             {tab === 'meds' && <MedicationsTab patientId={patientId} />}
-            {tab === 'records' && <RecordsTab patientId={patientId} />}
+            {tab === 'records' && <RecordsTab patient={chart.patient} />}
           </>
         )}
       </QueryState>

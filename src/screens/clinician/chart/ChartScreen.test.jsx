@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../../../test/factories/buildPage';
+import { buildSafetyAlert } from '../../../../test/factories/checkIns';
 import {
   buildChart,
   buildChartPatient,
@@ -31,6 +32,32 @@ test.each([
   await renderChart({ patient: buildChartPatient({ allergies }) });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('an open safety alert stays in view on another tab', async () => {
+  inMemoryServer.setResponse('GET /safety-alerts', [
+    buildSafetyAlert({
+      patient: { id: 'patient-1', name: 'Maya Reyes', age: 32, state: 'NY' },
+    }),
+  ]);
+  await renderChart();
+
+  await pressControl('tab', 'Meds');
+
+  expect(await screen.findByText('Safety alert: Maya Reyes')).toBeOnTheScreen();
+});
+
+test.each([
+  [/No lab results yet/, 'PostLabResult'],
+  [/No documents yet/, 'UploadDocument'],
+])('the empty row %p opens %s', async (name, routeName) => {
+  const patient = buildChartPatient();
+  const { onNavigate } = await renderChart({ patient });
+  await pressControl('tab', 'Records');
+
+  await pressButton(name);
+
+  expect(onNavigate).toHaveBeenCalledWith(routeName, { patient });
 });
 
 test('Add visit note opens the only unsigned visit', async () => {

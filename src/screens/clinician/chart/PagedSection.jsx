@@ -20,6 +20,7 @@ export function PagedSection({
   emptyIcon,
   emptyTitle,
   emptyMessage,
+  onEmptyPress,
 }) {
   const { t } = useTranslation();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
@@ -43,12 +44,13 @@ export function PagedSection({
       >
         {() =>
           rows.length === 0 ? (
-            <Card>
+            <Card onPress={onEmptyPress}>
               <ListRow
                 icon={emptyIcon}
-                tone="neutral"
+                tone={onEmptyPress ? 'primary' : 'neutral'}
                 title={emptyTitle}
                 subtitle={emptyMessage}
+                hasChevron={Boolean(onEmptyPress)}
               />
             </Card>
           ) : (

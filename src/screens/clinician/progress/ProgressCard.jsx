@@ -34,14 +34,18 @@ export function ProgressCard({ patientId }) {
       skeleton={<TrendCardSkeleton />}
       errorTitle={t('checkIn:trends.loadFailed')}
     >
-      {({ trends, adherence, latestWeeklyDate, safetyAlerts }) => (
+      {({ trends, adherence, latestWeeklyDate }) => (
         <Card>
           <TrendSummary trends={trends} />
-          {adherence.length > 0 && <AdherenceRows adherence={adherence} />}
+          {adherence.length > 0 && (
+            <>
+              <AdherenceRows adherence={adherence} />
+              <Divider />
+            </>
+          )}
           <HistoryRow
             patientId={patientId}
             latestWeeklyDate={latestWeeklyDate}
-            hasOpenAlert={safetyAlerts.some(alert => !alert.acknowledgedAt)}
           />
         </Card>
       )}
@@ -122,7 +126,7 @@ function AdherenceRows({ adherence }) {
   );
 }
 
-function HistoryRow({ patientId, latestWeeklyDate, hasOpenAlert }) {
+function HistoryRow({ patientId, latestWeeklyDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDate } = useTimeFormat();
@@ -137,9 +141,6 @@ function HistoryRow({ patientId, latestWeeklyDate, hasOpenAlert }) {
               date: formatShortDate(latestWeeklyDate),
             })
           : t('checkIn:progress.noWeekly')
-      }
-      trailing={
-        hasOpenAlert && <Pill tone="danger" label={t('checkIn:alerts.title')} />
       }
       onPress={() => navigation.navigate('CheckInHistory', { patientId })}
     />

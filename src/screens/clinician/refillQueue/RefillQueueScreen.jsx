@@ -5,6 +5,7 @@ import {
   useGetDecidedRefillsInfiniteQuery,
   useGetPendingRefillsQuery,
 } from '../../../api/refillsApi';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -51,7 +52,13 @@ export function RefillQueueScreen() {
                   icon="check-all"
                   title={t('refills:queue.emptyTitle')}
                   message={t('refills:queue.emptyMessage')}
-                />
+                >
+                  <Button
+                    label={t('refills:queue.showDecided')}
+                    variant="outline"
+                    onPress={() => setTab('decided')}
+                  />
+                </EmptyState>
               }
             />
           )}

@@ -22,11 +22,7 @@ export function AlertContactCard({
       <ListRow
         leading={<Avatar name={patient.name} />}
         title={patient.name}
-        subtitle={[
-          patient.age,
-          getStateName(patient.state),
-          formatPhoneNumber(patientPhone),
-        ].join(' · ')}
+        subtitle={`${patient.age} · ${getStateName(patient.state)}\n${formatPhoneNumber(patientPhone)}`}
       />
       <ButtonRow>
         <Button
@@ -62,7 +58,7 @@ export function AlertContactCard({
             formatPhoneNumber(emergencyContact.phone),
           ]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           onPress={() => openUrl(`tel:${emergencyContact.phone}`)}
         />
       ) : null}

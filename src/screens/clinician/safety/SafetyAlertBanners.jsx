@@ -47,15 +47,13 @@ export function SafetyAlertBanners() {
   );
 }
 
-/** The other open alerts of `alert`'s patient, who may have given a higher answer since. */
-export function OtherAlertBanners({ alert }) {
+/** The open alerts of `patientId`, except the one with the id `excludedId`. */
+export function PatientAlertBanners({ patientId, excludedId }) {
   const { data: alerts = [] } = useGetOpenSafetyAlertsQuery();
 
   return alerts
-    .filter(
-      ({ id, patient }) => patient.id === alert.patient.id && id !== alert.id,
-    )
-    .map(other => <SafetyAlertBanner key={other.id} alert={other} />);
+    .filter(({ id, patient }) => patient.id === patientId && id !== excludedId)
+    .map(alert => <SafetyAlertBanner key={alert.id} alert={alert} />);
 }
 
 function SafetyAlertBanner({ alert }) {

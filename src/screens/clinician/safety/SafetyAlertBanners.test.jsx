@@ -5,7 +5,7 @@ import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
-import { OtherAlertBanners, SafetyAlertBanners } from './SafetyAlertBanners';
+import { PatientAlertBanners, SafetyAlertBanners } from './SafetyAlertBanners';
 
 function renderBanners() {
   inMemoryServer.setResponse('GET /safety-alerts', [buildSafetyAlert()]);
@@ -16,7 +16,7 @@ test('a banner gives the cause, answer and age of its alert', async () => {
   await renderBanners();
 
   expect(
-    await screen.findByText('PHQ-9 item 9 positive: 1 of 3 · 25 minutes ago'),
+    await screen.findByText('PHQ-9 item 9 positive: 1 of 3\n25 minutes ago'),
   ).toBeOnTheScreen();
 });
 
@@ -49,9 +49,14 @@ test('an alert lists only the other open alerts of its patient', async () => {
     }),
   ]);
 
-  await renderScreen(() => <OtherAlertBanners alert={alert} />, {
-    user: buildClinicianUser(),
-  });
+  await renderScreen(
+    () => (
+      <PatientAlertBanners patientId={alert.patient.id} excludedId={alert.id} />
+    ),
+    {
+      user: buildClinicianUser(),
+    },
+  );
 
   expect(await screen.findByText(/item 9 positive/)).toHaveTextContent(
     /3 of 3/,

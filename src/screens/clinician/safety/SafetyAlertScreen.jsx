@@ -15,7 +15,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
 import { AcknowledgementCard, AlertAnswerCard } from './AlertCards';
 import { AlertContactCard } from './AlertContactCard';
-import { OtherAlertBanners } from './SafetyAlertBanners';
+import { PatientAlertBanners } from './SafetyAlertBanners';
 
 const MAX_NOTE_LENGTH = 5000;
 
@@ -48,7 +48,6 @@ export function SafetyAlertScreen({ navigation, route }) {
             label={t('checkIn:alerts.acknowledge')}
             icon="check"
             isLoading={isSubmitting}
-
             onPress={submit}
           />
         )
@@ -57,7 +56,8 @@ export function SafetyAlertScreen({ navigation, route }) {
       <QueryState query={alertQuery}>
         {alert => (
           <>
-            <OtherAlertBanners alert={alert} />
+            {/* The patient may have given a higher answer since. */}
+            <PatientAlertBanners patientId={alert.patient.id} excludedId={id} />
             <AlertContactCard alert={alert} />
             <AlertAnswerCard alert={alert} />
             {!isOpen && <AcknowledgementCard alert={alert} />}

@@ -6,10 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { IconText } from '../../../../components/IconText';
-import { Row } from '../../../../components/Row';
 import { Screen } from '../../../../components/Screen';
-import { Stack } from '../../../../components/Stack';
 import { TextLink } from '../../../../components/TextLink';
 import { useLocalValue } from '../../../../hooks/useLocalValue';
 import { useToast } from '../../../../hooks/useToast';
@@ -18,10 +15,10 @@ import {
   signNoteDraft,
 } from '../../../../store/noteDrafts';
 import { getFirstName } from '../../../../utils/names';
+import { StatusFooter } from '../StatusFooter';
 import { NoteHeader } from './NoteHeader';
 import { isNoteTextTooLong, NoteTextField } from './NoteTextField';
 import { useNoteDraft } from './useNoteDraft';
-import { PinnedArea } from '../../../../components/PinnedArea';
 
 const SAVE_STATUS_ICONS = {
   empty: 'cloud-outline',
@@ -66,26 +63,20 @@ export function NoteEditor({ note }) {
     <Screen
       title={t('chart:editor.title')}
       footer={
-        <PinnedArea>
-          <Row gap="md">
-            <Stack fill>
-              <IconText
-                icon={SAVE_STATUS_ICONS[saveStatus]}
-                color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
-              >
-                {t(`chart:editor.saveStatus.${saveStatus}`)}
-              </IconText>
-            </Stack>
-            <Button
-              label={t('chart:editor.sign')}
-              icon="draw-pen"
-              isCompact
-              isDisabled={!note.canSign}
-              requiresConnection
-              onPress={requestSignature}
-            />
-          </Row>
-        </PinnedArea>
+        <StatusFooter
+          icon={SAVE_STATUS_ICONS[saveStatus]}
+          color={saveStatus === 'local' ? 'warning' : 'textSecondary'}
+          status={t(`chart:editor.saveStatus.${saveStatus}`)}
+        >
+          <Button
+            label={t('chart:editor.sign')}
+            icon="draw-pen"
+            isCompact
+            isDisabled={!note.canSign}
+            requiresConnection
+            onPress={requestSignature}
+          />
+        </StatusFooter>
       }
     >
       <NoteHeader note={note} />

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRetractLabResultMutation } from '../../../../api/chartApi';
+import { Card } from '../../../../components/Card';
 import { Screen } from '../../../../components/Screen';
 import { LabResultDetail } from '../../../records/LabResultDetail';
+import { PatientRow } from '../../patients/PatientRow';
 import { RecordFooter } from './RecordFooter';
 
 export function ChartLabResultScreen({ route }) {
-  const { labResult } = route.params;
+  const { labResult, patient } = route.params;
   const { t } = useTranslation();
   const [retractLabResult] = useRetractLabResultMutation();
 
@@ -17,6 +19,9 @@ export function ChartLabResultScreen({ route }) {
         <RecordFooter record={labResult} retractRecord={retractLabResult} />
       }
     >
+      <Card>
+        <PatientRow patient={patient} />
+      </Card>
       <LabResultDetail labResult={labResult} />
     </Screen>
   );

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLabResult } from '../../../../../test/factories/records';
+import {
+  buildChartPatient,
+  buildLabResult,
+} from '../../../../../test/factories/records';
 import { buildClinicianUser } from '../../../../../test/factories/session';
 import { inMemoryServer } from '../../../../../test/inMemoryServer';
 import { fillField, pressButton } from '../../../../../test/interactions';
@@ -10,7 +13,10 @@ import { ChartLabResultScreen } from './ChartLabResultScreen';
 const renderLabResult = overrides =>
   renderScreen(ChartLabResultScreen, {
     user: buildClinicianUser(),
-    params: { labResult: buildLabResult(overrides) },
+    params: {
+      labResult: buildLabResult(overrides),
+      patient: buildChartPatient(),
+    },
   });
 
 test('a retraction is sent with its reason', async () => {

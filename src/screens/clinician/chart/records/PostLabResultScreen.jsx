@@ -89,7 +89,7 @@ export function PostLabResultScreen({ route }) {
       <FormTextField
         {...buildFieldProps('range')}
         {...VERBATIM_INPUT}
-        placeholder={t('chart:lab.rangePlaceholder')}
+        hint={t('chart:lab.rangeHint')}
         maxLength={60}
       />
       <FormChipField

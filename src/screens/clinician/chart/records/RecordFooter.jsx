@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { ReasonSheet } from '../../../../components/forms/ReasonSheet';
-import { IconText } from '../../../../components/IconText';
 import { useTimeFormat } from '../../../../hooks/useTimeFormat';
 import { useToast } from '../../../../hooks/useToast';
+import { StatusFooter } from '../StatusFooter';
 
 /** Whether the patient has opened `record`, and Retract. `retractRecord` is a mutation trigger. */
 export function RecordFooter({ record, retractRecord }) {
@@ -37,20 +37,23 @@ export function RecordFooter({ record, retractRecord }) {
   }
   return (
     <>
-      <IconText
+      <StatusFooter
         icon={record.isUnread ? 'eye-off-outline' : 'eye-check-outline'}
+        status={t(
+          record.isUnread ? 'chart:records.unread' : 'chart:records.read',
+          {
+            date: formatShortDate(record.createdAt),
+          },
+        )}
       >
-        {t(record.isUnread ? 'chart:records.unread' : 'chart:records.read', {
-          date: formatShortDate(record.createdAt),
-        })}
-      </IconText>
-      <Button
-        label={t('chart:retraction.action')}
-        icon="undo-variant"
-        variant="danger"
-        requiresConnection
-        onPress={() => setIsRetracting(true)}
-      />
+        <Button
+          label={t('chart:retraction.action')}
+          variant="danger"
+          isCompact
+          requiresConnection
+          onPress={() => setIsRetracting(true)}
+        />
+      </StatusFooter>
       <ReasonSheet
         isVisible={isRetracting}
         icon="undo-variant"

@@ -12,11 +12,11 @@ import { LabFlagPill } from '../../../records/LabFlagPill';
 import { LabResultRow } from '../../../records/LabResultRow';
 import { PagedSection } from '../PagedSection';
 
-export function RecordsTab({ patientId }) {
+export function RecordsTab({ patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const labResultsQuery = useGetChartLabResultsInfiniteQuery(patientId);
-  const documentsQuery = useGetChartDocumentsInfiniteQuery(patientId);
+  const labResultsQuery = useGetChartLabResultsInfiniteQuery(patient.id);
+  const documentsQuery = useGetChartDocumentsInfiniteQuery(patient.id);
   const retractedPill = (
     <Pill
       label={t('chart:retraction.state')}
@@ -32,10 +32,13 @@ export function RecordsTab({ patientId }) {
         query={labResultsQuery}
         emptyIcon="flask-outline"
         emptyTitle={t('records:labs.emptyTitle')}
-        emptyMessage={t('chart:records.emptyMessage')}
+        emptyMessage={t('chart:lab.title')}
+        onEmptyPress={() => navigation.navigate('PostLabResult', { patient })}
         renderRow={labResult => (
           <Card
-            onPress={() => navigation.navigate('ChartLabResult', { labResult })}
+            onPress={() =>
+              navigation.navigate('ChartLabResult', { labResult, patient })
+            }
           >
             <LabResultRow
               labResult={labResult}
@@ -55,7 +58,8 @@ export function RecordsTab({ patientId }) {
         query={documentsQuery}
         emptyIcon="file-document-outline"
         emptyTitle={t('records:documents.emptyTitle')}
-        emptyMessage={t('chart:records.emptyMessage')}
+        emptyMessage={t('chart:upload.title')}
+        onEmptyPress={() => navigation.navigate('UploadDocument', { patient })}
         renderRow={document => (
           <Card
             onPress={() => navigation.navigate('ChartDocument', { document })}

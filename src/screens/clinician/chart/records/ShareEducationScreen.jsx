@@ -4,6 +4,7 @@ import { useGetEducationMaterialsQuery } from '../../../../api/chartApi';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
+import { IconText } from '../../../../components/IconText';
 import { ListCard } from '../../../../components/ListCard';
 import { ListRow } from '../../../../components/ListRow';
 import { Pill } from '../../../../components/Pill';
@@ -11,7 +12,6 @@ import { QueryState } from '../../../../components/QueryState';
 import { Screen } from '../../../../components/Screen';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { SkeletonRows } from '../../../../components/Skeleton';
-import { Text } from '../../../../components/Text';
 import { PatientRow } from '../../patients/PatientRow';
 
 export function ShareEducationScreen({ navigation, route }) {
@@ -23,7 +23,13 @@ export function ShareEducationScreen({ navigation, route }) {
     <Screen
       title={t('chart:education.title')}
       query={materialsQuery}
-      footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}
+      footer={
+        <Button
+          label={t('actions.done')}
+          variant="tonal"
+          onPress={navigation.goBack}
+        />
+      }
     >
       <Card>
         <PatientRow patient={patient} />
@@ -47,7 +53,6 @@ export function ShareEducationScreen({ navigation, route }) {
             </EmptyState>
           ) : (
             <>
-              <Text color="textSecondary">{t('chart:education.hint')}</Text>
               <ListCard>
                 {materials.map(material => (
                   <MaterialRow
@@ -62,6 +67,9 @@ export function ShareEducationScreen({ navigation, route }) {
                   />
                 ))}
               </ListCard>
+              <IconText icon="information-outline">
+                {t('chart:education.hint')}
+              </IconText>
             </>
           )
         }

@@ -19,8 +19,9 @@ export function createScriptedPushGateway({ notifier, script = [] }) {
         setTimeout(() => emitMessage(notification), delayMs),
       );
     },
+    async waitForSubscription() {},
     unregister: () => timers.forEach(timer => clearTimeout(timer)),
-    reconnect() {},
+    reconnect: () => listeners.change(),
     async sync() {},
     onMessage(listener) {
       listeners.message = listener;

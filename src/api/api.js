@@ -5,7 +5,7 @@ import { sessionRestored } from '../store/sessionSlice';
 
 const UPLOAD_TIMEOUT_MS = 180000;
 
-/** The server's live updates name the same topics. */
+/** Each topic of the server's live updates is one of these. */
 export const CACHE_TAGS = [
   'Account',
   'Appointments',
@@ -23,6 +23,7 @@ export const CACHE_TAGS = [
   'Patients',
   'Pharmacies',
   'Plan',
+  'Practice',
   'Profile',
   'Refills',
   'SafetyAlerts',
@@ -35,9 +36,12 @@ export const CACHE_TAGS = [
  */
 async function sendRequest(
   { body, ...request },
-  { extra, signal },
+  { extra, signal, type },
   extraOptions,
 ) {
+  if (type === 'query') {
+    await extra.pushGateway.waitForSubscription();
+  }
   const uploadOptions = body instanceof FormData && {
     timeout: UPLOAD_TIMEOUT_MS,
   };
@@ -73,9 +77,8 @@ function buildApiError({ status, data, headers }) {
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: CACHE_TAGS,
-  // No refetchOnFocus: a resume reconnects the PushGateway, which invalidates every tag.
+  // No refetchOnFocus or refetchOnReconnect: the PushGateway then invalidates every tag.
   refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
   extractRehydrationInfo: action =>
     sessionRestored.match(action) || queriesRestored.match(action)
       ? { queries: action.payload.queries, mutations: {}, provided: {} }

@@ -40,6 +40,7 @@ const patientsApi = api.injectEndpoints({
     getPayers: build.query({
       ...PERSISTED,
       query: () => ({ url: '/payers' }),
+      providesTags: ['Practice'],
     }),
     /** @returns {Insurance | null} */
     getInsurance: build.query({

@@ -8,6 +8,7 @@ export const practiceApi = api.injectEndpoints({
     getPractice: build.query({
       ...PERSISTED,
       query: () => ({ url: '/practice', isPublic: true }),
+      providesTags: ['Practice'],
     }),
   }),
 });

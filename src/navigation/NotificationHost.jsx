@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useUser } from '../hooks/useUser';
@@ -22,8 +27,8 @@ export function NotificationHost() {
   const pendingTarget = useSelector(selectPendingTarget);
   const isContentHidden = useSelector(selectIsContentHidden);
 
-  // This component remounts for each user.
-  useEffect(() => dispatch(startPushGateway()), [dispatch]);
+  // This component remounts for each user. A layout effect precedes the screens' first queries.
+  useLayoutEffect(() => dispatch(startPushGateway()), [dispatch]);
 
   useEffect(() => {
     if (pendingTarget && user && routeName && !isContentHidden) {

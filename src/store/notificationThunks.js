@@ -24,13 +24,12 @@ export const subscribeToPushGateway =
 /** Listens for taps and, if signed in, opens the socket. Returns the function that stops both. */
 export const startPushGateway =
   () =>
-  (dispatch, getState, { pushGateway, credentialStore }) => {
+  (dispatch, getState, { pushGateway, httpClient }) => {
     const unsubscribe = pushGateway.onOpen(target =>
       dispatch(targetRequested(target)),
     );
-    const credentials = credentialStore.get();
-    if (credentials) {
-      pushGateway.register(credentials.access);
+    if (selectUser(getState())) {
+      pushGateway.register(httpClient.getAccessToken());
     }
     return () => {
       unsubscribe();

@@ -22,6 +22,12 @@ async function changeAppStates(appStates) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
+async function confirmSubscription() {
+  await jest.advanceTimersByTimeAsync(0);
+  FakeWebSocket.instances.at(-1).emitFrame({ type: 'ready' });
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 beforeEach(async () => {
   global.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];
@@ -31,6 +37,7 @@ beforeEach(async () => {
     watchDevice(store, services.network),
     store.dispatch(startPushGateway()),
   ];
+  await confirmSubscription();
   await store.dispatch(homeApi.endpoints.getHome.initiate());
 });
 
@@ -39,8 +46,7 @@ afterEach(() => cleanups.forEach(cleanup => cleanup()));
 test('a resume refetches an open query once', async () => {
   await changeAppStates(['inactive', 'background', 'active']);
 
-  FakeWebSocket.instances.at(-1).emitFrame({ type: 'ready' });
-  await jest.advanceTimersByTimeAsync(0);
+  await confirmSubscription();
 
   expect(getRefetchCount()).toBe(1);
 });

@@ -7,8 +7,9 @@ const MAX_RETRY_DELAY_MS = 30000;
 /**
  * Keeps an authenticated socket open until `close()`.
  *
- * `getToken(refusedToken?)` resolves to the access token for a reconnection. `onFrame` receives
- * each frame from the server, and `onUnreachable` is called for each attempt that fails.
+ * `initialToken` is the access token or a promise of it, and `getToken(refusedToken?)` resolves to
+ * the one for a reconnection. `onFrame` receives each frame from the server, and `onUnreachable`
+ * is called for each attempt that fails.
  */
 export function createEventSocket({
   url,
@@ -74,9 +75,13 @@ export function createEventSocket({
     setTimer(reconnect, (maxDelayMs * (1 + Math.random())) / 2);
   }
 
-  async function reconnect() {
+  function reconnect() {
+    connect(getToken(refusedToken));
+  }
+
+  async function connect(pendingToken) {
     discardSocket();
-    const token = await getToken(refusedToken).catch(() => null);
+    const token = await Promise.resolve(pendingToken).catch(() => null);
     if (isClosed || socket) {
       return;
     }
@@ -87,7 +92,7 @@ export function createEventSocket({
     }
   }
 
-  openSocket(initialToken);
+  connect(initialToken);
 
   return {
     reconnect,

@@ -1,12 +1,18 @@
+import { createLatch } from '../../utils/createLatch';
 import { createEventSocket } from './createEventSocket';
 import { createNotificationSync } from './createNotificationSync';
 import { createOpenEvents } from './createOpenEvents';
+
+const SUBSCRIPTION_TIMEOUT_MS = 1000;
 
 /**
  * Each event has one listener.
  *
  * @typedef {object} PushGateway
- * @property {(accessToken: string) => void} register Starts live delivery for a session.
+ * @property {(accessToken: string | Promise<string>) => void} register
+ *   Starts live delivery for a session.
+ * @property {() => Promise<void>} waitForSubscription Resolves when the session's first socket is
+ *   subscribed, or after a timeout. Data fetched after that misses no change event.
  * @property {() => void} unregister Stops all delivery.
  * @property {() => void} reconnect Replaces a socket that a suspension or network change may have
  *   broken. One change without topics follows, even if the socket cannot connect.
@@ -25,6 +31,7 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
     createNotificationSync({ httpClient, deliver: deliverNotification });
   let notificationSync = createSync();
   let socket = null;
+  let subscriptionLatch = null;
   let isPolling = false;
   let isCatchUpPending = false;
 
@@ -32,7 +39,11 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
 
   function catchUp() {
     isCatchUpPending = false;
-    listeners.change();
+    // While the latch holds the queries, none has data that could be outdated.
+    if (subscriptionLatch.isReleased) {
+      listeners.change();
+    }
+    subscriptionLatch.release();
     sync();
   }
 
@@ -73,6 +84,7 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
   return {
     register(accessToken) {
       socket?.close();
+      subscriptionLatch = createLatch(SUBSCRIPTION_TIMEOUT_MS);
       socket = createEventSocket({
         url: `${apiBaseUrl.replace(/^http/, 'ws')}/ws/events`,
         initialToken: accessToken,
@@ -81,7 +93,11 @@ export function createPushGateway({ apiBaseUrl, httpClient, notifier }) {
         onUnreachable: pollNotifications,
       });
     },
+    async waitForSubscription() {
+      await subscriptionLatch?.released;
+    },
     unregister() {
+      subscriptionLatch?.release();
       socket?.close();
       socket = null;
       notificationSync.stop();

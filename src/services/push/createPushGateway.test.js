@@ -25,6 +25,7 @@ function buildBatch(ids, overrides) {
 
 async function connectSocket() {
   gateway.register('token-1');
+  await advanceSeconds(0);
   getSocket().onopen();
   getSocket().emitFrame({ type: 'ready' });
   await advanceSeconds(0);

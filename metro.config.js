@@ -7,7 +7,12 @@ const WEB_RENDERER_MODULES = {
     'react-native-web/dist/modules/AssetRegistry',
 };
 
-function resolveRequest(context, moduleName, platform) {
+function resolveRequest(requestContext, moduleName, platform) {
+  // Metro treats one of RTK Query's imports as a require(), which adds the CommonJS build too.
+  const context =
+    moduleName === '@reduxjs/toolkit'
+      ? { ...requestContext, isESMImport: true }
+      : requestContext;
   if (platform !== 'web') {
     return context.resolveRequest(context, moduleName, platform);
   }

@@ -1,11 +1,12 @@
 /** @import { DeviceSession, User } from './schema' */
+import { discardSelfHarmAnswers } from '../store/selfHarmAnswerQueue';
 import { updateSessionUser } from '../store/sessionThunks';
 import { api, CACHE_TAGS } from './api';
 import { dispatchOnSuccess } from './endpointOptions';
 
 const storeReturnedUser = dispatchOnSuccess(updateSessionUser);
 
-const accountApi = api.injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     /** @returns {User} */
     getAccount: build.query({
@@ -49,6 +50,7 @@ const accountApi = api.injectEndpoints({
     }),
     deleteAccount: build.mutation({
       query: body => ({ url: '/account/delete', method: 'POST', body }),
+      onQueryStarted: dispatchOnSuccess(discardSelfHarmAnswers),
     }),
   }),
 });

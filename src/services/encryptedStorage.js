@@ -94,7 +94,7 @@ function buildCollectionPrefix({ userId, collection }) {
   return `${STORAGE_PREFIX}${userId}:${collection}:`;
 }
 
-/** A name such as "unsentSelfHarmAnswers" is itself health data, so only its digest is visible. */
+/** A name can itself be health data, so only its digest is visible. */
 function buildStorageKey(address, key) {
   return buildCollectionPrefix(address) + digestJson(address.name, { key });
 }

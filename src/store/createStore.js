@@ -10,6 +10,7 @@ import { createHttpClient } from '../api/httpClient';
 import { getDeviceLanguage, i18n } from '../i18n/i18n';
 import { createCredentialStore } from '../services/credentialStore';
 import { createEncryptedStorage } from '../services/encryptedStorage';
+import { createSelfHarmAnswerStore } from '../services/selfHarmAnswerStore';
 import { clockOffsetMeasured, deviceSlice, getServerTime } from './deviceSlice';
 import { localValuesSlice } from './localValuesSlice';
 import { lockSlice } from './lockSlice';
@@ -18,7 +19,7 @@ import { startNotificationListeners } from './notificationListeners';
 import { notificationsSlice } from './notificationsSlice';
 import { subscribeToPushGateway } from './notificationThunks';
 import { startOfflineCache } from './offlineCache';
-import { startSelfHarmAnswerRetention } from './selfHarmAnswerQueue';
+import { selfHarmAnswersSlice } from './selfHarmAnswerQueue';
 import {
   selectUser,
   sessionRestored,
@@ -33,6 +34,7 @@ const reducer = combineSlices(
   localValuesSlice,
   lockSlice,
   notificationsSlice,
+  selfHarmAnswersSlice,
   sessionSlice,
 );
 
@@ -59,6 +61,7 @@ export function createStore(services) {
     credentialStore,
     encryptedStorage,
     pushGateway,
+    selfHarmAnswerStore: createSelfHarmAnswerStore(services.secureStorage),
   };
 
   const listenerMiddleware = createListenerMiddleware({ extra });
@@ -77,7 +80,6 @@ export function createStore(services) {
   });
   startNoteDraftSync(listenerMiddleware);
   startNotificationListeners(listenerMiddleware);
-  startSelfHarmAnswerRetention(listenerMiddleware);
 
   const store = configureStore({
     reducer,

@@ -1,25 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
 import { safetyAlertsApi } from '../api/safetyAlertsApi';
 import { getServerTime } from './deviceSlice';
-import { localValueChanged, selectLocalValue } from './localValuesSlice';
-import { selectUser, signedIn, signedOut } from './sessionSlice';
+import { selectUser } from './sessionSlice';
 
-const QUEUE_NAME = 'unsentSelfHarmAnswers';
-const EMPTY_QUEUE = [];
+const omitEntry = (entries, entry) =>
+  entries.filter(other => !shallowEqual(other, entry));
 
-export function selectUnsentSelfHarmAnswers(state) {
-  return selectLocalValue(state, QUEUE_NAME) ?? EMPTY_QUEUE;
-}
+/** The last user's unsent answers. They outlive a sign-out, so that Welcome reports them. */
+export const selfHarmAnswersSlice = createSlice({
+  name: 'selfHarmAnswers',
+  initialState: [],
+  reducers: {
+    answersLoaded: (entries, { payload }) => payload,
+    answerQueued: (entries, { payload }) => [...entries, payload],
+    answerConfirmed: (entries, { payload }) => omitEntry(entries, payload),
+  },
+  selectors: { selectUnsentSelfHarmAnswers: entries => entries },
+});
+
+const { answersLoaded, answerQueued, answerConfirmed } =
+  selfHarmAnswersSlice.actions;
+export const { selectUnsentSelfHarmAnswers } = selfHarmAnswersSlice.selectors;
+
+/** Replaces the queue with that of `userId`. Await it before that user's session starts. */
+export const loadSelfHarmAnswers =
+  userId =>
+  async (dispatch, getState, { selfHarmAnswerStore }) =>
+    dispatch(answersLoaded(await selfHarmAnswerStore.load(userId)));
 
 /** Stores a self-harm answer on the phone until the server has confirmed it. */
 export const queueSelfHarmAnswer =
   ({ attemptId, kind, answer }) =>
-  (dispatch, getState) => {
+  (dispatch, getState, { selfHarmAnswerStore }) => {
+    const patient = selectUser(getState());
     const answeredAt = new Date(getServerTime(getState())).toISOString();
-    const value = [
-      ...selectUnsentSelfHarmAnswers(getState()),
-      { attemptId, kind, answer, answeredAt },
-    ];
-    dispatch(localValueChanged({ name: QUEUE_NAME, value }));
+    const entry = { attemptId, kind, answer, answeredAt };
+    selfHarmAnswerStore.update(patient.id, entries => [...entries, entry]);
+    dispatch(answerQueued(entry));
   };
 
 /** Sends every queued answer once. The server ignores a repeat, so calls may overlap. */
@@ -30,39 +49,29 @@ export const sendSelfHarmAnswers = () => (dispatch, getState) =>
     ),
   );
 
-const sendSelfHarmAnswer = entry => async (dispatch, getState) => {
-  const { error } = await dispatch(
-    safetyAlertsApi.endpoints.sendSelfHarmAnswer.initiate(entry, {
-      track: false,
-    }),
-  );
-  if (!error) {
-    const value = selectUnsentSelfHarmAnswers(getState()).filter(
-      other => other !== entry,
+const sendSelfHarmAnswer =
+  entry =>
+  async (dispatch, getState, { selfHarmAnswerStore }) => {
+    const patient = selectUser(getState());
+    const { error } = await dispatch(
+      safetyAlertsApi.endpoints.sendSelfHarmAnswer.initiate(entry, {
+        track: false,
+      }),
     );
-    dispatch(localValueChanged({ name: QUEUE_NAME, value }));
-  }
-};
+    if (!error) {
+      dispatch(answerConfirmed(entry));
+      await selfHarmAnswerStore.update(patient.id, entries =>
+        omitEntry(entries, entry),
+      );
+    }
+  };
 
-/**
- * A revoked session can end while an answer is queued. The queue then stays in memory, so that
- * Welcome reports it, and is sent if the same patient is the next to sign in.
- */
-export function startSelfHarmAnswerRetention({ startListening }) {
-  startListening({
-    actionCreator: signedOut,
-    async effect(action, { dispatch, getOriginalState, take }) {
-      const previousState = getOriginalState();
-      const patient = selectUser(previousState);
-      const value = selectUnsentSelfHarmAnswers(previousState);
-      if (!patient || value.length === 0) {
-        return;
-      }
-      dispatch(localValueChanged({ name: QUEUE_NAME, value }));
-      const [{ payload: nextUser }] = await take(signedIn.match);
-      if (nextUser.id === patient.id) {
-        dispatch(localValueChanged({ name: QUEUE_NAME, value }));
-      }
-    },
-  });
-}
+/** For a deleted account, which can never send its answers. */
+export const discardSelfHarmAnswers =
+  () =>
+  (dispatch, getState, { selfHarmAnswerStore }) => {
+    const patient = selectUser(getState());
+    dispatch(answersLoaded([]));
+    // The deletion revokes the session, which can end before the response arrives.
+    return patient && selfHarmAnswerStore.update(patient.id, () => []);
+  };

@@ -1,7 +1,10 @@
 import { api } from '../api/api';
 import { saveNoteDrafts } from './noteDrafts';
 import { readOfflineCache } from './offlineCache';
-import { sendSelfHarmAnswers } from './selfHarmAnswerQueue';
+import {
+  loadSelfHarmAnswers,
+  sendSelfHarmAnswers,
+} from './selfHarmAnswerQueue';
 import {
   selectSessionStatus,
   sessionRestored,
@@ -25,6 +28,9 @@ export const restoreSession =
       credentialStore,
       encryptedStorage,
     });
+    if (sessionRestored.match(action)) {
+      await dispatch(loadSelfHarmAnswers(action.payload.user.id));
+    }
     if (!selectIsSessionKnown(getState())) {
       dispatch(action);
     }
@@ -51,6 +57,7 @@ async function readStoredSession({ credentialStore, encryptedStorage }) {
 export const startSession =
   ({ access, refresh, user }) =>
   async (dispatch, getState, { credentialStore }) => {
+    await dispatch(loadSelfHarmAnswers(user.id));
     await credentialStore.set({ access, refresh, user });
     dispatch(signedIn(user));
   };

@@ -25,7 +25,7 @@ const MESSAGE_PRESS = {
 let services;
 
 const findComposer = () => screen.findByLabelText('Write a message');
-const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
+const findHomeTab = () => screen.findByRole('button', { name: /^Home, tab/ });
 const signIn = (store, user) =>
   act(() => store.dispatch(startSession({ ...buildTokens(), user })));
 

@@ -32,7 +32,9 @@ test('Back from a resumed step reaches the tabs', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Home, tab/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the cached step opens when the server does not answer', async () => {
@@ -56,5 +58,7 @@ test('the tabs open when the step cannot be loaded', async () => {
 
   await renderApp();
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Home, tab/ }),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CountBadge } from '../components/CountBadge';
 import { GradientLayer } from '../components/GradientLayer';
@@ -25,6 +25,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         <Tab
           key={route.key}
           options={descriptors[route.key].options}
+          position={index + 1}
+          tabCount={state.routes.length}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(route.name)}
         />
@@ -33,20 +35,26 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-function Tab({ options, isSelected, onPress }) {
+function Tab({ options, position, tabCount, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, icon, tabBarBadge, isRaised } = options;
   const color = isSelected ? 'primary' : 'textSecondary';
+  const label = tabBarBadge
+    ? t('labelWithCount', { label: title, count: tabBarBadge })
+    : title;
+  // The tab role maps to no iOS trait. React Navigation's own tab bar compensates in the same way.
+  const accessibilityProps =
+    Platform.OS === 'ios'
+      ? {
+          role: 'button',
+          'aria-label': t('tabLabel', { label, position, tabCount }),
+        }
+      : { role: 'tab', 'aria-label': label };
 
   return (
     <Touchable
-      role="tab"
-      aria-label={
-        tabBarBadge
-          ? t('labelWithCount', { label: title, count: tabBarBadge })
-          : title
-      }
+      {...accessibilityProps}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildSafetyAlert } from '../../test/factories/checkIns';
 import { buildClinicianUser } from '../../test/factories/session';
@@ -9,13 +10,28 @@ import { ClinicianTabs, PatientTabs } from './tabs';
 
 jest.useFakeTimers();
 
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+test.each([
+  ['ios', 'button', 'Home, tab, 1 of 5'],
+  ['android', 'tab', 'Home'],
+])('on %s a tab is a %s named "%s"', async (platform, role, name) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await renderScreen(PatientTabs);
+
+  expect(
+    await screen.findByRole(role, { name, selected: true }),
+  ).toBeOnTheScreen();
+});
+
 test('the Schedule tab counts the open safety alerts', async () => {
   inMemoryServer.setResponse('GET /safety-alerts', [buildSafetyAlert()]);
 
   await renderScreen(ClinicianTabs, { user: buildClinicianUser() });
 
   expect(
-    await screen.findByRole('tab', { name: /^Schedule, 1/ }),
+    await screen.findByRole('button', { name: /^Schedule, 1 new/ }),
   ).toBeOnTheScreen();
 });
 

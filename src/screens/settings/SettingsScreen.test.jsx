@@ -56,7 +56,7 @@ test('marks an unverified email', async () => {
 test('signs out even if the server cannot be reached', async () => {
   inMemoryServer.failNextRequest('POST /auth/logout');
   await renderApp({ user: buildClinicianUser() });
-  await pressControl('tab', 'Settings');
+  await pressButton(/^Settings, tab/);
   await pressButton('Sign out');
 
   await pressButton('Sign out now');

@@ -49,7 +49,10 @@ export const inMemoryServer = {
     routes[route] = response;
   },
 
-  /** Fails one request with `{ status, code, fields, headers }`, or by default with a network error. */
+  /**
+   * Fails one request with `{ status, code, fields, headers }`, or by default with a network error.
+   * A promise of `failure` delays the response.
+   */
   failNextRequest(route, failure = {}) {
     assertRouteExists(route);
     failures[route] = [...(failures[route] ?? []), failure];
@@ -75,7 +78,7 @@ export const inMemoryServer = {
 
     const failure = failures[route]?.shift();
     if (failure) {
-      const { status, headers, ...data } = failure;
+      const { status, headers, ...data } = await failure;
       const response = status && {
         status,
         data,

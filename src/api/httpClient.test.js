@@ -1,10 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { createTestStore } from '../../test/createTestStore';
-import { buildTokens } from '../../test/factories/session';
+import { buildTokens, buildUser } from '../../test/factories/session';
 import { inMemoryServer } from '../../test/inMemoryServer';
+import { waitForRequest } from '../../test/interactions';
 import { selectSessionStatus } from '../store/sessionSlice';
-import { endSession, refreshAccessToken } from '../store/sessionThunks';
+import {
+  endSession,
+  refreshAccessToken,
+  startSession,
+} from '../store/sessionThunks';
 import { appointmentsApi } from './appointmentsApi';
 
 const APPOINTMENT_ROUTE = 'GET /appointments/{appointmentId}';
@@ -101,4 +106,23 @@ test('a refresh that finishes after sign-out stores no tokens', async () => {
   await Promise.allSettled([refresh]);
 
   expect(await services.secureStorage.getItem('credentials')).toBeNull();
+});
+
+test('a refused request is not retried as the next user', async () => {
+  let refuseRequest;
+  inMemoryServer.failNextRequest(
+    APPOINTMENT_ROUTE,
+    new Promise(resolve => (refuseRequest = resolve)),
+  );
+  const { store } = await createTestStore();
+  fetchAppointment(store);
+  await waitForRequest(APPOINTMENT_ROUTE);
+  await store.dispatch(endSession());
+  const user = buildUser({ id: 'patient-2' });
+  await store.dispatch(startSession({ ...buildTokens(), user }));
+
+  refuseRequest({ status: 401 });
+  await new Promise(setImmediate);
+
+  expect(inMemoryServer.getRequests(APPOINTMENT_ROUTE)).toHaveLength(1);
 });

@@ -68,10 +68,8 @@ const sendSelfHarmAnswer =
 
 /** For a deleted account, which can never send its answers. */
 export const discardSelfHarmAnswers =
-  () =>
+  userId =>
   (dispatch, getState, { selfHarmAnswerStore }) => {
-    const patient = selectUser(getState());
     dispatch(answersLoaded([]));
-    // The deletion revokes the session, which can end before the response arrives.
-    return patient && selfHarmAnswerStore.update(patient.id, () => []);
+    return selfHarmAnswerStore.update(userId, () => []);
   };

@@ -79,8 +79,7 @@
 }
 
 .button.danger {
-  border: 0;
-  background: var(--danger-container);
+  border-color: var(--danger);
   color: var(--danger);
 }
 

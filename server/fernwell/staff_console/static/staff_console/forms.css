@@ -11,6 +11,22 @@ textarea {
   font: inherit;
 }
 
+:is(
+  input:not([type='checkbox'], [type='radio']),
+  select,
+  textarea
+):focus-visible {
+  outline-offset: -1px;
+}
+
+select {
+  padding-right: 40px;
+  background: url('select-arrow.svg') right 12px center / 20px no-repeat
+    var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 ::placeholder {
   color: var(--text-secondary);
 }

@@ -140,19 +140,30 @@
   place-items: center;
   min-height: 100vh;
   padding: 16px;
-  background: var(--gradient);
+  background:
+    radial-gradient(at 0 10%, var(--mesh), transparent 55%),
+    radial-gradient(at 100% 95%, var(--mesh), transparent 55%),
+    var(--background);
 }
 
 .signed-out .card {
   width: min(100%, 27rem);
   padding: 32px;
   border-radius: 28px;
+  box-shadow: 0 6px 24px rgb(17 24 39 / 8%);
 }
 
 .qr-code {
   align-self: center;
   width: 200px;
   border-radius: 12px;
+}
+
+@media (width > 56rem) and (min-height: 48rem) {
+  .sidebar nav {
+    position: sticky;
+    top: 12px;
+  }
 }
 
 @media (max-width: 56rem) {
@@ -167,11 +178,23 @@
 
   .sidebar nav {
     display: flex;
-    overflow-x: auto;
+    flex-wrap: wrap;
+    font-size: 0.8125rem;
   }
 
-  .sidebar .overline {
+  .sidebar a {
+    padding-inline: 10px;
+  }
+
+  .sidebar .overline,
+  .sidebar .icon,
+  .account span {
     display: none;
+  }
+
+  .account {
+    justify-content: space-between;
+    column-gap: 12px;
   }
 
   .workspace {

@@ -77,6 +77,9 @@
   text-decoration: none;
 }
 
+.results thead,
+.results .field-format_dob,
+.results .field-format_start,
 .results .field-format_time {
   white-space: nowrap;
 }
@@ -90,4 +93,46 @@
 
 .pagination > :first-child {
   margin-right: auto;
+}
+
+@media (max-width: 48rem) {
+  .tabs {
+    width: 100%;
+  }
+
+  .tabs a {
+    flex: auto;
+    justify-content: center;
+  }
+
+  .toolbar :is(select, [type='date']) {
+    width: 100%;
+    max-width: none;
+  }
+
+  .toolbar [type='search'] {
+    flex: 1 1 0;
+    text-overflow: ellipsis;
+  }
+
+  .results table {
+    min-width: 0;
+  }
+
+  /* A table of four or more columns stacks the cells of each row. */
+  .results:has(th:nth-child(4)) thead {
+    display: none;
+  }
+
+  .results:has(th:nth-child(4)) tr {
+    display: grid;
+    gap: 2px;
+    padding-block: 12px;
+    margin-top: -1px;
+  }
+
+  .results:has(th:nth-child(4)) :is(th, td) {
+    padding-block: 0;
+    overflow-wrap: anywhere;
+  }
 }

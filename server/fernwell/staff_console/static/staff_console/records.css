@@ -141,3 +141,10 @@
     grid-template-columns: minmax(0, 1fr);
   }
 }
+
+@media (max-width: 48rem) {
+  .patient-summary dl {
+    display: grid;
+    grid-template-columns: max-content auto;
+  }
+}

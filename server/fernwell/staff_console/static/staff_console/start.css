@@ -17,16 +17,19 @@
 
 .hero form {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   min-width: 0;
 }
 
 .hero input,
 .hero .button {
+  flex-grow: 1;
   border: 0;
 }
 
-.hero :focus-visible {
+.hero form :is(input, .button):focus-visible {
+  outline-offset: 2px;
   outline-color: var(--on-gradient);
 }
 

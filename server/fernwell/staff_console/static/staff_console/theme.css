@@ -34,6 +34,7 @@
     light-dark(#006b2c, #005222),
     light-dark(#00853a, #007a35)
   );
+  --mesh: light-dark(#bfeed5, #14301f);
   --on-gradient: #ffffff;
   --target-size: 44px;
 }

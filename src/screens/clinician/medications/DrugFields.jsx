@@ -24,7 +24,7 @@ function findSuggestions(drugs, searchText) {
 }
 
 /** The name, which completes from the drug table by generic or brand name, and the DEA schedule. */
-export function DrugFields({ form, formulary }) {
+export function DrugFields({ form, formulary, nameWarning }) {
   const { t } = useTranslation();
   const name = useWatch({ control: form.control, name: 'name' });
   const [selectedName, setSelectedName] = useState(null);
@@ -62,6 +62,7 @@ export function DrugFields({ form, formulary }) {
         onChange={clearSelection}
         onSubmitEditing={() => form.setFocus('dose')}
       />
+      {nameWarning}
       {suggestions.length > 0 && (
         <ListCard>
           {suggestions.map(drug => (

@@ -16,6 +16,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useToast } from '../../../hooks/useToast';
 import { sizes } from '../../../theme/tokens';
 import { DrugFields } from './DrugFields';
+import { DuplicateMedicationBanner } from './DuplicateMedicationBanner';
 import { buildOrderDefaults, OrderFields, serializeOrder } from './OrderFields';
 import { PatientFactsCard } from './PatientFactsCard';
 import { FieldColumns } from '../../../components/forms/FieldColumns';
@@ -66,6 +67,9 @@ export function MedicationForm({
   };
   const order = serializeOrder(values, limits);
   const willEmailOrder = order.sendToPharmacy && !limits.isControlled;
+  const otherMedications = chart.medications.filter(
+    ({ id, stoppedAt }) => !stoppedAt && id !== medication?.id,
+  );
 
   const [submit, isSubmitting] = useSubmit(form, async validValues => {
     const body = { ...validValues, ...order };
@@ -91,12 +95,15 @@ export function MedicationForm({
             willEmailOrder ? 'medications:form.saveAndSend' : 'actions.save',
           )}
           isLoading={isSubmitting}
-
           onPress={submit}
         />
       }
     >
-      <PatientFactsCard chart={chart} title={chart.patientName} />
+      <PatientFactsCard
+        chart={chart}
+        title={chart.patientName}
+        medications={otherMedications}
+      />
       {medication ? (
         <Headline
           title={medication.name}
@@ -106,7 +113,17 @@ export function MedicationForm({
           })}
         />
       ) : (
-        <DrugFields form={form} formulary={formulary} />
+        <DrugFields
+          form={form}
+          formulary={formulary}
+          nameWarning={
+            <DuplicateMedicationBanner
+              patientId={patientId}
+              name={values.name}
+              activeMedications={otherMedications}
+            />
+          }
+        />
       )}
       <DosageFields form={form} />
       <OrderFields form={form} limits={limits} />

@@ -44,6 +44,20 @@ test('completes the name and schedule from a brand name', async () => {
   });
 });
 
+test('lists the active prescriptions', async () => {
+  await renderForm();
+
+  expect(await screen.findByText('Sertraline 50 mg')).toBeOnTheScreen();
+});
+
+test('warns when the name is that of an active prescription', async () => {
+  await renderForm();
+
+  await fillField('Medication', 'sertraline ');
+
+  expect(screen.getByText('Already takes Sertraline 50 mg')).toBeOnTheScreen();
+});
+
 test('clears the completed schedule when the name is edited', async () => {
   await renderForm();
   await fillPrescription('Lexapro');

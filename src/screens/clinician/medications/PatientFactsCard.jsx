@@ -4,11 +4,12 @@ import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { formatMedicationTitle } from '../../refills/medicationTitles';
 import { AllergiesRow } from './AllergiesRow';
 import { ReportedMedicationsRow } from './ReportedMedicationsRow';
 
 /** What a clinician checks before prescribing. */
-export function PatientFactsCard({ chart, title }) {
+export function PatientFactsCard({ chart, title, medications = [] }) {
   const { t } = useTranslation();
   const { allergies, reportedMedications, preferredPharmacyName } = chart;
 
@@ -17,6 +18,12 @@ export function PatientFactsCard({ chart, title }) {
       <Stack gap="sm">
         <Text variant="label">{title}</Text>
         <AllergiesRow allergies={allergies} />
+        {medications.length > 0 && (
+          <DetailRow
+            label={t('medications:prescribed')}
+            value={medications.map(formatMedicationTitle).join('\n')}
+          />
+        )}
         <ReportedMedicationsRow text={reportedMedications} />
         <DetailRow
           label={t('refills:pharmacy')}

@@ -5,13 +5,12 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStartBooking } from '../../hooks/useStartBooking';
 import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { AskAboutVisitButton } from './AskAboutVisitButton';
 import { useParticipants } from './useParticipants';
+import { VisitCompleted } from './VisitCompleted';
 
 const REASON_ICONS = {
-  visit_completed: 'check-circle-outline',
   visit_cancelled: 'calendar-remove-outline',
   visit_missed: 'account-clock-outline',
   join_too_late: 'clock-outline',
@@ -25,6 +24,18 @@ const REJOINABLE_REASONS = ['left', 'joined_elsewhere', 'other'];
 
 /** Says why there is no call, and what to do next. */
 export function CallEnded({ appointment, reason, onRejoin }) {
+  return reason === 'visit_completed' ? (
+    <VisitCompleted appointment={appointment} />
+  ) : (
+    <VisitNotCompleted
+      appointment={appointment}
+      reason={reason}
+      onRejoin={onRejoin}
+    />
+  );
+}
+
+function VisitNotCompleted({ appointment, reason, onRejoin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatVisitTime } = useVisitFormat();
@@ -41,13 +52,6 @@ export function CallEnded({ appointment, reason, onRejoin }) {
           icon="video"
           onPress={onRejoin}
         />
-      );
-    }
-    if (reason === 'visit_completed') {
-      return role === 'clinician' ? (
-        <ClinicianNextSteps appointment={appointment} />
-      ) : (
-        <BookFollowUpButton />
       );
     }
     const needsCareTeam = role === 'patient' && reason !== 'join_too_early';
@@ -91,38 +95,5 @@ export function CallEnded({ appointment, reason, onRejoin }) {
         })}
       />
     </Screen>
-  );
-}
-
-function BookFollowUpButton() {
-  const { t } = useTranslation();
-  const startBooking = useStartBooking();
-
-  return (
-    <Button
-      label={t('visit:ended.bookFollowUp')}
-      icon="calendar-plus"
-      onPress={startBooking}
-    />
-  );
-}
-
-function ClinicianNextSteps({ appointment: { id, patientId } }) {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-
-  return (
-    <>
-      <Button
-        label={t('visit:ended.writeNote')}
-        icon="note-edit-outline"
-        onPress={() => navigate('VisitNote', { appointmentId: id })}
-      />
-      <Button
-        label={t('visit:ended.bookFollowUp')}
-        variant="tonal"
-        onPress={() => navigate('BookFollowUp', { patientId })}
-      />
-    </>
   );
 }

@@ -4,7 +4,10 @@ import { Banner } from '../../components/Banner';
 import { getStateName } from '../../utils/usStates';
 import { useParticipants } from './useParticipants';
 
-/** Warns either participant when the patient is in a state outside the clinician's licenses. */
+/**
+ * Warns either participant when the patient is in a state outside the clinician's licenses.
+ * An `action` replaces the explanation, so that the notice covers less of the video.
+ */
 export function LicenseNotice({
   room: { appointment, location, licensedStates },
   action,
@@ -26,7 +29,7 @@ export function LicenseNotice({
       tone="warning"
       icon="map-marker-alert-outline"
       title={t('visit:unlicensed.title', values)}
-      message={t('visit:unlicensed.message', values)}
+      message={!action && t('visit:unlicensed.message', values)}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { radius, spacing } from '../../../theme/tokens';
@@ -64,6 +65,11 @@ export function CallControls({ call, callState, onLeave }) {
           onClose={() => setFailedDevice(null)}
         >
           <PermissionSteps device={failedDevice} />
+          <Button
+            label={t('visit:ongoing.returnLabel')}
+            variant="text"
+            onPress={() => setFailedDevice(null)}
+          />
         </Sheet>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -17,6 +18,9 @@ import { CLOCK_INTERVAL_MS } from '../../appointments/appointmentState';
 import { AskAboutVisitButton } from '../AskAboutVisitButton';
 import { useParticipants } from '../useParticipants';
 
+// In a shorter area, the avatar would push the message out of view.
+const MIN_HEIGHT_FOR_AVATAR = 220;
+
 /** Explains why the other participant's video is not on screen. */
 export function CallStatusMessage({
   callState,
@@ -26,6 +30,7 @@ export function CallStatusMessage({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const [hasAvatar, setHasAvatar] = useState(true);
   const { role, peer } = useParticipants(appointment);
   const now = useNow(CLOCK_INTERVAL_MS);
   const isCareTeamOffered =
@@ -38,12 +43,20 @@ export function CallStatusMessage({
   useAnnouncement(title);
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      <Avatar
-        name={peer.name}
-        photoUrl={peer.photoUrl}
-        size={Math.round(height / 8)}
-      />
+    <ScrollView
+      tabIndex={0}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHasAvatar(layout.height >= MIN_HEIGHT_FOR_AVATAR)
+      }
+      contentContainerStyle={styles.content}
+    >
+      {hasAvatar && (
+        <Avatar
+          name={peer.name}
+          photoUrl={peer.photoUrl}
+          size={Math.round(height / 8)}
+        />
+      )}
       <Headline
         title={title}
         subtitle={t(`visit:status.${messageName}.message`, values)}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useEndVisitMutation } from '../../../api/appointmentsApi';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { spacing } from '../../../theme/tokens';
 import { useParticipants } from '../useParticipants';
 
 /** Asks before leaving. A clinician whose visit has started can end it instead. */
@@ -30,6 +32,7 @@ export function LeaveSheet({ appointment, onLeave, onClose }) {
           label={t('visit:leave.withoutEnding')}
           variant="tonal"
           onPress={onLeave}
+          style={styles.leaveButton}
         />
       </ConfirmSheet>
     );
@@ -45,3 +48,8 @@ export function LeaveSheet({ appointment, onLeave, onClose }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Spaced as the first of ConfirmSheet's own buttons.
+  leaveButton: { marginTop: spacing.sm, marginBottom: -spacing.md },
+});

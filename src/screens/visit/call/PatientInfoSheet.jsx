@@ -101,7 +101,7 @@ function PhoneRow({ icon, label, name, phone }) {
         t('visit:patientInfo.notGiven')
       }
       subtitle={label}
-      trailing={
+      accessory={
         phone ? (
           <IconButton
             icon="phone-outline"

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -11,19 +11,23 @@ import { useServices } from '../../../hooks/useServices';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { radius, spacing } from '../../../theme/tokens';
 
-// In a shorter window, centered controls would cover the face.
-const MIN_HEIGHT_FOR_CENTERED_CONTROLS = 700;
+// In a shorter panel, centered controls would cover the face.
+const MIN_HEIGHT_FOR_CENTERED_CONTROLS = 280;
 
 /** The camera preview, or `placeholder` text in its place, with `children` as controls over it. */
 export function PreviewPanel({ placeholder, children }) {
   const styles = useStyles();
   // A covered screen stays mounted, and must not hold the camera.
   const isFocused = useIsFocused();
-  const isShort =
-    useWindowDimensions().height < MIN_HEIGHT_FOR_CENTERED_CONTROLS;
+  const [isShort, setIsShort] = useState(false);
 
   return (
-    <View style={styles.panel}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsShort(layout.height < MIN_HEIGHT_FOR_CENTERED_CONTROLS)
+      }
+      style={styles.panel}
+    >
       {placeholder ? (
         <Placeholder text={placeholder} />
       ) : (

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { TextLink } from '../../../components/TextLink';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { useIsShortScreen } from '../../../theme/useIsShortScreen';
 import { getMissingDevice } from '../devices/useMediaAccess';
 import { useParticipants } from '../useParticipants';
 
@@ -13,6 +14,7 @@ export function PeerRow({ room: { appointment, isPeerPresent } }) {
   const { t } = useTranslation();
   const { formatTimeWithZone } = useTimeFormat();
   const { peer } = useParticipants(appointment);
+  const isShortScreen = useIsShortScreen();
 
   return (
     <ListRow
@@ -25,7 +27,8 @@ export function PeerRow({ room: { appointment, isPeerPresent } }) {
       )}
       subtitle={`${t(`visitTypes.${appointment.type}`)} · ${formatTimeWithZone(appointment.start)}`}
       trailing={
-        isPeerPresent && (
+        isPeerPresent &&
+        !isShortScreen && (
           <Pill label={t('visit:getReady.ready')} icon="check" tone="success" />
         )
       }

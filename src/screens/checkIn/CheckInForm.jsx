@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconText } from '../../components/IconText';
+import { PinnedArea } from '../../components/PinnedArea';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { StepCount } from '../../components/StepCount';
@@ -75,7 +76,7 @@ export function CheckInForm({
       }
       scrollRef={scrollRef}
       footer={
-        <>
+        <PinnedArea>
           <ErrorBanner
             message={submission.isError && getErrorMessage(submission.error)}
           />
@@ -100,7 +101,7 @@ export function CheckInForm({
               onPress={isLastQuestion ? submit : () => openQuestion(index + 1)}
             />
           </ButtonRow>
-        </>
+        </PinnedArea>
       }
     >
       <Question

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, spacing } from '../../theme/tokens';
 
+export const MAX_BUBBLE_WIDTH = '82%';
 // Android draws an Svg into a bitmap of its full size, and crashes on a very large one.
 const MAX_GRADIENT_BODY_LENGTH = 400;
 
@@ -26,7 +27,7 @@ export function Bubble({ body, variant }) {
 const useStyles = createStyleHook(colors => ({
   bubble: {
     flexShrink: 1,
-    maxWidth: '82%',
+    maxWidth: MAX_BUBBLE_WIDTH,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.card,

@@ -69,7 +69,8 @@ const useStyles = createStyleHook(colors => ({
     ...typography.input,
     flex: 1,
     minHeight: CONTROL_SIZE,
-    maxHeight: 136,
+    // Three lines at MAX_FONT_SCALE, or six at the default size.
+    maxHeight: 158,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -8,6 +9,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useUser } from '../../hooks/useUser';
+import { spacing } from '../../theme/tokens';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 
 export function ThreadCard({ thread, onPress }) {
@@ -27,12 +29,13 @@ export function ThreadCard({ thread, onPress }) {
       <Row gap="md" align="flex-start">
         {!isLargeText && <Avatar name={patient.name} />}
         <Stack fill gap="xs">
-          <Row align="baseline">
-            <Stack fill>
-              <Text variant="label" numberOfLines={2}>
-                {patient.name}
-              </Text>
-            </Stack>
+          <Row
+            wrap
+            align="baseline"
+            justify="space-between"
+            style={styles.heading}
+          >
+            <Text variant="label">{patient.name}</Text>
             <Text variant="caption" color="textSecondary">
               {formatSentAt(lastMessage.createdAt)}
             </Text>
@@ -45,7 +48,7 @@ export function ThreadCard({ thread, onPress }) {
             {formatPreview(lastMessage, user, t)}
           </Text>
           {(isUnread || needsReply) && (
-            <Row wrap>
+            <Row wrap style={styles.pills}>
               {isUnread && (
                 <Pill
                   tone="primary"
@@ -77,3 +80,8 @@ function formatPreview(message, user, t) {
   const otherSender = message.clinician?.shortName ?? t('messages:careTeam');
   return `${message.senderId === user.id ? t('messages:inbox.you') : otherSender}: ${body}`;
 }
+
+const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  pills: { marginTop: spacing.xs },
+});

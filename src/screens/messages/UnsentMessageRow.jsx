@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useSendMessageMutation } from '../../api/messagesApi';
 import { Button } from '../../components/Button';
@@ -7,7 +8,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { Bubble } from './Bubble';
+import { Bubble, MAX_BUBBLE_WIDTH } from './Bubble';
 
 /** An outbox entry. One that has no request, as after a restart, counts as failed. */
 export function UnsentMessageRow({ message, onEdit }) {
@@ -35,7 +36,12 @@ export function UnsentMessageRow({ message, onEdit }) {
         {t('messages:status.failed')}
       </Text>
       {error && (
-        <Text variant="caption" color="textSecondary" align="right">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          style={styles.error}
+        >
           {getErrorMessage(error)}
         </Text>
       )}
@@ -58,3 +64,7 @@ export function UnsentMessageRow({ message, onEdit }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { maxWidth: MAX_BUBBLE_WIDTH },
+});

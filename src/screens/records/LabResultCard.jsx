@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { LabFlagPill } from './LabFlagPill';
 import { LabResultRow } from './LabResultRow';
 import { RetractedCard } from './RetractedCard';
@@ -11,6 +13,7 @@ import { UnreadPill } from './UnreadPill';
 export function LabResultCard({ labResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const PillGroup = useIsLargeText() ? Row : Stack;
 
   if (labResult.retractedAt) {
     return (
@@ -24,10 +27,10 @@ export function LabResultCard({ labResult }) {
       <LabResultRow
         labResult={labResult}
         trailing={
-          <Stack gap="xs" align="flex-end">
+          <PillGroup gap="xs" align="flex-start">
             {labResult.isUnread && <UnreadPill />}
             <LabFlagPill flag={labResult.flag} />
-          </Stack>
+          </PillGroup>
         }
       />
     </Card>

@@ -10,6 +10,9 @@ import { LabFlagPill } from './LabFlagPill';
 import { appendUnit, hasUnit } from './labValues';
 import { RangeBar } from './RangeBar';
 
+// A longer value is text, such as "Negative", and keeps the title's size.
+const MAX_FIGURE_LENGTH = 7;
+
 export function LabValueCard({ labResult }) {
   const { t } = useTranslation();
   const { value, unit, range, flag } = labResult;
@@ -17,7 +20,11 @@ export function LabValueCard({ labResult }) {
   return (
     <Card>
       <Row wrap justify="space-between">
-        <Text variant="display" selectable>
+        <Text
+          variant="title"
+          selectable
+          style={value.length <= MAX_FIGURE_LENGTH && styles.figure}
+        >
           {value}
           {!hasUnit(value, unit) && (
             <Text color="textSecondary" style={styles.unit}>{` ${unit}`}</Text>
@@ -39,4 +46,7 @@ export function LabValueCard({ labResult }) {
   );
 }
 
-const styles = StyleSheet.create({ unit: { letterSpacing: 0 } });
+const styles = StyleSheet.create({
+  figure: { fontSize: 44, lineHeight: 52, letterSpacing: -1 },
+  unit: { letterSpacing: 0 },
+});

@@ -7,6 +7,7 @@ import { getAvailableData } from '../../../api/apiErrors';
 import { useGetChartQuery } from '../../../api/chartApi';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
+import { PinnedArea } from '../../../components/PinnedArea';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -53,13 +54,15 @@ export function ChartScreen({ navigation, route }) {
       }
       footer={
         chart && (
-          <ButtonRow>
-            <AddRecordButton
-              patient={chart.patient}
-              onSelect={() => setTab('records')}
-            />
-            <AddNoteButton chart={chart} />
-          </ButtonRow>
+          <PinnedArea>
+            <ButtonRow>
+              <AddRecordButton
+                patient={chart.patient}
+                onSelect={() => setTab('records')}
+              />
+              <AddNoteButton chart={chart} />
+            </ButtonRow>
+          </PinnedArea>
         )
       }
     >

@@ -19,6 +19,9 @@ async function openDemoPatients({ arrange, openApp }) {
 test('chart summary and notes', async ({ arrange, openApp }) => {
   const page = await openDemoPatients({ arrange, openApp });
   await captureWithText(page, '32 · New York', 'chart-patients');
+  await page.getByLabel('Search by name').fill('Nobody');
+  await captureWithText(page, 'Nothing matches', 'chart-patients-no-match');
+  await page.getByLabel('Search by name').clear();
   await openCard(page, /Maya Reyes.*New York/);
   await captureWithText(page, 'Stay on sertraline', 'chart-summary');
   await getVisibleText(page, 'Last note').scrollIntoViewIfNeeded();
@@ -70,6 +73,25 @@ test('chart records and their forms', async ({ arrange, openApp }) => {
   await captureWithText(page, 'Page 1 of', 'chart-education-preview');
 });
 
+test('chart while loading, after a failure and offline', async ({
+  arrange,
+  openApp,
+}) => {
+  const page = await openDemoPatients({ arrange, openApp });
+  const heldRoute = new Promise(resolve =>
+    page.route('**/patients/*/chart', resolve, { times: 1 }),
+  );
+  await openCard(page, /Maya Reyes.*New York/);
+  const route = await heldRoute;
+  await captureScreen(page, 'chart-loading');
+  await route.abort();
+  await captureWithText(page, 'Retry', 'chart-error');
+  await pressButton(page, 'Retry');
+  await getVisibleText(page, 'PHQ-9: 17 to 8').waitFor();
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'You’re offline', 'chart-offline');
+});
+
 test('chart of a new patient with a long name', async ({
   arrange,
   openApp,
@@ -91,14 +113,22 @@ test('chart of a new patient with a long name', async ({
   });
   await navigateTo(page, 'Chart', { patientId: patient.id });
   await captureWithText(page, 'No plan summary yet', 'chart-summary-empty');
+  await openCard(page, 'No weekly check-in yet');
+  await captureWithText(page, 'No check-ins yet', 'check-in-history-empty');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Notes');
+  await captureWithText(page, 'No signed notes', 'chart-notes-empty');
+  await openTab(page, 'Meds');
+  await captureWithText(page, 'Start medication', 'chart-medications-empty');
   await openTab(page, 'Records');
   await captureWithText(page, 'No documents yet', 'chart-records-empty');
   await pressButton(page, 'Add visit note');
   await captureWithText(page, 'Saves as you type', 'chart-note-empty');
   const noteField = page.getByRole('textbox', { name: 'Note', exact: true });
   await noteField.fill('Worry has eased since the last visit. '.repeat(132));
+  await captureWithText(page, 'Draft saved', 'chart-note-long');
   await pressButton(page, 'Sign note');
-  await captureWithText(page, 'Draft saved', 'chart-note-confirm');
+  await captureWithText(page, 'Sign this note?', 'chart-note-confirm');
   await pressButton(page, 'Keep editing');
   await setAirplaneMode(page, true);
   await noteField.fill('Worry has eased. Still waking at night.');

@@ -1,9 +1,10 @@
-const { captureScreen } = require('../support/captureScreen');
+const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { answerQuestions, selectAnswer } = require('../support/checkIns');
 const { test, expect } = require('../support/fixtures');
 const { createAssignedPatient } = require('../support/people');
 const {
   navigateTo,
+  openCard,
   openTab,
   pressButton,
   setAirplaneMode,
@@ -21,6 +22,8 @@ test('check-in tab', async ({ arrange, openApp }) => {
   await openTab(page, 'Check in');
   await expect(page.getByText('of 27 · Mild')).toBeVisible();
   await captureScreen(page, 'check-in-tab');
+  await pressButton(page, 'Show as a list');
+  await captureScreen(page, 'check-in-tab-list');
 
   await openTab(page, 'Mood');
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
@@ -50,7 +53,12 @@ test('check-in tab states', async ({ arrange, openApp }) => {
   await openTab(page, 'Check in');
   await captureScreen(page, 'check-in-tab-empty');
   await selectAnswer(page, 'Awful');
-  await captureScreen(page, 'check-in-tab-first-mood');
+  await captureWithText(page, '1 day logged', 'check-in-tab-first-mood');
+  await navigateTo(page, 'DoseTimes');
+  await captureWithText(page, 'No medication', 'check-in-dose-times-empty');
+  await pressButton(page, 'Back');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'You’re offline', 'check-in-tab-offline');
 });
 
 test('check-in form', async ({ arrange, openApp }) => {
@@ -91,10 +99,27 @@ test('check-ins in the chart', async ({ arrange, openApp }) => {
   await openTab(page, 'Patients');
   await page.getByRole('button', { name: /Maya Reyes/ }).click();
   await expect(page.getByText('PHQ-9: 17 to 8')).toBeVisible();
+  await pressButton(page, 'Previous medication change');
+  await pressButton(page, 'Previous medication change');
   await captureScreen(page, 'check-in-progress-card');
   await page.getByRole('button', { name: /Check-ins/ }).click();
   await page.getByText('Real progress').scrollIntoViewIfNeeded();
   await captureScreen(page, 'check-in-history');
+});
+
+test('history with an alert and imported wording', async ({
+  arrange,
+  openApp,
+}) => {
+  const { clinician } = await arrange('demo.load_demo');
+  await arrange('check_ins.create_questionnaire');
+  const page = await openApp(clinician);
+  await openTab(page, 'Patients');
+  await openCard(page, /Jordan Beck.*New Jersey/);
+  await openCard(page, 'Check-ins');
+  await captureWithText(page, 'Sample item 9', 'check-in-history-alert');
+  await page.getByText('Sample item 9').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'check-in-history-wording');
 });
 
 test('acknowledged safety alert', async ({ arrange, openApp }) => {

@@ -48,6 +48,8 @@ test('records that are empty, loading or failing', async ({
   const page = await openApp(patient);
   await openTab(page, 'Records');
   await captureWithText(page, 'No visit summaries yet', 'records-visits-empty');
+  await openTab(page, 'Labs');
+  await captureWithText(page, 'No lab results yet', 'records-labs-empty');
   await pressButton(page, 'Your plan');
   await captureWithText(page, 'starts with you', 'records-plan-empty');
 
@@ -69,6 +71,22 @@ test('records that are empty, loading or failing', async ({
   await captureWithText(page, 'We couldn’t open this PDF', 'records-pdf-error');
   await setAirplaneMode(page, true);
   await captureWithText(page, 'needs a connection', 'records-pdf-offline');
+});
+
+test('records before the first note is signed', async ({
+  arrange,
+  openApp,
+}) => {
+  const visit = await arrange('visits.create_visit', {
+    minutesAhead: -90,
+    status: 'completed',
+  });
+  const page = await openApp(visit.patient);
+  await openTab(page, 'Records');
+  await openTab(page, 'Documents');
+  await captureWithText(page, 'No documents yet', 'records-documents-empty');
+  await navigateTo(page, 'VisitSummary', { id: visit.id });
+  await captureWithText(page, 'Go back', 'records-summary-pending');
 });
 
 test('records that are long or retracted', async ({ arrange, openApp }) => {

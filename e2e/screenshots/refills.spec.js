@@ -7,6 +7,7 @@ const {
   navigateTo,
   openTab,
   pressButton,
+  setAirplaneMode,
 } = require('../support/phone');
 
 /** Waits for `text`, scrolls it into view and captures the screen. */
@@ -83,10 +84,20 @@ test('refills: long names and no refills left', async ({
   const page = await openApp(patient);
   await navigateTo(page, 'Pharmacies');
   await captureAtText(page, 'Set preferred', 'pharmacies');
+  await page.getByRole('button', { name: 'Remove' }).first().click();
+  await captureAtText(page, 'Remove pharmacy', 'pharmacy-remove');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await openTab(page, 'Refills');
   await pressButton(page, 'Request refill');
+  const heldRoute = new Promise(resolve =>
+    page.route(`${API_URL}/refills`, route =>
+      route.request().method() === 'POST' ? resolve(route) : route.continue(),
+    ),
+  );
   await pressButton(page, 'Send request');
+  await captureScreen(page, 'refills-request-submitting');
+  await (await heldRoute).continue();
   await captureAtText(page, 'Needs visit', 'detail-needs-visit');
   await pressButton(page, 'Back');
   await captureAtText(page, 'Request history', 'list-needs-visit');
@@ -100,6 +111,8 @@ test('refills: long names and no refills left', async ({
     'Confirm that I sent it',
     'approve-controlled',
   );
+  await pressButton(clinicianPage, 'Confirm that I sent it');
+  await captureAtText(clinicianPage, 'Refill approved', 'approved');
 });
 
 test('refills: queue', async ({ arrange, openApp }) => {
@@ -116,6 +129,10 @@ test('refills: queue', async ({ arrange, openApp }) => {
   await captureAtText(page, 'Denied', 'queue-decided');
   await getVisibleText(page, 'Denied').click();
   await captureAtText(page, 'Open chart', 'review-denied');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Pending');
+  await setAirplaneMode(page, true);
+  await captureAtText(page, 'I have four tablets left.', 'queue-offline');
 });
 
 test('refills: queue that is empty, loading or failed', async ({
@@ -133,6 +150,9 @@ test('refills: queue that is empty, loading or failed', async ({
   await captureScreen(page, 'refills-queue-loading');
   await pendingRoutes[0].abort();
   await captureAtText(page, 'Retry', 'queue-error');
+  await page.unroute(`${API_URL}/refills/decided`);
+  await pressButton(page, 'Retry');
+  await captureAtText(page, 'No decisions yet', 'queue-decided-empty');
 });
 
 test('refills: chart medications', async ({ arrange, openApp }) => {
@@ -154,6 +174,8 @@ test('refills: chart medications', async ({ arrange, openApp }) => {
   await captureAtText(page, 'Save and send', 'change');
   await pressButton(page, 'Back');
   await pressButton(page, 'Start medication');
+  await page.getByLabel('Medication', { exact: true }).fill('Sertraline');
+  await captureAtText(page, 'Already takes', 'start-duplicate');
   await page.getByLabel('Medication', { exact: true }).fill('pam');
   await captureAtText(page, 'Lorazepam tablets', 'start');
   await getVisibleText(page, 'Lorazepam tablets').click();

@@ -2,6 +2,7 @@ const { joinCall, leaveCall, openVisitRoom } = require('../support/calls');
 const { captureScreen, captureWithText } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
 const {
+  getField,
   getVisibleText,
   navigateTo,
   pressButton,
@@ -70,6 +71,9 @@ test('visit: alone, without a camera and with a long name', async ({
   await setAirplaneMode(page, true);
   await captureState(page, 'We’ll reconnect you', 'call-offline');
   await setAirplaneMode(page, false);
+  await pressButton(page, 'Leave');
+  await captureState(page, 'Stay', 'call-leave');
+  await pressButton(page, 'Stay');
   await leaveCall(page);
   await captureState(page, 'You left the visit', 'ended-left');
   await pressButton(page, 'Rejoin visit');
@@ -98,6 +102,7 @@ test('visit: both participants', async ({ arrange, openApp }) => {
     visit,
     'clinician',
   );
+  await captureState(clinician, 'Visit with Maya', 'ready-clinician');
   await joinCall(clinician);
   await captureState(clinician, 'Waiting for Maya', 'call-waiting-clinician');
   const patient = await openRoomWithPortrait(
@@ -157,4 +162,32 @@ test('visit: both participants', async ({ arrange, openApp }) => {
   await pressButton(clinician, 'End visit');
   await captureState(clinician, 'Visit completed', 'ended-clinician');
   await captureState(patient, 'Your visit has ended', 'ended');
+});
+
+test('visit: completed, with the next one booked', async ({
+  arrange,
+  openApp,
+}) => {
+  const visit = await arrange('visits.create_visit', {
+    minutesAhead: -40,
+    status: 'completed',
+  });
+  await arrange('scheduling.create_appointment', {
+    patientId: visit.patient.id,
+    clinicianId: visit.clinician.id,
+    minutesAhead: 28 * 24 * 60,
+  });
+  const patient = await openApp(visit.patient);
+  await navigateTo(patient, 'VisitRoom', { id: visit.id });
+  await captureState(patient, 'The next visit is booked', 'ended-booked');
+
+  const clinician = await openApp(visit.clinician);
+  await navigateTo(clinician, 'VisitRoom', { id: visit.id });
+  await pressButton(clinician, 'Write visit note');
+  await getField(clinician, 'Note').fill('Worry has eased.');
+  await pressButton(clinician, 'Sign note');
+  await pressButton(clinician, 'Sign and publish');
+  await getVisibleText(clinician, 'Add an addendum').waitFor();
+  await pressButton(clinician, 'Back');
+  await captureState(clinician, 'Your note is signed', 'ended-signed');
 });

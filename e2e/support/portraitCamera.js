@@ -6,7 +6,7 @@ const PALETTES = {
     top: '#5558C8',
   },
   clinician: {
-    wall: '#D9F2E3',
+    wall: '#3F6351',
     hair: '#2B1A14',
     skin: '#B97A56',
     top: '#00843D',

@@ -71,7 +71,6 @@ export function createHttpClient({
   }
 
   async function attachAccessToken(request) {
-    request.userId = getCredentials().user.id;
     request.headers.Authorization = `Bearer ${await getAccessToken()}`;
     return request;
   }
@@ -79,9 +78,6 @@ export function createHttpClient({
   async function retryAfterRefresh(error) {
     if (error.response?.status !== 401 || !error.config.headers.Authorization) {
       throw error;
-    }
-    if (error.config.userId !== getCredentials().user.id) {
-      throw new Error('Another user signed in during the request.');
     }
     const isTokenUnchanged =
       error.config.headers.Authorization ===

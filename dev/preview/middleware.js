@@ -2,6 +2,10 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
+const CMAP_DIRECTORY = path.join(
+  path.dirname(require.resolve('pdfjs-dist/package.json')),
+  'cmaps',
+);
 const FONT_NAMES = [
   'Manrope-Medium.ttf',
   'Manrope-Bold.ttf',
@@ -26,8 +30,13 @@ const STATIC_FILES = new Map([
     '/pdfjs/pdf.worker.mjs',
     require.resolve('pdfjs-dist/build/pdf.worker.min.mjs'),
   ],
+  ...fs
+    .readdirSync(CMAP_DIRECTORY)
+    .filter(name => name.endsWith('.bcmap'))
+    .map(name => [`/pdfjs/cmaps/${name}`, path.join(CMAP_DIRECTORY, name)]),
 ]);
 const CONTENT_TYPES = {
+  '.bcmap': 'application/octet-stream',
   '.html': 'text/html; charset=utf-8',
   '.mjs': 'text/javascript',
   '.svg': 'image/svg+xml',

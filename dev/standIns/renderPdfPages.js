@@ -35,7 +35,7 @@ async function renderPage(page) {
 export async function renderPdfPages(url) {
   const pdfJs = await loadPdfJs();
   pdfJs.GlobalWorkerOptions.workerSrc = '/pdfjs/pdf.worker.mjs';
-  const loadingTask = pdfJs.getDocument({ url });
+  const loadingTask = pdfJs.getDocument({ url, cMapUrl: '/pdfjs/cmaps/' });
   try {
     const pdf = await loadingTask.promise;
     return await Promise.all(

@@ -16,7 +16,7 @@ const RUN_IN_SERVER = 'poetry -C server run';
 const SERVER_ENVIRONMENT = {
   PORTAL_URL: `${PREVIEW_URL}/portal`,
   ...process.env,
-  DJANGO_SETTINGS_MODULE: 'config.settings.development',
+  DJANGO_SETTINGS_MODULE: 'demo_settings',
   PUBLIC_URL: API_URL,
   PREVIEW_ORIGINS: `${PREVIEW_URL},http://localhost:8081`,
   PYTHONPATH: __dirname,

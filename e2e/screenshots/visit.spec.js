@@ -191,3 +191,14 @@ test('visit: completed, with the next one booked', async ({
   await pressButton(clinician, 'Back');
   await captureState(clinician, 'Your note is signed', 'ended-signed');
 });
+
+test('visit: cancelled with a note', async ({ arrange, openApp }) => {
+  const visit = await arrange('visits.create_visit', {
+    status: 'cancelled',
+    cancellationReason: 'clinician',
+    cancellationNote: 'I’m unwell today. Please book another time this week.',
+  });
+  const page = await openApp(visit.patient);
+  await navigateTo(page, 'VisitRoom', { id: visit.id });
+  await captureState(page, 'I’m unwell today', 'ended-cancelled');
+});

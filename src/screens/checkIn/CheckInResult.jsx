@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetCheckInStatusQuery } from '../../api/checkInApi';
 import { Button } from '../../components/Button';
+import { CrisisBanner } from '../../components/CrisisBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { Headline } from '../../components/Headline';
+import { PinnedArea } from '../../components/PinnedArea';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SafetyNotice } from './SafetyNotice';
@@ -44,7 +46,7 @@ export function CheckInResult({
     <Screen
       title={t(`checkIn:kinds.${kind}.title`)}
       footer={
-        <>
+        <PinnedArea>
           {nextKind ? (
             <Button
               label={t('checkIn:result.next', {
@@ -60,7 +62,7 @@ export function CheckInResult({
             variant={nextKind ? 'text' : 'primary'}
             onPress={navigation.goBack}
           />
-        </>
+        </PinnedArea>
       }
     >
       {hasSelfHarmAnswer ? (
@@ -70,9 +72,12 @@ export function CheckInResult({
           {contactButton}
         </>
       ) : (
-        <EmptyState icon="check" title={title} message={message}>
-          {contactButton}
-        </EmptyState>
+        <>
+          {score !== null && <CrisisBanner />}
+          <EmptyState icon="check" title={title} message={message}>
+            {contactButton}
+          </EmptyState>
+        </>
       )}
       {copyright ? (
         <Text variant="caption" color="textSecondary">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Quote } from '../../components/Quote';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useVisitFormat } from '../../hooks/useVisitFormat';
@@ -93,7 +94,11 @@ function VisitNotCompleted({ appointment, reason, onRejoin }) {
           name: peer.shortName,
           time: formatVisitTime(appointment.start),
         })}
-      />
+      >
+        {appointment.cancellationNote ? (
+          <Quote>{appointment.cancellationNote}</Quote>
+        ) : null}
+      </EmptyState>
     </Screen>
   );
 }

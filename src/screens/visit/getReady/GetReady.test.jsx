@@ -51,6 +51,16 @@ test.each([
   },
 );
 
+test('shows the note of a cancelled visit', async () => {
+  await renderVisitRoom({
+    room: {
+      appointment: { status: 'cancelled', cancellationNote: 'I am unwell.' },
+    },
+  });
+
+  expect(await screen.findByText('I am unwell.')).toBeOnTheScreen();
+});
+
 test('leads a patient from a cancelled visit to its details', async () => {
   const { onNavigate } = await renderVisitRoom({
     room: { appointment: { status: 'cancelled' } },

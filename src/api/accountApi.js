@@ -1,6 +1,5 @@
 /** @import { DeviceSession, User } from './schema' */
 import { discardSelfHarmAnswers } from '../store/selfHarmAnswerQueue';
-import { selectUser } from '../store/sessionSlice';
 import { updateSessionUser } from '../store/sessionThunks';
 import { api, CACHE_TAGS } from './api';
 import { dispatchOnSuccess } from './endpointOptions';
@@ -51,14 +50,7 @@ export const accountApi = api.injectEndpoints({
     }),
     deleteAccount: build.mutation({
       query: body => ({ url: '/account/delete', method: 'POST', body }),
-      onQueryStarted(body, lifecycle) {
-        // The deletion revokes the session, which can end before the response arrives.
-        const { id } = selectUser(lifecycle.getState());
-        const discardAnswers = dispatchOnSuccess(() =>
-          discardSelfHarmAnswers(id),
-        );
-        return discardAnswers(body, lifecycle);
-      },
+      onQueryStarted: dispatchOnSuccess(discardSelfHarmAnswers),
     }),
   }),
 });

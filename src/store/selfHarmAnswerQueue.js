@@ -68,8 +68,8 @@ const sendSelfHarmAnswer =
 
 /** For a deleted account, which can never send its answers. */
 export const discardSelfHarmAnswers =
-  userId =>
+  () =>
   (dispatch, getState, { selfHarmAnswerStore }) => {
     dispatch(answersLoaded([]));
-    return selfHarmAnswerStore.update(userId, () => []);
+    return selfHarmAnswerStore.update(selectUser(getState()).id, () => []);
   };

@@ -4,7 +4,11 @@ import { StatusBar, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { RecoveryScreen } from '../components/RecoveryScreen';
-import { selectSessionStatus } from '../store/sessionSlice';
+import { useToast } from '../hooks/useToast';
+import {
+  selectIsSessionRevoked,
+  selectSessionStatus,
+} from '../store/sessionSlice';
 import { restoreSession } from '../store/sessionThunks';
 import { createStyleHook } from '../theme/createStyleHook';
 import { useTheme } from '../theme/useTheme';
@@ -17,10 +21,18 @@ export function SessionGate({ children }) {
   const dispatch = useDispatch();
   const styles = useStyles();
   const status = useSelector(selectSessionStatus);
+  const isRevoked = useSelector(selectIsSessionRevoked);
+  const showToast = useToast();
 
   useEffect(() => {
     dispatch(restoreSession());
   }, [dispatch]);
+
+  useEffect(() => {
+    if (isRevoked) {
+      showToast(t('sessionRevoked'), { isError: true });
+    }
+  }, [isRevoked, showToast, t]);
 
   return (
     <View style={styles.root}>

@@ -48,7 +48,7 @@ export function createStore(services) {
     getNow: () => getServerTime(store.getState()),
     onServerTime: serverTime =>
       store.dispatch(clockOffsetMeasured(serverTime - Date.now())),
-    onRefreshRefused: () => store.dispatch(endSession()),
+    onRefreshRefused: () => store.dispatch(endSession({ isRevoked: true })),
   });
   const pushGateway = services.createPushGateway({
     apiBaseUrl: services.apiBaseUrl,

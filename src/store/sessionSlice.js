@@ -11,11 +11,17 @@ export const sessionSlice = createSlice({
     }),
     sessionRestoreFailed: () => ({ status: 'restoreFailed', user: null }),
     signedIn: (state, { payload: user }) => ({ status: 'signedIn', user }),
-    signedOut: () => ({ status: 'signedOut', user: null }),
+    /** `payload.isRevoked` means that the server ended the session, not the user. */
+    signedOut: (state, { payload }) => ({
+      status: 'signedOut',
+      user: null,
+      isRevoked: payload?.isRevoked,
+    }),
     userChanged: (state, { payload: user }) => ({ ...state, user }),
   },
   selectors: {
     selectSessionStatus: session => session.status,
+    selectIsSessionRevoked: session => Boolean(session.isRevoked),
     selectUser: session => session.user,
   },
 });
@@ -27,4 +33,5 @@ export const {
   signedOut,
   userChanged,
 } = sessionSlice.actions;
-export const { selectSessionStatus, selectUser } = sessionSlice.selectors;
+export const { selectIsSessionRevoked, selectSessionStatus, selectUser } =
+  sessionSlice.selectors;

@@ -74,10 +74,10 @@ export const updateSessionUser =
 
 /** Erases the session from this phone without calling the server. */
 export const endSession =
-  () =>
+  ({ isRevoked = false } = {}) =>
   (dispatch, getState, { credentialStore }) => {
     const keychainWrite = credentialStore.set(null);
-    dispatch(signedOut());
+    dispatch(signedOut({ isRevoked }));
     dispatch(api.util.resetApiState());
     return keychainWrite;
   };

@@ -8,13 +8,11 @@ from django.db.models import (
     Q,
     QuerySet,
     TextChoices,
-    TextField,
-    Value,
 )
-from django.db.models.functions import Lower
 
 from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
+from fernwell.core.search import build_name_filter, normalize_text
 from fernwell.patients.models import Assessment, Insurance, PatientProfile, Pharmacy
 
 
@@ -84,21 +82,12 @@ def get_assigned_patients(*, clinician: Clinician) -> QuerySet[User]:
 
 
 def search_assigned_patients(*, clinician: Clinician, search: str) -> QuerySet[User]:
-    """Match every word of search in the legal name, ignoring case, accents and punctuation."""
-    word_filters = [
-        Q(search_name__contains=_normalize_text(Value(word))) for word in search.split()
-    ]
+    name_filter = build_name_filter(field_path="profile__legal_name", search=search)
     return (
         get_assigned_patients(clinician=clinician)
-        .annotate(search_name=_normalize_text(F("profile__legal_name")))
-        .filter(*word_filters)
+        .filter(name_filter)
+        .annotate(search_name=normalize_text(F("profile__legal_name")))
     )
-
-
-def _normalize_text(text: F | Value) -> Func:
-    unaccented_text = Lower(Func(text, function="UNACCENT", output_field=TextField()))
-    arguments = (unaccented_text, Value("[[:punct:][:space:]]"), Value(""), Value("g"))
-    return Func(*arguments, function="REGEXP_REPLACE", output_field=TextField())
 
 
 def get_pharmacies(*, patient: User) -> QuerySet[Pharmacy]:

@@ -5,6 +5,7 @@ from django import forms
 from django.db.models import Q, QuerySet
 
 from fernwell.accounts.models import User
+from fernwell.core.search import build_name_filter
 
 PHONE_PATTERN = re.compile(r"[\s()+.-]*(?:[0-9][\s()+.-]*){4,}")
 
@@ -28,7 +29,3 @@ def search_workforce(*, search: str) -> QuerySet[User]:
         Q(email__startswith=search.lower())
         | build_name_filter(field_path="clinician__name", search=name)
     )
-
-
-def build_name_filter(*, field_path: str, search: str) -> Q:
-    return Q(*[(f"{field_path}__unaccent__icontains", word.strip(",")) for word in search.split()])

@@ -109,6 +109,7 @@ def test_staff_download_the_record_for_a_patient(console, patient):
     "search",
     [
         "siobhan nunez",
+        "darcy",
         " D'Arcy, Siobhán",
         "7/1/1991",
         "Jul 1, 1991",

@@ -29,7 +29,7 @@ export const startPushGateway =
       dispatch(targetRequested(target)),
     );
     if (selectUser(getState())) {
-      pushGateway.register(httpClient.getAccessToken());
+      pushGateway.register(httpClient.getAccessToken().catch(() => null));
     }
     return () => {
       unsubscribe();

@@ -76,12 +76,12 @@ export function createEventSocket({
   }
 
   function reconnect() {
-    connect(getToken(refusedToken));
+    connect(getToken(refusedToken).catch(() => null));
   }
 
   async function connect(pendingToken) {
     discardSocket();
-    const token = await Promise.resolve(pendingToken).catch(() => null);
+    const token = await pendingToken;
     if (isClosed || socket) {
       return;
     }

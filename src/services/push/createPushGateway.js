@@ -9,8 +9,8 @@ const SUBSCRIPTION_TIMEOUT_MS = 1000;
  * Each event has one listener.
  *
  * @typedef {object} PushGateway
- * @property {(accessToken: string | Promise<string>) => void} register
- *   Starts live delivery for a session.
+ * @property {(accessToken: string | Promise<string | null>) => void} register
+ *   Starts live delivery for a session. A null token counts as a failed connection attempt.
  * @property {() => Promise<void>} waitForSubscription Resolves when the session's first socket is
  *   subscribed, or after a timeout. Data fetched after that misses no change event.
  * @property {() => void} unregister Stops all delivery.

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Card } from '../Card';
@@ -90,7 +91,7 @@ function LatestScore({ scoreTrend: { points, baseline, maxScore, band } }) {
 
   return (
     <Row wrap justify="space-between">
-      <Row accessible gap="xs" align="baseline">
+      <Row accessible wrap gap="xs" align="baseline" style={styles.score}>
         <Text variant="display">{score}</Text>
         <Text color="textSecondary">
           {t('checkIn:trends.scoreSuffix', {
@@ -136,3 +137,7 @@ function ChangePill({ change, startDate }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  score: { maxWidth: '100%' },
+});

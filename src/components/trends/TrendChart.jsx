@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatDose } from '../../utils/formatDose';
 import { DetailRow } from '../DetailRow';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -24,7 +25,10 @@ export function TrendChart({ series, medicationMarkers }) {
     .filter(({ date }) => date >= series.points[0].date)
     .map(({ date, kind, name, dose }) => ({
       date,
-      label: t(`checkIn:trends.markers.${kind}`, { name, dose }),
+      label: t(`checkIn:trends.markers.${kind}`, {
+        name,
+        dose: formatDose(dose),
+      }),
     }));
   const markerIndex = markers[selectedIndex]
     ? selectedIndex

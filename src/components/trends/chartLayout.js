@@ -1,5 +1,5 @@
 export const CHART_HEIGHT = 150;
-export const PLOT_TOP = 26;
+export const PLOT_TOP = 30;
 export const PLOT_BOTTOM = 124;
 
 const HORIZONTAL_INSET = 22;

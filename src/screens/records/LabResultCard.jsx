@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
-import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { LabFlagPill } from './LabFlagPill';
 import { LabResultRow } from './LabResultRow';
 import { RetractedCard } from './RetractedCard';
@@ -13,7 +13,8 @@ import { UnreadPill } from './UnreadPill';
 export function LabResultCard({ labResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const PillGroup = useIsLargeText() ? Row : Stack;
+  // On a small phone or with large text, two pills go under the title.
+  const PillGroup = useIsShortScreen() ? Row : Stack;
 
   if (labResult.retractedAt) {
     return (
@@ -27,7 +28,7 @@ export function LabResultCard({ labResult }) {
       <LabResultRow
         labResult={labResult}
         trailing={
-          <PillGroup gap="xs" align="flex-start">
+          <PillGroup gap="xs" align="flex-end">
             {labResult.isUnread && <UnreadPill />}
             <LabFlagPill flag={labResult.flag} />
           </PillGroup>

@@ -1,6 +1,7 @@
-/** A no-break space keeps a number on the same line as its unit. */
+import { formatDose } from '../../utils/formatDose';
+
 export function formatMedicationTitle({ name, dose }) {
-  return `${name} ${dose.replace(/(\d) /g, '$1\u00a0')}`;
+  return `${name} ${formatDose(dose)}`;
 }
 
 export function formatRefillTitle({ medicationName, dose }) {

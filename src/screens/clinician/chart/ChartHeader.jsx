@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { getStateName } from '../../../utils/usStates';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
 
+export const AVATAR_SIZE = 60;
 // A longer name would push the tabs off a small screen.
 const MAX_TITLE_LENGTH = 24;
 
@@ -22,7 +23,7 @@ export function ChartHeader({ chart: { patient, insurance } }) {
 
   return (
     <Row gap="md">
-      {!isLargeText && <Avatar name={name} size={60} />}
+      {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} />}
       <Stack fill>
         <Text
           role="heading"

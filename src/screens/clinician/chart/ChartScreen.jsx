@@ -11,10 +11,10 @@ import { PinnedArea } from '../../../components/PinnedArea';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { DetailSkeleton } from '../../../components/TextSkeleton';
 import { MedicationsTab } from '../medications/MedicationsTab';
 import { PatientAlertBanners } from '../safety/SafetyAlertBanners';
 import { ChartHeader } from './ChartHeader';
+import { ChartSkeleton } from './ChartSkeleton';
 import { AddNoteButton } from './notes/AddNoteButton';
 import { NotesTab } from './notes/NotesTab';
 import { AddRecordButton } from './records/AddRecordButton';
@@ -66,7 +66,7 @@ export function ChartScreen({ navigation, route }) {
         )
       }
     >
-      <QueryState query={chartQuery} skeleton={<DetailSkeleton />}>
+      <QueryState query={chartQuery} skeleton={<ChartSkeleton />}>
         {() => (
           <>
             <ChartHeader chart={chart} />

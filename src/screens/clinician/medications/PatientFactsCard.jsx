@@ -20,7 +20,7 @@ export function PatientFactsCard({ chart, title, medications = [] }) {
         <AllergiesRow allergies={allergies} />
         {medications.length > 0 && (
           <DetailRow
-            label={t('medications:prescribed')}
+            label={t('medications:otherPrescriptions')}
             value={medications.map(formatMedicationTitle).join('\n')}
           />
         )}

@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
-import { spacing } from '../../../theme/tokens';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../theme/tokens';
 
 /** The score of each item, beside its wording or, if `questionnaire` is undefined, under its number. */
 export function ItemScores({
@@ -45,7 +45,12 @@ export function ItemScores({
             gap="xs"
             fill
           >
-            <Text variant="tab" color="textSecondary" align="center">
+            <Text
+              variant="tab"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {t('checkIn:history.itemNumber', { number: index + 1 })}
             </Text>
             {renderScore(index)}

@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from fernwell.accounts.models import User
 from fernwell.messaging.tests.factories import create_message
+from fernwell.notifications.tests.factories import NotificationFactory
 from fernwell.records.services.labs import post_lab_result
 from fernwell.scheduling.models import Appointment
 from fernwell.scheduling.services.cancellation import cancel_appointment
@@ -24,6 +25,17 @@ def post_result(*, patient_id):
         comment="",
     )
     return {"id": result.id}
+
+
+def create_daily_notifications(*, patient_id, notification_count):
+    """The oldest notification says that the insurance is verified."""
+    patient = User.objects.get(id=patient_id)
+    for day_count in range(notification_count, 0, -1):
+        NotificationFactory(
+            user=patient,
+            kind="insurance_verified" if day_count == notification_count else "lab_result_posted",
+            created_at=timezone.now() - timedelta(days=day_count),
+        )
 
 
 def send_message(*, patient_id, sender_email, body):

@@ -36,8 +36,8 @@ def create_insured_patient(*, payer_name, state="NY", rejection_reason="", **fie
     return {"email": patient.email}
 
 
-def create_patient_at_step(*, step):
-    return {"email": PatientFactory(**dict.fromkeys(MISSING_ROWS_BY_STEP[step])).email}
+def create_patient_at_step(*, step, **fields):
+    return {"email": PatientFactory(**dict.fromkeys(MISSING_ROWS_BY_STEP[step]), **fields).email}
 
 
 def create_hold(*, email, slot_id):

@@ -21,6 +21,19 @@ def create_appointment(*, patient_id, clinician_id, minutes_ahead, **fields):
     return {"id": appointment.id, "start": appointment.start}
 
 
+def create_weekly_past_visits(*, patient_id, visit_count):
+    """The oldest visit is the evaluation."""
+    patient = User.objects.get(id=patient_id)
+    for week_count in range(visit_count, 0, -1):
+        AppointmentFactory(
+            patient=patient,
+            clinician=patient.profile.assigned_clinician,
+            start=timezone.now() - timedelta(weeks=week_count),
+            type="evaluation" if week_count == visit_count else "follow_up",
+            status="completed",
+        )
+
+
 def set_daily_hours(*, clinician_id, **block):
     clinician = Clinician.objects.get(id=clinician_id)
     set_weekly_hours(clinician=clinician, blocks=build_daily_blocks(**block))

@@ -80,6 +80,10 @@ test('patient settings', async ({ arrange, openApp }) => {
   await pressRow(page, 'Language');
   await captureWithText(page, 'Español', 'settings-language');
   await pressButton(page, 'Cancel');
+  await page
+    .getByRole('button', { name: 'Sign out', exact: true })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-patient-end');
   await pressButton(page, 'Sign out');
   await captureWithText(page, 'Stay signed in', 'settings-sign-out');
 });
@@ -89,7 +93,7 @@ test('settings with a long name and an unverified address', async ({
   openApp,
 }) => {
   const patient = await arrange('accounts.create_patient', {
-    name: 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Fernández',
+    name: 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Villalobos',
     email: 'maximiliana.wolfeschlegelsteinhausen@mail.example.com',
     password: PASSWORD,
     isEmailVerified: false,

@@ -1,7 +1,7 @@
 const { captureScreen } = require('../support/captureScreen');
 const { API_URL } = require('../support/environment');
 const { test, expect } = require('../support/fixtures');
-const { pressButton, setAirplaneMode } = require('../support/phone');
+const { openTab, pressButton, setAirplaneMode } = require('../support/phone');
 
 test('Home of an active patient', async ({ arrange, openApp }) => {
   const { patient } = await arrange('demo.load_demo');
@@ -45,6 +45,11 @@ test('Home before the evaluation, with long names', async ({
   const page = await openApp(patient);
   await expect(page.getByText('Before your evaluation')).toBeVisible();
   await captureScreen(page, 'home-before-evaluation');
+
+  await openTab(page, 'Appointments');
+  await expect(page.getByRole('button', { name: 'Reschedule' })).toBeVisible();
+  await pressButton(page, 'Book');
+  await captureScreen(page, 'appointments-evaluation-first');
 });
 
 test('Home while loading and after a failure', async ({ arrange, openApp }) => {

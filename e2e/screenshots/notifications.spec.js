@@ -7,6 +7,7 @@ const {
   navigateTo,
   openTab,
   pressButton,
+  scrollListTo,
   setAirplaneMode,
 } = require('../support/phone');
 
@@ -76,6 +77,24 @@ test('permission and empty states', async ({ arrange, openApp }) => {
     'You’re all caught up',
     'notifications-list-empty',
   );
+  await pressButton(page, 'Choose your notifications');
+  await captureWithText(
+    page,
+    'Refill requests',
+    'notifications-settings-clinician',
+  );
+});
+
+test('the last of 500 notifications', async ({ arrange, openApp }) => {
+  const { patient } = await createAssignedPatient(arrange);
+  await arrange('notifications.create_daily_notifications', {
+    patientId: patient.id,
+    notificationCount: 500,
+  });
+  const page = await openApp(patient);
+  await navigateTo(page, 'Notifications');
+  await scrollListTo(page, getVisibleText(page, /insurance/i).first());
+  await captureScreen(page, 'notifications-list-500');
 });
 
 test('thread states', async ({ arrange, openApp }) => {
@@ -119,5 +138,8 @@ test('long name and banner', async ({ arrange, openApp }) => {
     'messages-inbox-long-name',
   );
   await getVisibleText(page, 'Is this article right?').click();
+  await getVisibleText(page, 'You have a new message').waitFor({
+    state: 'hidden',
+  });
   await captureWithText(page, 'Mark as done', 'messages-thread-long-name');
 });

@@ -40,6 +40,28 @@ test('assessment', async ({ arrange, openApp }) => {
   );
 });
 
+test('assessment in Spanish', async ({ arrange, openApp }) => {
+  const page = await openApp(
+    await arrange('onboarding.create_patient_at_step', {
+      step: 'assessment',
+      language: 'es',
+    }),
+  );
+  await captureWithText(page, 'Ansiedad', 'onboarding-assessment-spanish');
+});
+
+test('assessment that is loading or failed', async ({ arrange, openApp }) => {
+  const url = `${API_URL}/assessment/questions`;
+  const page = await openApp(
+    await arrange('onboarding.create_patient_at_step', { step: 'assessment' }),
+    { routes: { [url]: () => {} } },
+  );
+  await captureWithText(page, 'About you', 'onboarding-assessment-loading');
+  await page.route(url, route => route.abort());
+  await page.reload();
+  await captureWithText(page, 'Retry', 'onboarding-assessment-error');
+});
+
 test('details and insurance', async ({ arrange, openApp }) => {
   const page = await openApp(
     await arrange('onboarding.create_patient_at_step', { step: 'details' }),
@@ -56,6 +78,8 @@ test('details and insurance', async ({ arrange, openApp }) => {
   await captureScreen(page, 'onboarding-consent');
   await pressButton(page, 'I agree');
   await pressButton(page, 'Continue');
+  await pressButton(page, 'See my matches');
+  await captureScreen(page, 'onboarding-insurance-errors');
   await pressButton(page, 'Insurance company');
   await fillField(page, 'Search', 'health');
   await captureScreen(page, 'onboarding-insurance-payers');
@@ -101,6 +125,9 @@ test('matches and booking', async ({ arrange, openApp }) => {
   await captureScreen(page, 'booking-clinician');
   await page.getByRole('button', { name: 'Continue with' }).click();
   await captureWithText(page, 'What to expect', 'booking-confirm');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'You’re offline', 'booking-confirm-offline');
+  await setAirplaneMode(page, false);
   const otherPatient = await arrange('onboarding.create_insured_patient', {
     payerName: 'Cigna',
   });
@@ -131,6 +158,11 @@ test('matches that are loading or failed', async ({ arrange, openApp }) => {
   await page.route(`${API_URL}/matches`, route => route.abort());
   await page.reload();
   await captureWithText(page, 'Retry', 'booking-matches-error');
+  await page.unroute(`${API_URL}/matches`);
+  await page.route(`${API_URL}/clinicians/*`, () => {});
+  await pressButton(page, 'Retry');
+  await openCard(page, 'Priya Natarajan');
+  await captureScreen(page, 'booking-clinician-loading');
 });
 
 test('Spanish, with a long name, no openings and rejected insurance', async ({

@@ -7,12 +7,14 @@ const {
   navigateTo,
   openTab,
   pressButton,
+  scrollListTo,
+  setAirplaneMode,
 } = require('../support/phone');
 
 const LONG_PATIENT_NAME =
   'Maximiliana Guadalupe Featherstonehaugh-Villanueva de la Paz';
 const LONG_CLINICIAN_NAME =
-  'Bartholomew Alexander Montgomery Wolfeschlegel-Papadopoulos';
+  'Bartholomew Alessandro Montgomery Wolfeschlegel-Papadopoulos';
 
 async function createPeople(arrange, { patientName, clinicianName } = {}) {
   const { clinician, patient } = await createAssignedPatient(
@@ -37,6 +39,9 @@ test('appointments of the demo patient', async ({ arrange, openApp }) => {
 
   await page.getByRole('button', { name: 'Details' }).last().click();
   await captureScreen(page, 'appointments-detail-scheduled');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'You’re offline', 'appointments-detail-offline');
+  await setAirplaneMode(page, false);
   await pressButton(page, 'Cancel visit');
   await captureScreen(page, 'appointments-detail-cancel');
   await pressButton(page, 'Keep my visit');
@@ -63,6 +68,8 @@ test('appointments in other states', async ({ arrange, openApp }) => {
   const page = await openApp(patient);
   await openTab(page, 'Appointments');
   await captureWithText(page, 'No upcoming visits', 'appointments-list-empty');
+  await openTab(page, 'Past');
+  await captureWithText(page, 'No past visits', 'appointments-list-past-empty');
 
   const cancelledVisit = await createVisit({
     minutesAhead: 3000,
@@ -86,10 +93,30 @@ test('appointments in other states', async ({ arrange, openApp }) => {
   await getVisibleText(page, 'Add to calendar').waitFor();
   await pressButton(page, 'Cancel visit');
   await captureScreen(page, 'appointments-detail-late-cancel');
+  await navigateTo(page, 'Reschedule', { id: soonVisit.id });
+  await captureWithText(
+    page,
+    'can’t be moved here',
+    'appointments-reschedule-unavailable',
+  );
 
   await page.reload();
   await openTab(page, 'Appointments');
   await captureWithText(page, 'Details', 'appointments-list-long-name');
+});
+
+test('the last of 500 past visits', async ({ arrange, openApp }) => {
+  const { patient } = await createPeople(arrange);
+  await arrange('scheduling.create_weekly_past_visits', {
+    patientId: patient.id,
+    visitCount: 500,
+  });
+  const page = await openApp(patient);
+  await captureWithText(page, 'No visit coming up', 'home-no-visit');
+  await openTab(page, 'Appointments');
+  await openTab(page, 'Past');
+  await scrollListTo(page, getVisibleText(page, 'Evaluation · 60 min'));
+  await captureScreen(page, 'appointments-list-500');
 });
 
 test('appointment loading and error', async ({ arrange, openApp }) => {

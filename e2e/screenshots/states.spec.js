@@ -45,8 +45,38 @@ const TABS = [
   },
 ];
 
-for (const { role, tab, path, name } of TABS) {
-  test(`${tab} while loading, after a failure and offline`, async ({
+const STACK_SCREENS = [
+  {
+    role: 'patient',
+    routeName: 'Notifications',
+    path: '/notifications',
+    name: 'notifications-list',
+  },
+  {
+    role: 'patient',
+    routeName: 'NotificationSettings',
+    path: '/notifications/preferences',
+    name: 'notifications-settings',
+  },
+  {
+    role: 'patient',
+    routeName: 'Preferences',
+    path: '/assessment',
+    name: 'onboarding-preferences',
+  },
+  {
+    role: 'clinician',
+    routeName: 'Availability',
+    path: '/weekly-hours',
+    name: 'availability-hours',
+  },
+];
+
+for (const { role, tab, routeName, path, name } of [
+  ...TABS,
+  ...STACK_SCREENS,
+]) {
+  test(`${tab ?? routeName} while loading, after a failure and offline`, async ({
     arrange,
     openApp,
   }) => {
@@ -57,7 +87,7 @@ for (const { role, tab, path, name } of TABS) {
     const page = await openApp(logins[role], {
       routes: { [urlPattern]: route => failure.then(() => route.abort()) },
     });
-    await openTab(page, tab);
+    await (tab ? openTab(page, tab) : navigateTo(page, routeName));
     await captureScreen(page, `${name}-loading`);
 
     failRequests();

@@ -1,3 +1,5 @@
+const { expect } = require('@playwright/test');
+
 const { PREVIEW_URL } = require('./environment');
 
 /** Cuts or restores the network. The app's own files stay available, so a reload is a cold start. */
@@ -55,6 +57,16 @@ function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
 }
 
+/** Scrolls a paged list, loading page after page, until `locator` is on screen. */
+async function scrollListTo(page, locator) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, 10000);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
+
 /** Presses the button whose name contains `buttonName`, and gives `file` to the file chooser. */
 async function chooseFile(page, buttonName, file) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -71,5 +83,6 @@ module.exports = {
   openTab,
   pressButton,
   pressRow,
+  scrollListTo,
   setAirplaneMode,
 };

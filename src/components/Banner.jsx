@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TONES } from '../theme/colors';
 import { radius, spacing } from '../theme/tokens';
@@ -24,9 +24,8 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const flexBasis = MIN_TEXT_WIDTH * fontScale;
+  const flexBasis = isLargeText ? '100%' : MIN_TEXT_WIDTH;
   useAnnouncement(viewProps.role === 'alert' && (title ?? message));
 
   return (

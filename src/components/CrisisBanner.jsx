@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { createStyleHook } from '../theme/createStyleHook';
 import { radius, sizes, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
 import { CRISIS_NUMBER, CRISIS_URLS } from '../utils/crisisLines';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsLargeText } from '../theme/useIsLargeText';
-
-// A narrower phone needs the smallest buttons to keep each sentence on one line.
-const MIN_WIDTH_FOR_WIDE_BUTTONS = 360;
 
 export function CrisisBanner() {
   const { t } = useTranslation();
@@ -46,7 +44,8 @@ export function CrisisBanner() {
 
 function CrisisButton({ verb, label, url }) {
   const openUrl = useOpenUrl();
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_WIDE_BUTTONS;
+  // A narrow phone needs the smallest buttons to keep each sentence on one line.
+  const isWide = !useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const styles = useStyles();
 

@@ -13,7 +13,7 @@ export function IconText({
   children,
 }) {
   return (
-    <Row style={styles.row}>
+    <Row align="flex-start" style={styles.row}>
       <InlineIcon
         textVariant={variant}
         name={icon}

@@ -23,5 +23,5 @@ export function InlineIcon({ textVariant, size, ...iconProps }) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignSelf: 'flex-start', justifyContent: 'center' },
+  line: { justifyContent: 'center' },
 });

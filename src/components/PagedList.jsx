@@ -11,11 +11,18 @@ import { QueryState } from './QueryState';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
 /**
- * The rows of a PAGINATED query, with its loading, error and `empty` states, paging and
+ * The rows of a PAGINATED query, with its `skeleton`, error and `empty` states, paging and
  * pull to refresh. `header` and `footer` scroll with the rows.
  * Use it in a Screen that is not scrollable.
  */
-export function PagedList({ query, renderRow, header, footer, empty }) {
+export function PagedList({
+  query,
+  renderRow,
+  header,
+  footer,
+  empty,
+  skeleton,
+}) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const rows = useMemo(
@@ -45,7 +52,9 @@ export function PagedList({ query, renderRow, header, footer, empty }) {
         contentContainerStyle={[padding, styles.fill]}
       >
         {headerSection}
-        <QueryState query={query}>{() => empty}</QueryState>
+        <QueryState query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryState>
       </ScrollView>
     );
   }

@@ -7,14 +7,14 @@ import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function Pill({ label, icon, tone = 'neutral' }) {
+export function Pill({ label, icon, tone = 'neutral', style }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
 
   return (
     <Row
       gap="xs"
-      style={[styles.pill, { backgroundColor: colors[background] }]}
+      style={[styles.pill, { backgroundColor: colors[background] }, style]}
     >
       {icon && (
         <InlineIcon

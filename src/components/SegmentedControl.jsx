@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '../theme/createStyleHook';
 import { MAX_PINNED_FONT_SCALE, radius, sizes, spacing } from '../theme/tokens';
@@ -28,7 +28,8 @@ export function SegmentedControl({ options, value, onChange }) {
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            // The tab role maps to no iOS trait.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={
               hasBadge
                 ? t('labelWithCount', {

@@ -20,7 +20,7 @@ import { SlideIn } from './SlideIn';
 import { MaxFontScaleContext } from './Text';
 import { useIsShortScreen } from '../theme/useIsShortScreen';
 
-/** A modal bottom sheet. Its children are mounted only while it is shown. */
+/** A modal bottom sheet. Its children are mounted only while it is shown; `footer` stays below them. */
 export function Sheet({
   isVisible,
   onClose,
@@ -28,6 +28,7 @@ export function Sheet({
   message,
   icon,
   tone,
+  footer,
   children,
 }) {
   const { t } = useTranslation();
@@ -63,7 +64,10 @@ export function Sheet({
         <SlideIn
           offsetY={160}
           onAccessibilityEscape={() => onClose()}
-          style={styles.sheet}
+          style={[
+            styles.sheet,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
         >
           <Pressable
             role="button"
@@ -77,9 +81,10 @@ export function Sheet({
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
+            persistentScrollbar
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+              footer && styles.contentAboveFooter,
             ]}
           >
             {icon && !isShortScreen && <IconTile icon={icon} tone={tone} />}
@@ -89,6 +94,9 @@ export function Sheet({
               {children}
             </MaxFontScaleContext>
           </ScrollView>
+          {footer ? (
+            <View style={[styles.content, styles.footer]}>{footer}</View>
+          ) : null}
         </SlideIn>
       </KeyboardAvoidingView>
     </Modal>
@@ -115,4 +123,10 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.controlBorder,
   },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
+  contentAboveFooter: { paddingBottom: spacing.md },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -71,6 +71,19 @@ export function SkeletonRows({ count = 5 }) {
   ));
 }
 
+/** Shaped like a ListRow with a large avatar. */
+export function PersonSkeleton() {
+  return (
+    <Row gap="md">
+      <SkeletonBlock width={52} height={52} borderRadius={radius.pill} />
+      <Stack fill gap="sm">
+        <SkeletonBlock width="60%" />
+        <SkeletonBlock width="75%" height={10} />
+      </Stack>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
 });

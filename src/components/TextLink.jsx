@@ -4,7 +4,10 @@ import { sizes, spacing } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** An inline action such as "Edit". Its touch target overlaps the rows around it. */
+/**
+ * An inline action such as "Edit". Its touch target overlaps the rows around it.
+ * A link in a banner's `color` is underlined, to tell it from the banner's text.
+ */
 export function TextLink({
   label,
   color = 'primary',
@@ -19,7 +22,11 @@ export function TextLink({
       style={styles.link}
       {...touchableProps}
     >
-      <Text variant="action" color={isDisabled ? 'textSecondary' : color}>
+      <Text
+        variant="action"
+        color={isDisabled ? 'textSecondary' : color}
+        style={color !== 'primary' && styles.underlined}
+      >
         {label}
       </Text>
     </Touchable>
@@ -36,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     marginVertical: -10,
   },
+  underlined: { textDecorationLine: 'underline' },
 });

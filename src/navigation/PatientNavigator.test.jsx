@@ -11,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ['assessment', 'About you'],
-  ['details', 'First, a few details'],
+  ['details', 'Next, a few details'],
   ['insurance', 'Add your insurance'],
   ['matches', '1 clinician fits you'],
 ])('a patient at the %s step resumes there', async (step, expectedHeading) => {

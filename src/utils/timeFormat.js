@@ -56,6 +56,8 @@ export function createTimeFormat({ timeZone, t, clockOffsetMs = 0 }) {
       format(instant, 'time:patterns.timeWithZone'),
     /** Tuesday */
     formatWeekday,
+    /** January */
+    formatMonth: instant => capitalize(toLocal(instant).format('MMMM')),
     /** Tue, Jan 12 */
     formatDay,
     /** Tuesday, January 12 */

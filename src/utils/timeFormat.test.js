@@ -28,7 +28,9 @@ test.each([
 test.each(['Pacific/Honolulu', 'Pacific/Guam'])(
   'a date without a time keeps its day in %s',
   timeZone => {
-    expect(createFormat(timeZone).formatDate('1991-07-01')).toBe('Jul 1, 1991');
+    expect(createFormat(timeZone).formatDate('1991-07-01')).toBe(
+      'Jul\u00a01,\u00a01991',
+    );
   },
 );
 
@@ -50,6 +52,6 @@ test('dates follow the language', () => {
 
 test('a short Spanish date has no period, so it can end a sentence', () => {
   expect(createFormat('America/New_York', 'es').formatDay('2027-01-13')).toBe(
-    'Mié 13 ene',
+    'Mié 13\u00a0ene',
   );
 });

@@ -23,10 +23,7 @@ export function OptionSheet({ title, options, value, onSelect, onClose }) {
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
-  const visibleOptions = options.filter(
-    ({ label, keywords = '', isPinned }) =>
-      isPinned || matchesSearch(`${label} ${keywords}`, searchText),
-  );
+  const visibleOptions = searchOptions(options, searchText);
 
   function selectOption(option) {
     onClose();
@@ -76,6 +73,22 @@ export function OptionSheet({ title, options, value, onSelect, onClose }) {
       </View>
     </Sheet>
   );
+}
+
+/** Options whose label or keywords start with `searchText` come first. */
+function searchOptions(options, searchText) {
+  const prefix = searchText.trim().toLowerCase();
+  const hasPrefix = ({ label, keywords = '' }) =>
+    [label, keywords].some(text => text.toLowerCase().startsWith(prefix));
+  const matches = options.filter(
+    ({ label, keywords = '', isPinned }) =>
+      isPinned || matchesSearch(`${label} ${keywords}`, searchText),
+  );
+
+  return [
+    ...matches.filter(hasPrefix),
+    ...matches.filter(option => !hasPrefix(option)),
+  ];
 }
 
 const useStyles = createStyleHook(colors => ({

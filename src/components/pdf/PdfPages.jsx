@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
 import { Pill } from '../Pill';
+import { PinnedArea } from '../PinnedArea';
 
 /** The pages of the local PDF at `uri`, with a floating page number. */
 export function PdfPages({ uri, onOpen, onError }) {
@@ -34,7 +35,9 @@ export function PdfPages({ uri, onOpen, onError }) {
       />
       {position && (
         <View style={styles.pageNumber}>
-          <Pill label={t('records:pdf.position', position)} tone="primary" />
+          <PinnedArea>
+            <Pill label={t('records:pdf.position', position)} tone="primary" />
+          </PinnedArea>
         </View>
       )}
     </>

@@ -1,20 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
 import { IconText } from '../../components/IconText';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 import { isUpcoming } from './appointmentState';
 
 /** The clinician, status and time at the top of a patient's appointment card. */
-export function AppointmentSummary({ appointment }) {
+export function AppointmentSummary({ appointment, hasChevron }) {
   const { formatDate, formatRelativeDay, formatTimeWithZone } = useTimeFormat();
   const { formatVisitType } = useVisitFormat();
+  const isNarrowScreen = useIsNarrowScreen();
   const { clinician, start } = appointment;
   const textProps = { variant: 'action', color: 'text', iconColor: 'primary' };
 
@@ -33,20 +36,31 @@ export function AppointmentSummary({ appointment }) {
         trailing={<AppointmentStatusPill appointment={appointment} />}
       />
       <Divider />
-      <Row wrap gap="lg" style={styles.dayAndTime}>
-        <IconText icon="calendar-blank-outline" {...textProps}>
-          {isUpcoming(appointment)
-            ? formatRelativeDay(start)
-            : formatDate(start)}
-        </IconText>
-        <IconText icon="clock-outline" {...textProps}>
-          {formatTimeWithZone(start)}
-        </IconText>
+      <Row>
+        <View style={styles.dayAndTime}>
+          <IconText icon="calendar-blank-outline" {...textProps}>
+            {isUpcoming(appointment)
+              ? formatRelativeDay(start)
+              : formatDate(start)}
+          </IconText>
+          <IconText icon="clock-outline" {...textProps}>
+            {formatTimeWithZone(start)}
+          </IconText>
+        </View>
+        {hasChevron && !isNarrowScreen && (
+          <Icon name="chevron-right" color="textSecondary" />
+        )}
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dayAndTime: { rowGap: spacing.xs },
+  dayAndTime: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
 });

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { AppointmentCardSkeleton } from './AppointmentCardSkeleton';
 import { AppointmentSummary } from './AppointmentSummary';
 import { BookButton } from './BookButton';
 import { DeviceTestRow } from './DeviceTestRow';
@@ -32,7 +33,7 @@ export function AppointmentsScreen({ navigation }) {
           navigation.navigate('AppointmentDetail', { id: appointment.id })
         }
       >
-        <AppointmentSummary appointment={appointment} />
+        <AppointmentSummary appointment={appointment} hasChevron />
       </Card>
     ) : (
       <UpcomingAppointmentCard appointment={appointment} />
@@ -67,6 +68,12 @@ export function AppointmentsScreen({ navigation }) {
         key={period}
         query={query}
         renderRow={renderCard}
+        skeleton={
+          <>
+            <AppointmentCardSkeleton hasButtons={!isPast} />
+            <AppointmentCardSkeleton hasButtons={!isPast} />
+          </>
+        }
         footer={
           !isPast && (
             <Card>

@@ -7,7 +7,7 @@ import {
 import { buildPage } from '../../../test/factories/buildPage';
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton, pressControl } from '../../../test/interactions';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { AppointmentsScreen } from './AppointmentsScreen';
 
@@ -57,7 +57,7 @@ test('opens a visit from the Past tab', async () => {
   setAppointments({ past: [buildAppointment({ status: 'completed' })] });
   const { onNavigate } = await renderScreen(AppointmentsScreen);
 
-  await pressControl('tab', 'Past');
+  await pressButton('Past');
   await pressButton(/Completed/);
 
   expect(onNavigate).toHaveBeenCalledWith('AppointmentDetail', {

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useGetChartQuery } from '../../api/chartApi';
 import { useBookPatientAppointmentMutation } from '../../api/slotsApi';
 import { useToast } from '../../hooks/useToast';
 import { useVisitFormat } from '../../hooks/useVisitFormat';
 import { useSlotPicker } from '../booking/useSlotPicker';
+import { ChartHeader } from '../clinician/chart/ChartHeader';
 import { SlotChoiceScreen } from './SlotChoiceScreen';
 
 /** A clinician books the next visit of their patient. */
@@ -13,6 +15,7 @@ export function BookFollowUpScreen({ navigation, route }) {
   const { formatVisitTime } = useVisitFormat();
   const [bookAppointment] = useBookPatientAppointmentMutation();
   const { patientId } = route.params;
+  const { currentData: chart } = useGetChartQuery(patientId);
   const picker = useSlotPicker({ patientId, canPage: true });
 
   async function bookVisit(slot) {
@@ -40,6 +43,8 @@ export function BookFollowUpScreen({ navigation, route }) {
         cancelLabel: t('appointments:notNow'),
       }}
       onConfirm={bookVisit}
-    />
+    >
+      {chart && <ChartHeader chart={chart} />}
+    </SlotChoiceScreen>
   );
 }

@@ -27,3 +27,12 @@ test('books the chosen slot for the patient', async () => {
     { pathParams: { patientId: 'patient-1' }, body: { slotId: 'slot-1' } },
   ]);
 });
+
+test('names the patient who is being booked', async () => {
+  await renderScreen(BookFollowUpScreen, {
+    params: { patientId: 'patient-1' },
+    user: buildClinicianUser(),
+  });
+
+  expect(await screen.findByText('Maya Reyes')).toBeOnTheScreen();
+});

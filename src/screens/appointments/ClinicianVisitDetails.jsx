@@ -35,7 +35,7 @@ export function ClinicianVisitDetails({ appointment, now }) {
           trailing={<AppointmentStatusPill appointment={appointment} />}
           onPress={isPatientAssigned ? openChart : undefined}
         />
-        <VisitModeRow appointment={appointment} />
+        <VisitModeRow appointment={appointment} now={now} />
       </ListCard>
       {outcomes.length > 0 && (
         <ListCard>

@@ -49,7 +49,7 @@ export function PatientVisitDetails({ appointment, now }) {
           title={clinician.displayName}
           trailing={<AppointmentStatusPill appointment={appointment} />}
         />
-        <VisitModeRow appointment={appointment} />
+        <VisitModeRow appointment={appointment} now={now} />
         {status === 'completed' && (
           <VisitSummaryRow appointment={appointment} />
         )}

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { isSlotTakenError } from '../../api/slotsApi';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { radius, spacing } from '../../theme/tokens';
 import { SlotPicker } from '../booking/SlotPicker';
 
 /**
@@ -22,8 +25,7 @@ export function SlotChoiceScreen({
   children,
 }) {
   const { t } = useTranslation();
-  const { formatLongDay, formatShortDate, formatTime, formatTimeWithZone } =
-    useTimeFormat();
+  const { formatShortDate, formatTime } = useTimeFormat();
   const [pendingSlot, setPendingSlot] = useState(null);
   const [isSlotTaken, setIsSlotTaken] = useState(false);
   const { query, selectedSlot } = picker;
@@ -82,13 +84,33 @@ export function SlotChoiceScreen({
           onClose={() => setPendingSlot(null)}
           {...confirmation}
         >
-          <ListRow
-            icon="calendar-check-outline"
-            title={formatLongDay(pendingSlot.start)}
-            subtitle={formatTimeWithZone(pendingSlot.start)}
-          />
+          <ChosenTime start={pendingSlot.start} />
         </ConfirmSheet>
       )}
     </Screen>
   );
 }
+
+function ChosenTime({ start }) {
+  const { formatLongDay, formatTimeWithZone } = useTimeFormat();
+  const styles = useStyles();
+
+  return (
+    <View accessible style={styles.chosenTime}>
+      <Text variant="label" color="primary">
+        {formatLongDay(start)}
+      </Text>
+      <Text variant="title" color="primary">
+        {formatTimeWithZone(start)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  chosenTime: {
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

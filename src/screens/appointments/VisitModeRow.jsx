@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { getJoinState } from './appointmentState';
 
-export function VisitModeRow({ appointment }) {
+export function VisitModeRow({ appointment, now }) {
   const { t } = useTranslation();
   const { formatTimeWithZone } = useTimeFormat();
   const { isHeldByPhone, joinOpensAt, status } = appointment;
@@ -19,6 +20,7 @@ export function VisitModeRow({ appointment }) {
       title={t('appointments:detail.video')}
       subtitle={
         status === 'scheduled' &&
+        getJoinState(appointment, now) !== 'closed' &&
         t('appointments:detail.joinFrom', {
           time: formatTimeWithZone(joinOpensAt),
         })

@@ -94,7 +94,7 @@ function Benefit({ icon, text }) {
   const variant = isShortScreen ? 'caption' : 'body';
 
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <InlineIcon
         name={icon}
         size={isShortScreen ? 18 : 22}

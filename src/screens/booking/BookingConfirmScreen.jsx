@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetClinicianQuery } from '../../api/matchesApi';
@@ -24,6 +24,12 @@ export function BookingConfirmScreen({ navigation, route }) {
   const [holdSlot] = useHoldSlotMutation();
   const [bookAppointment] = useBookAppointmentMutation();
   const [errorMessage, setErrorMessage] = useState(null);
+
+  // The patient can leave to fix the error's cause, such as rejected insurance.
+  useEffect(
+    () => navigation.addListener('blur', () => setErrorMessage(null)),
+    [navigation],
+  );
 
   function showBookingError(error) {
     if (isSlotTakenError(error)) {

@@ -14,6 +14,7 @@ export function BookingHero({ type, start, durationMin, children }) {
         minutes: durationMin,
       })}
       start={start}
+      hasZone={false}
       subtitle={`${formatZoneName()} · ${formatFromNow(start)}`}
     >
       {children}

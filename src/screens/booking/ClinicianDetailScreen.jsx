@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ContactCareTeamButton } from '../../components/ContactCareTeamButton';
 import { ListRow } from '../../components/ListRow';
+import { PinnedArea } from '../../components/PinnedArea';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -17,7 +18,6 @@ import { useSlotPicker } from './useSlotPicker';
 
 /** Booking confirm returns here with `takenSlotId` when another patient got that slot first. */
 export function ClinicianDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { clinicianId, takenSlotId } = route.params;
   const clinicianQuery = useGetClinicianQuery(clinicianId);
   const terms = clinicianQuery.currentData?.bookingTerms;
@@ -26,8 +26,6 @@ export function ClinicianDetailScreen({ navigation, route }) {
     canPage: terms?.visitType === 'follow_up',
   });
   const canBook = terms?.scheduledEvaluationId === null;
-  const hasNoOpenings =
-    picker.query.currentData !== undefined && !picker.selectedDay;
 
   function openBookingConfirm() {
     navigation.setParams({ takenSlotId: undefined });
@@ -43,7 +41,8 @@ export function ClinicianDetailScreen({ navigation, route }) {
       footer={
         canBook && (
           <PickerFooter
-            selectedSlot={picker.selectedSlot}
+            picker={picker}
+            clinician={clinicianQuery.currentData}
             takenSlotId={takenSlotId}
             onContinue={openBookingConfirm}
           />
@@ -74,14 +73,6 @@ export function ClinicianDetailScreen({ navigation, route }) {
                 }
               />
             )}
-            {canBook && hasNoOpenings && (
-              <ContactCareTeamButton
-                variant="outline"
-                draft={t('booking:detail.noOpeningsDraft', {
-                  clinician: clinician.displayName,
-                })}
-              />
-            )}
           </>
         )}
       </QueryState>
@@ -89,9 +80,12 @@ export function ClinicianDetailScreen({ navigation, route }) {
   );
 }
 
-function PickerFooter({ selectedSlot, takenSlotId, onContinue }) {
+function PickerFooter({ picker, clinician, takenSlotId, onContinue }) {
   const { t } = useTranslation();
   const { toLocal, formatTime } = useTimeFormat();
+  const { selectedSlot } = picker;
+  const hasNoOpenings =
+    picker.query.currentData !== undefined && !picker.selectedDay;
   const hasNewSelection =
     Boolean(selectedSlot) && selectedSlot.id !== takenSlotId;
   const isSlotTaken = Boolean(takenSlotId) && !hasNewSelection;
@@ -105,15 +99,25 @@ function PickerFooter({ selectedSlot, takenSlotId, onContinue }) {
   return (
     <>
       {isSlotTaken && (
-        <Banner
-          role="alert"
-          tone="warning"
-          icon="clock-alert-outline"
-          title={t('booking:detail.slotTaken')}
-          message={t('booking:detail.slotTakenMessage')}
-        />
+        <PinnedArea>
+          <Banner
+            role="alert"
+            tone="warning"
+            icon="clock-alert-outline"
+            title={t('booking:detail.slotTaken')}
+            message={t('booking:detail.slotTakenMessage')}
+          />
+        </PinnedArea>
       )}
-      <Button label={label} isDisabled={!selectedSlot} onPress={onContinue} />
+      {hasNoOpenings ? (
+        <ContactCareTeamButton
+          draft={t('booking:detail.noOpeningsDraft', {
+            clinician: clinician.displayName,
+          })}
+        />
+      ) : (
+        <Button label={label} isDisabled={!selectedSlot} onPress={onContinue} />
+      )}
     </>
   );
 }

@@ -11,6 +11,8 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radius } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import {
   formatNameWithCredential,
   formatProfessionAndLanguages,
@@ -22,12 +24,15 @@ const AVATAR_SIZE = 76;
 const MIN_NAME_WIDTH = 180;
 const MAX_TITLE_LENGTH = 24;
 const BIO_PREVIEW_LENGTH = 125;
+// Keeps the open times in view.
+const SHORT_SCREEN_BIO_PREVIEW_LENGTH = 70;
 
 export function ClinicianProfile({ clinician }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const concerns = useGetAssessmentQuery().data?.answers.concerns ?? [];
-  const isLongName = clinician.name.length > MAX_TITLE_LENGTH;
+  const hasSmallName =
+    useIsNarrowScreen() || clinician.name.length > MAX_TITLE_LENGTH;
 
   return (
     <>
@@ -42,7 +47,7 @@ export function ClinicianProfile({ clinician }) {
           align="flex-start"
           style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
-          <Text role="heading" variant={isLongName ? 'heading' : 'title'}>
+          <Text role="heading" variant={hasSmallName ? 'heading' : 'title'}>
             {formatNameWithCredential(clinician)}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -71,13 +76,14 @@ export function ClinicianProfile({ clinician }) {
 function Bio({ text }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const previewLength = useIsShortScreen()
+    ? SHORT_SCREEN_BIO_PREVIEW_LENGTH
+    : BIO_PREVIEW_LENGTH;
 
-  if (text.length <= BIO_PREVIEW_LENGTH) {
+  if (text.length <= previewLength) {
     return <Text color="textSecondary">{text}</Text>;
   }
-  const preview = text
-    .slice(0, BIO_PREVIEW_LENGTH)
-    .replace(/[.,]?\s+\S*$/, '…');
+  const preview = text.slice(0, previewLength).replace(/[.,]?\s+\S*$/, '…');
   return (
     <Touchable
       aria-expanded={isExpanded}

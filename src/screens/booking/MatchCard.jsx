@@ -9,12 +9,11 @@ import { IconText } from '../../components/IconText';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
-import { SkeletonBlock } from '../../components/Skeleton';
-import { Stack } from '../../components/Stack';
+import { PersonSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToday } from '../../hooks/useToday';
-import { radius } from '../../theme/tokens';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { getLocalDate } from '../../utils/calendarDates';
 import {
   formatMatchReasons,
@@ -66,6 +65,7 @@ function NextOpening({ start }) {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTimeWithZone, timeZone } = useTimeFormat();
   const today = useToday();
+  const separator = useIsNarrowScreen() ? '\n' : ' ';
   // An evaluation can be booked only from the picker's first page.
   const isBookable =
     start !== null &&
@@ -79,7 +79,7 @@ function NextOpening({ start }) {
           : 'booking:matches.noOpening',
       )}
       {isBookable && (
-        <Text variant="captionBold">{` ${formatRelativeDay(start)} · ${formatTimeWithZone(start)}`}</Text>
+        <Text variant="captionBold">{`${separator}${formatRelativeDay(start)} · ${formatTimeWithZone(start)}`}</Text>
       )}
     </IconText>
   );
@@ -88,17 +88,7 @@ function NextOpening({ start }) {
 export function MatchCardSkeleton() {
   return (
     <Card>
-      <Row gap="md">
-        <SkeletonBlock
-          width={AVATAR_SIZE}
-          height={AVATAR_SIZE}
-          borderRadius={radius.pill}
-        />
-        <Stack fill gap="sm">
-          <SkeletonBlock width="60%" />
-          <SkeletonBlock width="75%" height={10} />
-        </Stack>
-      </Row>
+      <PersonSkeleton />
       <SkeletonBlock width="70%" height={26} />
       <SkeletonBlock height={42} />
       <Divider />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -15,10 +16,8 @@ import { TimeChoices } from './TimeChoices';
 /** Days and times to choose from. `picker` comes from useSlotPicker. Place it in a <Screen>. */
 export function SlotPicker({ picker }) {
   const { t } = useTranslation();
-  const { toLocal, formatZoneName } = useTimeFormat();
-  const month = toLocal((picker.selectedDay ?? picker.days[0]).date).format(
-    'MMMM',
-  );
+  const { formatMonth, formatZoneName } = useTimeFormat();
+  const month = formatMonth((picker.selectedDay ?? picker.days[0]).date);
 
   return (
     <>
@@ -41,6 +40,7 @@ export function SlotPicker({ picker }) {
 
 function OpenSlots({ picker }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
 
   if (!picker.selectedDay) {
     return (
@@ -59,8 +59,9 @@ function OpenSlots({ picker }) {
   }
   return (
     <>
+      {/* A new key scrolls the selected day into view. */}
       <DayStrip
-        key={picker.days[0].date}
+        key={`${picker.days[0].date}:${width}`}
         days={picker.days}
         selectedDay={picker.selectedDay}
         onSelect={picker.selectDate}

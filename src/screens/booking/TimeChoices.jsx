@@ -9,10 +9,9 @@ import { Stack } from '../../components/Stack';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useUser } from '../../hooks/useUser';
 import { spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { OPTION_ICONS } from '../onboarding/optionIcons';
 import { groupSlotsByTimeOfDay } from './slotDays';
-
-const COLUMN_COUNT = 3;
 
 /** The open times of `day`, with those that the patient asked for in the assessment marked. */
 export function TimeChoices({ day, selectedSlot, onSelect }) {
@@ -21,9 +20,10 @@ export function TimeChoices({ day, selectedSlot, onSelect }) {
   const { data: assessment } = useGetAssessmentQuery(undefined, {
     skip: useUser()?.role !== 'patient',
   });
+  const columnCount = useIsLargeText() ? 2 : 3;
   const contentWidth = useWindowDimensions().width - 2 * spacing.lg;
   const minWidth = Math.floor(
-    (contentWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT,
+    (contentWidth - (columnCount - 1) * spacing.sm) / columnCount,
   );
   const groups = groupSlotsByTimeOfDay({
     day,

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppointment } from '../../../test/factories/appointments';
-import { buildClinicianDetail } from '../../../test/factories/onboarding';
+import {
+  buildClinicianDetail,
+  buildInsurance,
+} from '../../../test/factories/onboarding';
 import { buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
 import { pressButton, pressControl } from '../../../test/interactions';
@@ -53,6 +56,26 @@ test('the confirmation shows the day and time in the patient’s time zone', asy
   expect(
     await screen.findByText(/Thursday, January 14 at 5:30 PM PST/),
   ).toBeOnTheScreen();
+});
+
+test('a booking error is cleared when the patient leaves to update the insurance', async () => {
+  inMemoryServer.setResponse(
+    'GET /insurance',
+    buildInsurance({ verified: 'rejected', rejectionReason: 'Plan ended.' }),
+  );
+  inMemoryServer.failNextRequest(HOLD_ROUTE, {
+    status: 409,
+    code: 'insurance_rejected',
+  });
+  await openBookingConfirm();
+  await pressButton('Confirm');
+  await screen.findByText(/needs new details/);
+
+  await pressButton('Update insurance');
+  await pressButton('Back');
+
+  await screen.findByText('What to expect');
+  expect(screen.queryByText(/needs new details/)).toBeNull();
 });
 
 test('the confirmation asks to verify an unverified email', async () => {

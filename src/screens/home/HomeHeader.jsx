@@ -36,11 +36,13 @@ export function HomeHeader({ name }) {
         )}
       </Touchable>
       <Stack fill>
-        <Text variant="caption" color="textSecondary">
-          {greeting}
-        </Text>
+        {name ? (
+          <Text variant="caption" color="textSecondary">
+            {greeting}
+          </Text>
+        ) : null}
         <Text role="heading" variant="heading" numberOfLines={1}>
-          {name ? getFirstName(name) : t('home:welcome')}
+          {name ? getFirstName(name) : greeting}
         </Text>
       </Stack>
       <IconButton

@@ -16,6 +16,7 @@ import { UnsentAnswerBanner } from '../checkIn/UnsentAnswerBanner';
 import { CoverageNotice } from '../onboarding/CoverageNotice';
 import { PlanCard } from '../records/PlanCard';
 import { BookingPrompt } from './BookingPrompt';
+import { HealthHistoryPrompt } from './HealthHistoryPrompt';
 import { HomeHeader } from './HomeHeader';
 import { NextVisit } from './NextVisit';
 import { ReadingList } from './ReadingList';
@@ -23,12 +24,6 @@ import { StatusTiles } from './StatusTiles';
 
 export function HomeScreen() {
   const homeQuery = useGetHomeQuery();
-  const skeleton = (
-    <>
-      <SkeletonBlock height={170} borderRadius={radius.hero} />
-      <SkeletonRows count={4} />
-    </>
-  );
 
   return (
     <Screen
@@ -37,9 +32,12 @@ export function HomeScreen() {
       query={homeQuery}
     >
       <UnsentAnswerBanner />
+      {!homeQuery.data && homeQuery.isFetching && (
+        <SkeletonBlock height={168} borderRadius={radius.hero} />
+      )}
       {/* The crisis lines never wait for the server. */}
       {!homeQuery.data && <CrisisBanner />}
-      <QueryState query={homeQuery} skeleton={skeleton}>
+      <QueryState query={homeQuery} skeleton={<SkeletonRows count={4} />}>
         {home => <HomeContent home={home} />}
       </QueryState>
     </Screen>
@@ -64,16 +62,7 @@ function HomeContent({ home }) {
         mismatch={home.coverageMismatch}
       />
       <VerifyEmailPrompt />
-      {home.isHealthHistoryDue && (
-        <Card>
-          <ListRow
-            icon="clipboard-text-outline"
-            title={t('home:healthHistory.title')}
-            subtitle={t('home:healthHistory.subtitle')}
-            onPress={() => navigation.navigate('HealthHistory')}
-          />
-        </Card>
-      )}
+      {home.isHealthHistoryDue && <HealthHistoryPrompt />}
       <StatusTiles
         latestRefill={home.latestRefill}
         labResults={home.labResults}

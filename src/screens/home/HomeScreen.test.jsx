@@ -75,6 +75,18 @@ test('the health history prompt opens its form', async () => {
   expect(onNavigate).toHaveBeenCalledWith('HealthHistory', undefined);
 });
 
+test('the health history prompt asks only for the pharmacy once the rest is saved', async () => {
+  inMemoryServer.setResponse('GET /health-history', {
+    allergies: '',
+    currentMedications: '',
+  });
+  await renderHome({ isHealthHistoryDue: true });
+
+  expect(
+    await screen.findByText('One thing left: add your pharmacy'),
+  ).toBeOnTheScreen();
+});
+
 test('a practice without a portal has no portal shortcut', async () => {
   await renderHome({ hasPortal: false });
   await screen.findByText('Maya');

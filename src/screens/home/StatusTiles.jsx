@@ -1,24 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { RefillStatusPill } from '../refills/RefillStatusPill';
 
-const MIN_TILE_WIDTH = 130;
-
-/** The latest refill request and the unread result count, side by side. */
+/** The latest refill request and the unread result count, side by side where they fit. */
 export function StatusTiles({ latestRefill, labResults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRelativeDay } = useTimeFormat();
+  const { formatFromNow } = useTimeFormat();
   const { unreadCount, lastPostedAt } = labResults;
 
   return (
@@ -46,7 +47,7 @@ export function StatusTiles({ latestRefill, labResults }) {
         title={t('home:labs.title')}
         subtitle={
           lastPostedAt
-            ? t('home:labs.posted', { day: formatRelativeDay(lastPostedAt) })
+            ? t('home:labs.posted', { fromNow: formatFromNow(lastPostedAt) })
             : t('home:labs.none')
         }
         status={
@@ -64,13 +65,25 @@ export function StatusTiles({ latestRefill, labResults }) {
 }
 
 function StatusTile({ icon, tone, title, subtitle, status, onPress }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
+  if (isLargeText || isNarrowScreen) {
+    return (
+      <Card onPress={onPress} style={styles.fullWidth}>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={title}
+          subtitle={subtitle}
+          trailing={status}
+          hasChevron={!status}
+        />
+      </Card>
+    );
+  }
   return (
-    <Card
-      onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-    >
+    <Card onPress={onPress} style={styles.tile}>
       <Row wrap gap="xs" justify="space-between">
         <IconTile icon={icon} tone={tone} />
         {status}
@@ -86,5 +99,6 @@ function StatusTile({ icon, tone, title, subtitle, status, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: spacing.sm, padding: 14 },
+  tile: { flex: 1, gap: spacing.sm, padding: 14 },
+  fullWidth: { width: '100%' },
 });

@@ -18,6 +18,7 @@ import { TextLink } from '../../components/TextLink';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
 import { NotificationCard } from './NotificationCard';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
@@ -26,12 +27,18 @@ import { useOpenTarget } from './useOpenTarget';
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const { role } = useUser();
-  const { formatRelativeDay, toLocal } = useTimeFormat();
+  const { formatDate, formatRelativeDay, toLocal } = useTimeFormat();
+  const today = useToday();
   const openTarget = useOpenTarget();
   const notificationsQuery = useGetNotificationsInfiniteQuery();
   const notifications = flattenPages(notificationsQuery.currentData);
 
   const openSettings = () => navigation.navigate('NotificationSettings');
+
+  const formatHeading = instant =>
+    toLocal(instant).isSame(today, 'year')
+      ? formatRelativeDay(instant)
+      : formatDate(instant);
 
   function renderRow(notification, index) {
     const previous = notifications[index - 1];
@@ -42,7 +49,7 @@ export function NotificationsScreen({ navigation }) {
     return (
       <>
         {isFirstOfDay && (
-          <SectionHeader title={formatRelativeDay(notification.createdAt)} />
+          <SectionHeader title={formatHeading(notification.createdAt)} />
         )}
         <NotificationCard
           notification={notification}
@@ -70,7 +77,7 @@ export function NotificationsScreen({ navigation }) {
         header={
           <>
             <NotificationsOffBanner />
-            <UnreadSummary />
+            {notifications?.length > 0 && <UnreadSummary />}
           </>
         }
         renderRow={renderRow}

@@ -33,21 +33,26 @@ export function AnswerSheet({ question, savedIds, onClose }) {
       isVisible
       title={question.title}
       message={t(getInstructionKey(question))}
+      footer={
+        <>
+          {' '}
+          <OfflineBanner />
+          <ErrorBanner message={errorMessage} />
+          <Button
+            label={t('actions.save')}
+            requiresConnection
+            isDisabled={selectedIds.length === 0}
+            isLoading={isSaving}
+            onPress={saveAnswer}
+          />
+        </>
+      }
       onClose={onClose}
     >
       <AnswerChoices
         question={question}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-      />
-      <OfflineBanner />
-      <ErrorBanner message={errorMessage} />
-      <Button
-        label={t('actions.save')}
-        requiresConnection
-        isDisabled={selectedIds.length === 0}
-        isLoading={isSaving}
-        onPress={saveAnswer}
       />
     </Sheet>
   );

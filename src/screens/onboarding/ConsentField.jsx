@@ -7,6 +7,7 @@ import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
 
 // A change to these terms needs a new TELEHEALTH_CONSENT_VERSION on the server.
 const TERM_ICONS = {
@@ -53,15 +54,17 @@ export function ConsentField({ form }) {
         title={t('onboarding:consent.title')}
         onClose={() => setIsSheetVisible(false)}
       >
-        {Object.entries(TERM_ICONS).map(([term, icon]) => (
-          <ListRow
-            key={term}
-            icon={icon}
-            title={t(`onboarding:consent.terms.${term}.title`)}
-            subtitle={t(`onboarding:consent.terms.${term}.text`)}
-          />
-        ))}
-        <Button label={t('onboarding:consent.agree')} onPress={acceptTerms} />
+        <Stack gap="lg">
+          {Object.entries(TERM_ICONS).map(([term, icon]) => (
+            <ListRow
+              key={term}
+              icon={icon}
+              title={t(`onboarding:consent.terms.${term}.title`)}
+              subtitle={t(`onboarding:consent.terms.${term}.text`)}
+            />
+          ))}
+          <Button label={t('onboarding:consent.agree')} onPress={acceptTerms} />
+        </Stack>
       </Sheet>
     </>
   );

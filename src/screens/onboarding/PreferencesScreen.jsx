@@ -33,7 +33,11 @@ export function PreferencesScreen({ navigation }) {
     <Screen
       title={t('onboarding:preferences.title')}
       query={query}
-      footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}
+      footer={
+        query.currentData && (
+          <Button label={t('actions.done')} onPress={navigation.goBack} />
+        )
+      }
     >
       <QueryState query={query}>
         {([profile, insurance, questions, assessment]) => (

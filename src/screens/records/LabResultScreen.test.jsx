@@ -60,7 +60,8 @@ test('asking opens a message that names the result', async () => {
   await pressButton('Ask about this result');
 
   expect(onNavigate).toHaveBeenCalledWith('Messages', {
-    draft: 'I have a question about my Vitamin D result from Feb 4, 2026: ',
+    draft:
+      'I have a question about my Vitamin D result from Feb\u00a04,\u00a02026: ',
   });
 });
 

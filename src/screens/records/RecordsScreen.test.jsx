@@ -7,7 +7,7 @@ import {
   buildSignedNote,
 } from '../../../test/factories/records';
 import { inMemoryServer } from '../../../test/inMemoryServer';
-import { pressButton, pressControl } from '../../../test/interactions';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { RecordsScreen } from './RecordsScreen';
 
@@ -18,7 +18,7 @@ test.each([
 ])('the empty %s tab says so', async (name, message) => {
   await renderScreen(RecordsScreen);
 
-  await pressControl('tab', name);
+  await pressButton(name);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test('a tab states its unread count', async () => {
   await renderScreen(RecordsScreen);
 
   expect(
-    await screen.findByRole('tab', { name: 'Labs, 2 new' }),
+    await screen.findByRole('button', { name: 'Labs, 2 new' }),
   ).toBeOnTheScreen();
 });
 

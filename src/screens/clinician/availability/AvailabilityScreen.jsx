@@ -33,7 +33,7 @@ export function AvailabilityScreen() {
   const renderTimeOff = periods =>
     periods.length === 0 ? (
       <EmptyState
-        icon="beach"
+        icon="umbrella-beach-outline"
         title={t('availability:timeOff.empty.title')}
         message={t('availability:timeOff.empty.message')}
       />

@@ -94,7 +94,7 @@ describe('time off', () => {
   async function renderTimeOff(periods = []) {
     inMemoryServer.setResponse('GET /time-off', periods);
     await renderAvailability();
-    await pressControl('tab', 'Time off');
+    await pressButton('Time off');
   }
 
   test('a whole day runs between local midnights across daylight saving', async () => {

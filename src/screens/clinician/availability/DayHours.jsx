@@ -11,6 +11,7 @@ import { useWeekdayName } from './useWeekdayName';
 import { formatBlockTimes } from './weeklyHours';
 
 const VISIT_TYPE_TONES = { evaluation: 'info', follow_up: 'success' };
+const CHIP_GAP = 8;
 
 /** One weekday's switch and blocks. `onChange` receives the changed day. */
 export function DayHours({ day, visitDurations, onChange }) {
@@ -42,6 +43,7 @@ export function DayHours({ day, visitDurations, onChange }) {
               <Pill
                 tone={VISIT_TYPE_TONES[block.visitType]}
                 label={`${formatBlockTimes(block)} · ${t(`availability:visitTypes.${block.visitType}`)}`}
+                style={styles.pill}
               />
             </Touchable>
           ))}
@@ -50,7 +52,11 @@ export function DayHours({ day, visitDurations, onChange }) {
             onPress={() => openEditor()}
             style={styles.chip}
           >
-            <Pill icon="plus" label={t('availability:hours.add')} />
+            <Pill
+              icon="plus"
+              label={t('availability:hours.add')}
+              style={styles.pill}
+            />
           </Touchable>
         </View>
       )}
@@ -71,12 +77,14 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 6,
-    marginBottom: -spacing.sm,
+    columnGap: CHIP_GAP,
+    marginTop: spacing.xs,
+    marginBottom: -CHIP_GAP / 2,
   },
   chip: {
-    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
+    paddingVertical: CHIP_GAP / 2,
   },
+  pill: { flexGrow: 1 },
 });

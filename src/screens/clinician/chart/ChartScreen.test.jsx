@@ -10,7 +10,7 @@ import {
 } from '../../../../test/factories/records';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ChartScreen } from './ChartScreen';
 
@@ -42,7 +42,7 @@ test('an open safety alert stays in view on another tab', async () => {
   ]);
   await renderChart();
 
-  await pressControl('tab', 'Meds');
+  await pressButton('Meds');
 
   expect(await screen.findByText('Safety alert: Maya Reyes')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test.each([
 ])('the empty row %p opens %s', async (name, routeName) => {
   const patient = buildChartPatient();
   const { onNavigate } = await renderChart({ patient });
-  await pressControl('tab', 'Records');
+  await pressButton('Records');
 
   await pressButton(name);
 
@@ -95,7 +95,7 @@ test('Show more loads the next page of results', async () => {
       : buildPage([buildLabResult()], 'cursor-2'),
   );
   await renderChart();
-  await pressControl('tab', 'Records');
+  await pressButton('Records');
 
   await pressButton('Show more');
 

@@ -10,7 +10,6 @@ import { inMemoryServer } from '../../../../test/inMemoryServer';
 import {
   fillField,
   pressButton,
-  pressControl,
   waitForRequest,
 } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -118,7 +117,7 @@ test('lists decided requests with their status', async () => {
   );
   await renderQueue();
 
-  await pressControl('tab', 'Decided');
+  await pressButton('Decided');
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });

@@ -9,6 +9,8 @@ import { Text } from '../../../components/Text';
 import { useGreeting } from '../../../hooks/useGreeting';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { radius, spacing } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
+import { useIsShortScreen } from '../../../theme/useIsShortScreen';
 import { NotificationBell } from '../../notifications/NotificationBell';
 
 const MAX_LARGE_TITLE_LENGTH = 16;
@@ -17,17 +19,13 @@ const MAX_LARGE_TITLE_LENGTH = 16;
 export function ScheduleHero({ summary, now }) {
   const { t } = useTranslation();
   const greeting = useGreeting();
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const title = summary?.clinician.shortName ?? t('tabs.Schedule');
-  const counts = {
-    visits: summary?.todayVisitCount,
-    refills: summary?.pendingRefillCount,
-    alerts: summary?.openAlertCount,
-  };
 
   return (
     <Hero>
-      <Row gap="xs">
+      <Row>
         <Stack fill>
           <Text color="onGradient">{greeting}</Text>
           <Text
@@ -41,29 +39,44 @@ export function ScheduleHero({ summary, now }) {
           </Text>
         </Stack>
         <NotificationBell color="onGradient" />
-        <DateTile instant={now} />
+        {!isLargeText && <DateTile instant={now} />}
       </Row>
-      <View style={styles.counts}>
-        {Object.entries(counts).map(([name, count], index) => (
-          <View
-            key={name}
-            accessible
-            style={[styles.count, index > 0 && styles.divided]}
-          >
-            <Text variant="title" color="onGradient">
-              {count ?? '–'}
-            </Text>
-            <Text
-              variant="overline"
-              color="onGradient"
-              maxFontSizeMultiplier={1.2}
-            >
-              {t(`schedule:counts.${name}`, { count: count ?? 0 })}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {/* A short screen needs the room for Join, and the tab badges count refills and alerts. */}
+      {!isShortScreen && <TodayCounts summary={summary} />}
     </Hero>
+  );
+}
+
+function TodayCounts({ summary }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const counts = {
+    visits: summary?.todayVisitCount,
+    refills: summary?.pendingRefillCount,
+    alerts: summary?.openAlertCount,
+  };
+
+  return (
+    <View style={styles.counts}>
+      {Object.entries(counts).map(([name, count], index) => (
+        <View
+          key={name}
+          accessible
+          style={[styles.count, index > 0 && styles.divided]}
+        >
+          <Text variant="title" color="onGradient">
+            {count ?? '–'}
+          </Text>
+          <Text
+            variant="overline"
+            color="onGradient"
+            maxFontSizeMultiplier={1.2}
+          >
+            {t(`schedule:counts.${name}`, { count: count ?? 0 })}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }
 

@@ -9,8 +9,9 @@ import {
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SectionQueryState } from '../../../components/SectionQueryState';
+import { SkeletonRows } from '../../../components/Skeleton';
 import { TextLink } from '../../../components/TextLink';
 import { useNow } from '../../../hooks/useNow';
 import { SafetyAlertBanners } from '../safety/SafetyAlertBanners';
@@ -54,13 +55,18 @@ export function ScheduleScreen({ navigation }) {
           action={
             <TextLink
               label={t('schedule:noHours.action')}
+              color="info"
               onPress={() => navigation.navigate('Availability')}
             />
           }
         />
       )}
       <PeriodControls period={period} now={now} />
-      <QueryState query={{ ...scheduleQuery, refetch: refreshScreen }}>
+      <SectionQueryState
+        query={{ ...scheduleQuery, refetch: refreshScreen }}
+        skeleton={<SkeletonRows />}
+        errorTitle={t('schedule:loadFailed')}
+      >
         {appointments => (
           <ScheduleTimeline
             appointments={appointments}
@@ -68,7 +74,7 @@ export function ScheduleScreen({ navigation }) {
             now={now}
           />
         )}
-      </QueryState>
+      </SectionQueryState>
       {summary?.overdueNotes.length > 0 && (
         <OverdueNotes appointments={summary.overdueNotes} />
       )}

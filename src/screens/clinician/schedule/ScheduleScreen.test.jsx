@@ -7,7 +7,7 @@ import {
 } from '../../../../test/factories/appointments';
 import { buildClinicianUser } from '../../../../test/factories/session';
 import { inMemoryServer } from '../../../../test/inMemoryServer';
-import { pressButton, pressControl } from '../../../../test/interactions';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
@@ -64,7 +64,7 @@ test('lists a visit of another local day only in the week', async () => {
   await renderSchedule({ entries: [{ start: '2027-02-09T02:00:00Z' }] });
   await screen.findByText('No visits this day');
 
-  await pressControl('tab', 'Week');
+  await pressButton('Week');
 
   expect(
     screen.getByRole('heading', { name: 'Monday, February 8' }),
@@ -73,7 +73,7 @@ test('lists a visit of another local day only in the week', async () => {
 
 test('requests the next week from its Monday', async () => {
   await renderSchedule();
-  await pressControl('tab', 'Week');
+  await pressButton('Week');
 
   await pressButton('Next week');
 

@@ -62,6 +62,22 @@ test('assessment that is loading or failed', async ({ arrange, openApp }) => {
   await captureWithText(page, 'Retry', 'onboarding-assessment-error');
 });
 
+test('details added from Settings before the assessment', async ({
+  arrange,
+  openApp,
+}) => {
+  const page = await openApp(
+    await arrange('onboarding.create_patient_at_step', { step: 'assessment' }),
+  );
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Settings');
+  await captureWithText(page, 'Personal details', 'settings-no-profile');
+  await openCard(page, 'Personal details');
+  await fillDetails(page);
+  await pressButton(page, 'Save');
+  await captureWithText(page, 'Pharmacies', 'settings-details-saved');
+});
+
 test('details and insurance', async ({ arrange, openApp }) => {
   const page = await openApp(
     await arrange('onboarding.create_patient_at_step', { step: 'details' }),

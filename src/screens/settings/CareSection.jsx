@@ -6,23 +6,28 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 
-export function CareSection() {
+/** Until `hasProfile`, only the row that creates it is shown: the other screens cannot save without it. */
+export function CareSection({ hasProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: insurance } = useGetInsuranceQuery();
+  const profileRow = (
+    <ListRow
+      icon="account-outline"
+      title={t('settings:care.profile')}
+      subtitle={t('settings:care.profileHint')}
+      onPress={() => navigation.navigate('PatientDetails', { isEditing: true })}
+    />
+  );
 
+  if (!hasProfile) {
+    return <ListCard>{profileRow}</ListCard>;
+  }
   return (
     <>
       <SectionHeader title={t('settings:sections.care')} />
       <ListCard>
-        <ListRow
-          icon="account-outline"
-          title={t('settings:care.profile')}
-          subtitle={t('settings:care.profileHint')}
-          onPress={() =>
-            navigation.navigate('PatientDetails', { isEditing: true })
-          }
-        />
+        {profileRow}
         <ListRow
           icon="shield-check-outline"
           title={t('settings:care.insurance')}

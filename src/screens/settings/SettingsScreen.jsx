@@ -24,8 +24,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings:title')} isTab={!isPatient}>
       {profile && <IdentityCard name={profile.legalName} />}
       {clinician && <IdentityCard {...clinician} />}
-      {/* profile is null until onboarding creates it, and these screens cannot save without it. */}
-      {isPatient && profile !== null && <CareSection />}
+      {isPatient && <CareSection hasProfile={profile !== null} />}
       <PreferencesSection />
       <SecuritySection />
       {isPatient && <DataSection />}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildClinicianUser, buildUser } from '../../../test/factories/session';
 import { inMemoryServer } from '../../../test/inMemoryServer';
@@ -24,6 +24,18 @@ test.each([
   await pressButton(rowName);
 
   expect(onNavigate).toHaveBeenCalledWith(routeName, params);
+});
+
+test('a patient without a profile can open Personal details', async () => {
+  inMemoryServer.setResponse('GET /profile', { code: 'not_found' });
+  const { onNavigate } = await renderScreen(SettingsScreen);
+  await waitFor(() => expect(screen.queryByText('Pharmacies')).toBeNull());
+
+  await pressButton(/Personal details/);
+
+  expect(onNavigate).toHaveBeenCalledWith('PatientDetails', {
+    isEditing: true,
+  });
 });
 
 test('a clinician’s row opens Availability', async () => {

@@ -1,5 +1,5 @@
 const { captureScreen, captureWithText } = require('../support/captureScreen');
-const { expect, test } = require('../support/fixtures');
+const { test } = require('../support/fixtures');
 const { createAssignedPatient } = require('../support/people');
 const {
   getVisibleText,
@@ -7,6 +7,7 @@ const {
   openCard,
   openTab,
   pressButton,
+  scrollListTo,
   setAirplaneMode,
 } = require('../support/phone');
 
@@ -123,14 +124,8 @@ test('the last of 500 lab results', async ({ arrange, openApp }) => {
   const page = await openApp(patient);
   await openTab(page, 'Records');
   await openTab(page, 'Labs');
-  await getVisibleText(page, /^1 ng\/mL/).hover();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 10000);
-    await expect(getVisibleText(page, '500 ng/mL')).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass({ intervals: [0] });
+  await getVisibleText(page, /^1 ng\/mL/).waitFor();
+  await scrollListTo(page, getVisibleText(page, '500 ng/mL'));
   await captureScreen(page, 'records-labs-500');
 });
 

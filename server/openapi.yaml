@@ -1553,7 +1553,7 @@ paths:
   /insurance:
     get:
       operationId: getInsurance
-      summary: Get the patient's insurance; 404 until it is saved
+      summary: Get the patient's insurance; 204 until it is saved
       tags:
       - insurance
       security:
@@ -1565,6 +1565,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/Insurance'
           description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -3011,7 +3013,7 @@ paths:
   /profile:
     get:
       operationId: getProfile
-      summary: Get the patient's details; 404 until they are saved
+      summary: Get the patient's details; 204 until they are saved
       tags:
       - profile
       security:
@@ -3023,6 +3025,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:

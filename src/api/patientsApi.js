@@ -2,9 +2,8 @@
 import { api } from './api';
 import { PAGINATED, PERSISTED } from './endpointOptions';
 
-// The profile and the insurance answer 404 until they are first saved. The app reads that as null.
-const isSuccessOrNotFound = status => status === 200 || status === 404;
-const convertNotFoundToNull = body => (body.code === 'not_found' ? null : body);
+// The profile and the insurance answer 204 until they are first saved.
+const convertEmptyBodyToNull = body => body || null;
 
 /** Uploads `file`, or removes the stored photo if `file` is null. */
 function buildCardRequest(url, file) {
@@ -27,8 +26,8 @@ const patientsApi = api.injectEndpoints({
     /** @returns {Profile | null} */
     getProfile: build.query({
       ...PERSISTED,
-      query: () => ({ url: '/profile', validateStatus: isSuccessOrNotFound }),
-      transformResponse: convertNotFoundToNull,
+      query: () => ({ url: '/profile' }),
+      transformResponse: convertEmptyBodyToNull,
       providesTags: ['Profile'],
     }),
     /** @returns {Profile} */
@@ -45,8 +44,8 @@ const patientsApi = api.injectEndpoints({
     /** @returns {Insurance | null} */
     getInsurance: build.query({
       ...PERSISTED,
-      query: () => ({ url: '/insurance', validateStatus: isSuccessOrNotFound }),
-      transformResponse: convertNotFoundToNull,
+      query: () => ({ url: '/insurance' }),
+      transformResponse: convertEmptyBodyToNull,
       providesTags: ['Insurance'],
     }),
     /** @returns {Insurance} */

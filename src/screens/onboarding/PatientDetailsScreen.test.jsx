@@ -17,7 +17,7 @@ import { PatientDetailsScreen } from './PatientDetailsScreen';
 const CONSENT_LABEL = 'I agree to get care by telehealth';
 
 async function fillNewProfile(options) {
-  inMemoryServer.setResponse('GET /profile', { code: 'not_found' });
+  inMemoryServer.setResponse('GET /profile', '');
   const result = await renderScreen(PatientDetailsScreen, options);
   await fillField('Legal name', 'Maya Reyes');
   await userEvent.type(screen.getByLabelText('Date of birth'), '07011991');

@@ -26,7 +26,7 @@ async function editMemberId() {
 }
 
 test('a new patient’s typed details survive a restart', async () => {
-  inMemoryServer.setResponse('GET /profile', { code: 'not_found' });
+  inMemoryServer.setResponse('GET /profile', '');
   const restartApp = await renderForm(PatientDetailsScreen);
   await fillField('Legal name', 'Maya Re');
 

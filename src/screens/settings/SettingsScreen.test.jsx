@@ -27,7 +27,7 @@ test.each([
 });
 
 test('a patient without a profile can open Personal details', async () => {
-  inMemoryServer.setResponse('GET /profile', { code: 'not_found' });
+  inMemoryServer.setResponse('GET /profile', '');
   const { onNavigate } = await renderScreen(SettingsScreen);
   await waitFor(() => expect(screen.queryByText('Pharmacies')).toBeNull());
 

@@ -78,7 +78,7 @@ def test_second_phone_loses_access_at_once(patient):
 def test_address_signs_up_again_without_the_old_record(patient):
     delete_account(patient)
 
-    assert create_session_client(sign_up().json()).get("/profile").status_code == 404
+    assert create_session_client(sign_up().json()).get("/profile").status_code == 204
 
 
 @pytest.mark.parametrize("hours_ahead", [2, 72])

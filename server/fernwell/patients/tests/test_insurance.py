@@ -2,6 +2,7 @@ import uuid
 
 import pytest
 
+from fernwell.accounts.tests.clients import create_client
 from fernwell.accounts.tests.factories import UserFactory
 from fernwell.audit.models import AuditEvent
 from fernwell.core.tests.responses import get_error
@@ -13,6 +14,10 @@ from fernwell.patients.tests.api_requests import put_insurance
 from fernwell.patients.tests.factories import PatientFactory
 
 pytestmark = pytest.mark.django_db
+
+
+def test_insurance_has_no_content_until_saved():
+    assert create_client(PatientFactory(insurance=None)).get("/insurance").status_code == 204
 
 
 @pytest.mark.parametrize("member_id", ["w284 119 730", "W284-119–730", "\u200bW284\u00a0119730\n"])

@@ -13,8 +13,8 @@ from fernwell.patients.tests.factories import PatientFactory
 pytestmark = pytest.mark.django_db
 
 
-def test_profile_is_not_found_until_saved():
-    assert create_client(UserFactory()).get("/profile").status_code == 404
+def test_profile_has_no_content_until_saved():
+    assert create_client(UserFactory()).get("/profile").status_code == 204
 
 
 def test_date_of_birth_survives_a_change_of_time_zone():

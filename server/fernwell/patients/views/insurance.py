@@ -24,12 +24,12 @@ class InsuranceView(APIView):
 
     @extend_schema(
         operation_id="get_insurance",
-        summary="Get the patient's insurance; 404 until it is saved",
-        responses=InsuranceSerializer,
+        summary="Get the patient's insurance; 204 until it is saved",
+        responses={200: InsuranceSerializer, 204: None},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        insurance = get_object_or_404(Insurance, patient=request.user)
-        return Response(InsuranceSerializer(insurance).data)
+        insurance = Insurance.objects.filter(patient=request.user).first()
+        return Response(InsuranceSerializer(insurance).data) if insurance else Response(status=204)
 
     @extend_schema(
         operation_id="save_insurance",

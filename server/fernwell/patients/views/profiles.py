@@ -40,12 +40,12 @@ class ProfileView(APIView):
 
     @extend_schema(
         operation_id="get_profile",
-        summary="Get the patient's details; 404 until they are saved",
-        responses=ProfileSerializer,
+        summary="Get the patient's details; 204 until they are saved",
+        responses={200: ProfileSerializer, 204: None},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        profile = get_object_or_404(PatientProfile, user=request.user)
-        return Response(ProfileSerializer(profile).data)
+        profile = PatientProfile.objects.filter(user=request.user).first()
+        return Response(ProfileSerializer(profile).data) if profile else Response(status=204)
 
     @extend_schema(
         operation_id="save_profile",

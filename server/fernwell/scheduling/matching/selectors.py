@@ -11,7 +11,7 @@ from fernwell.accounts.models import User
 from fernwell.clinicians.models import Clinician
 from fernwell.clinicians.selectors import get_in_network_clinicians, get_licensed_clinicians
 from fernwell.patients.errors import OnboardingIncompleteError
-from fernwell.patients.models import Assessment
+from fernwell.patients.models import Assessment, Insurance
 from fernwell.scheduling.matching.ranking import rank_clinicians
 from fernwell.scheduling.matching.reasons import MatchReasons, find_match_reasons
 from fernwell.scheduling.models import Slot, VisitType
@@ -61,11 +61,14 @@ def get_matches(*, patient: User) -> MatchList:
 
 
 def get_visible_clinicians(*, patient: User) -> QuerySet[Clinician]:
-    """Return the patient's network and assigned clinician, with `is_in_network`."""
+    """Return the patient's network and assigned clinician. `is_in_network` ignores licenses."""
     patient = _get_onboarded_patient(patient)
-    is_in_network = Exists(_get_network(patient).filter(id=OuterRef("id")))
-    return Clinician.objects.annotate(is_in_network=is_in_network).filter(
-        Q(is_in_network=True) | Q(id=patient.profile.assigned_clinician_id)
+    takes_payer = Exists(
+        Insurance.objects.filter(patient=patient, payer__clinicians=OuterRef("id"))
+    )
+    return Clinician.objects.annotate(is_in_network=takes_payer).filter(
+        Exists(_get_network(patient).filter(id=OuterRef("id")))
+        | Q(id=patient.profile.assigned_clinician_id)
     )
 
 

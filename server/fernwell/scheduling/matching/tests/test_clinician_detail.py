@@ -50,6 +50,14 @@ def test_assigned_clinician_stays_readable_with_an_unlisted_insurer():
     assert fetch_clinician(patient, clinician).json()["isInNetwork"] is False
 
 
+def test_assigned_clinician_stays_in_network_outside_their_licensed_states():
+    clinician = ClinicianFactory(licensed_states=["WY"])
+
+    body = fetch_clinician(PatientFactory(clinician=clinician), clinician).json()
+
+    assert body["isInNetwork"] is True
+
+
 def test_clinician_cannot_read_the_detail():
     clinician = ClinicianFactory()
 

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -29,3 +30,18 @@ def validate_input(
     serializer = serializer_class(data=data, partial=is_partial)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
+
+
+def serialize_output(serializer_class: type[serializers.Serializer], instance: Any) -> Any:
+    """Equal to serializer_class(instance).data, but builds the fields once per process.
+
+    Use it for a deeply nested serializer that reads no context.
+    """
+    return _get_shared_serializer(serializer_class).to_representation(instance)
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[serializers.Serializer],
+) -> serializers.Serializer:
+    return serializer_class()

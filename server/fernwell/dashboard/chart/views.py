@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician
+from fernwell.core.serializers import serialize_output
 from fernwell.dashboard.chart.selectors import get_chart
 from fernwell.dashboard.chart.serializers import ChartSerializer
 from fernwell.patients.chart_access import authorize_chart_read
@@ -24,4 +25,4 @@ class ChartView(APIView):
             actor=request.user, patient_id=patient_id, action="chart.read"
         )
         chart = get_chart(patient=patient, clinician=request.user.clinician)
-        return Response(ChartSerializer(chart).data)
+        return Response(serialize_output(ChartSerializer, chart))

@@ -4,6 +4,7 @@ from rest_framework.views import APIView
 
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsPatient
+from fernwell.core.serializers import serialize_output
 from fernwell.dashboard.home.selectors import get_home
 from fernwell.dashboard.home.serializers import HomeSerializer
 
@@ -15,4 +16,4 @@ class HomeView(APIView):
         operation_id="get_home", summary="Get the content of Home", responses=HomeSerializer
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(HomeSerializer(get_home(patient=request.user)).data)
+        return Response(serialize_output(HomeSerializer, get_home(patient=request.user)))

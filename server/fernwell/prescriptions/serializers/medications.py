@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from fernwell.clinicians.serializers import ClinicianSummarySerializer
+from fernwell.core.serializers import serialize_output
 from fernwell.prescriptions.models import (
     MAX_REFILL_COUNT,
     DeaSchedule,
@@ -84,7 +85,7 @@ class MedicationSerializer(MedicationSummarySerializer):
     def get_latest_refill(self, medication: Any) -> dict[str, Any] | None:
         if not medication.latest_refill_requests:
             return None
-        return RefillRequestSerializer(medication.latest_refill_requests[0]).data
+        return serialize_output(RefillRequestSerializer, medication.latest_refill_requests[0])
 
 
 class MedicationChartSerializer(serializers.Serializer):

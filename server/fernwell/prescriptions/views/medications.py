@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.models import User
 from fernwell.accounts.permissions import IsClinician, IsPatient
-from fernwell.core.serializers import validate_input
+from fernwell.core.serializers import serialize_output, validate_input
 from fernwell.patients.chart_access import authorize_chart_read, get_patient_or_404
 from fernwell.prescriptions.models import MAX_REFILL_COUNTS, Drug, Medication
 from fernwell.prescriptions.selectors import get_visible_medications
@@ -37,7 +37,7 @@ def _get_medication_to_change(*, user: User, medication_id: UUID) -> Medication:
 
 def _build_medication_response(*, user: User, medication_id: UUID, status: int = 200) -> Response:
     medication = get_visible_medications(user=user).get(id=medication_id)
-    return Response(MedicationSerializer(medication).data, status=status)
+    return Response(serialize_output(MedicationSerializer, medication), status=status)
 
 
 class FormularyView(APIView):
@@ -78,7 +78,7 @@ class MedicationDetailView(APIView):
     )
     def get(self, request: AuthenticatedRequest, medication_id: UUID) -> Response:
         medication = get_object_or_404(get_visible_medications(user=request.user), id=medication_id)
-        return Response(MedicationSerializer(medication).data)
+        return Response(serialize_output(MedicationSerializer, medication))
 
 
 class MedicationChartView(APIView):

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 
 from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.permissions import IsClinician, IsPatient
-from fernwell.core.serializers import validate_input
+from fernwell.core.serializers import serialize_output, validate_input
 from fernwell.scheduling.selectors import get_slots
 from fernwell.scheduling.serializers.appointments import (
     AppointmentSerializer,
@@ -42,7 +42,7 @@ class RescheduleView(APIView):
             previous_slot_id=values["previous_slot_id"],
             actor=request.user,
         )
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))
 
 
 class CancelView(APIView):
@@ -58,7 +58,7 @@ class CancelView(APIView):
         appointment = get_appointment_or_404(request=request, appointment_id=appointment_id)
         values = validate_input(CancellationSerializer, request.data)
         appointment = cancel_appointment(appointment=appointment, actor=request.user, **values)
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))
 
 
 class EarlierOpeningAlertView(APIView):
@@ -74,7 +74,7 @@ class EarlierOpeningAlertView(APIView):
         appointment = get_appointment_or_404(request=request, appointment_id=appointment_id)
         values = validate_input(EarlierOpeningAlertSerializer, request.data)
         appointment = set_earlier_opening_alert(appointment=appointment, **values)
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))
 
 
 class VisitEndView(APIView):
@@ -90,7 +90,7 @@ class VisitEndView(APIView):
         appointment = get_appointment_or_404(request=request, appointment_id=appointment_id)
         values = validate_input(VisitEndSerializer, request.data)
         appointment = end_visit(appointment=appointment, actor=request.user, **values)
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))
 
 
 class NoShowView(APIView):
@@ -105,4 +105,4 @@ class NoShowView(APIView):
     def post(self, request: AuthenticatedRequest, appointment_id: UUID) -> Response:
         appointment = get_appointment_or_404(request=request, appointment_id=appointment_id)
         appointment = mark_no_show(appointment=appointment, actor=request.user)
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))

@@ -10,7 +10,7 @@ from fernwell.accounts.authentication import AuthenticatedRequest
 from fernwell.accounts.models import User
 from fernwell.accounts.permissions import IsClinician, IsPatient
 from fernwell.core.pagination import HistoryPagination
-from fernwell.core.serializers import validate_input
+from fernwell.core.serializers import serialize_output, validate_input
 from fernwell.patients.selectors import get_assigned_patients
 from fernwell.scheduling import selectors
 from fernwell.scheduling.models import Appointment
@@ -37,7 +37,7 @@ def _create_booking_response(*, request: AuthenticatedRequest, patient: User) ->
     booking = validate_input(BookingSerializer, request.data)
     slot = get_object_or_404(selectors.get_slots(), id=booking["slot_id"])
     appointment = book_appointment(slot=slot, patient=patient, actor=request.user)
-    return Response(AppointmentSerializer(appointment).data, status=201)
+    return Response(serialize_output(AppointmentSerializer, appointment), status=201)
 
 
 class AppointmentListView(APIView):
@@ -94,4 +94,4 @@ class AppointmentDetailView(APIView):
     )
     def get(self, request: AuthenticatedRequest, appointment_id: UUID) -> Response:
         appointment = get_appointment_or_404(request=request, appointment_id=appointment_id)
-        return Response(AppointmentSerializer(appointment).data)
+        return Response(serialize_output(AppointmentSerializer, appointment))

@@ -7,12 +7,7 @@ const WEB_RENDERER_MODULES = {
     'react-native-web/dist/modules/AssetRegistry',
 };
 
-function resolveRequest(requestContext, moduleName, platform) {
-  // Metro treats one of RTK Query's imports as a require(), which adds the CommonJS build too.
-  const context =
-    moduleName === '@reduxjs/toolkit'
-      ? { ...requestContext, isESMImport: true }
-      : requestContext;
+function resolveRequest(context, moduleName, platform) {
   if (platform !== 'web') {
     return context.resolveRequest(context, moduleName, platform);
   }

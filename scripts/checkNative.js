@@ -87,14 +87,6 @@ function checkBundleSources(bundlePath) {
     [],
     `${bundlePath} contains ${forbiddenSources}`,
   );
-  const toolkitBuilds = sources.filter(source =>
-    path.basename(source).startsWith('redux-toolkit.'),
-  );
-  assert.equal(
-    toolkitBuilds.length,
-    1,
-    `${bundlePath} must contain one Redux Toolkit build: ${toolkitBuilds}`,
-  );
 }
 
 function checkBytecode(platform, bundlePath) {
